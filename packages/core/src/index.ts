@@ -1,0 +1,7 @@
+export * from './compose';
+export * from './merge';
+export * from './planning';
+export * from './run';
+export * from './schedule';
+export * from './text';
+export * from './voice';

@@ -1,0 +1,3 @@
+export * from './any-schedule';
+export * from './build-schedule';
+export * from './large-schedule';
