@@ -1,5 +1,6 @@
 export * from './compose';
 export * from './merge';
+export * from './outline';
 export * from './planning';
 export * from './run';
 export * from './schedule';

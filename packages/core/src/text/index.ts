@@ -1,1 +1,2 @@
-export {};
+export * from './duration/read-duration';
+export * from './duration/read-length';

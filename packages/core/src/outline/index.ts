@@ -1,0 +1,4 @@
+export * from './equipment';
+export * from './schema';
+export * from './single-line';
+export { scheduleFromOutline, type ScheduleHeader } from './to-schedule';
