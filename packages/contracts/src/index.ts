@@ -1,1 +1,5 @@
-export {};
+export * from './account';
+export * from './auth';
+export * from './error';
+export * from './schedules';
+export * from './sharing';
