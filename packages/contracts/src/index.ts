@@ -1,5 +1,6 @@
 export * from './account';
 export * from './auth';
+export * from './catalog';
 export * from './error';
 export * from './schedules';
 export * from './sharing';

@@ -1,7 +1,6 @@
 import { stringify } from 'yaml';
+import { entryStep as step } from '../../test/build-entry';
 import { parseEntry } from './load-entries';
-
-const step = (id: string, fields = {}) => ({ id, name: id, text: id, length: '5 min', ...fields });
 
 const parse = (steps: object[], fields = {}) =>
   parseEntry('meals/soup.yaml', stringify({ title: 'Soup', kind: 'soup', steps, ...fields }));
