@@ -1,0 +1,22 @@
+import type { Pool } from 'pg';
+import type { Logger } from 'pino';
+import { type SendMail, smtpMailer } from './auth/mailer';
+import { createPool } from './database/pool';
+import type { Settings } from './settings';
+
+/** All that the routes need from outside. */
+export type Services = {
+  settings: Settings;
+  log: Logger;
+  database: Pool;
+  sendMail: SendMail;
+};
+
+export function createServices(settings: Settings, log: Logger): Services {
+  return {
+    settings,
+    log,
+    database: createPool(settings.DATABASE_URL, log),
+    sendMail: smtpMailer(settings),
+  };
+}
