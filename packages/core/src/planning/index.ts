@@ -1,1 +1,5 @@
-export {};
+export * from './can-plan';
+export * from './missed-waits';
+export * from './plan';
+export * from './plan-schedule';
+export * from './setting';
