@@ -1,1 +1,3 @@
-export {};
+export * from './combine-schedules';
+export * from './repeat-steps';
+export * from './repeat-track';
