@@ -19,7 +19,7 @@ export class Bookings {
 
   constructor(resources: readonly Resource[]) {
     const free = resources.map((resource) => resource.capacity);
-    this.stretches = [{ startSec: 0, next: undefined, free, settings: [], edges: 1 }];
+    this.stretches = [{ startSec: -Infinity, next: undefined, free, settings: [], edges: 1 }];
   }
 
   /** The earliest start, from `fromSec` on, at which the task fits for its whole length. */

@@ -31,7 +31,7 @@ export function toTasks(schedule: Schedule): Task[] {
     endSec: 0,
   }));
 
-  const tasksById = new Map(tasks.map((task) => [task.step.id, task]));
+  const tasksById = byStepId(tasks);
   for (const task of tasks) {
     for (const { fromStepId, lagSec, maxWaitSec = Infinity } of task.step.dependencies) {
       const earlier = lookUp(tasksById, fromStepId);
@@ -50,6 +50,18 @@ function demandsOf(step: Step, resourcePlaces: Map<string, number>): Demand[] {
     amount,
     setting: settingKey(setting),
   }));
+}
+
+export function byStepId(tasks: readonly Task[]): Map<string, Task> {
+  return new Map(tasks.map((task) => [task.step.id, task]));
+}
+
+/** Copies of the tasks that hold this resource for any time, with their other demands left out. */
+export function usersOf(resource: number, tasks: readonly Task[]): Task[] {
+  const isOnIt = (demand: Demand): boolean => demand.resource === resource;
+  return tasks
+    .filter((task) => task.durationSec > 0 && task.demands.some(isOnIt))
+    .map((task) => ({ ...task, demands: task.demands.filter(isOnIt) }));
 }
 
 /** When the task's dependencies and their lags are over. */
