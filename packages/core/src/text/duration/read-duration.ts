@@ -1,13 +1,9 @@
-import { HOUR_SEC, MINUTE_SEC } from '../../schedule';
+import { boundsOf, readParts } from './parts';
 
 export type Duration = { minSec?: number; maxSec?: number };
 
-const UNIT_SEC: Record<string, number> = { s: 1, m: MINUTE_SEC, h: HOUR_SEC };
-
+/** The least and most time that a sentence states, or nothing if it gives no figure. */
 export function readDuration(text: string): Duration | undefined {
-  const match = /(\d+)(?: to (\d+))? ?(?=s\b|sec|min|h\b|hour)(.)/.exec(text);
-  if (!match) return undefined;
-  const [, least, most = least, unit = ''] = match;
-  const unitSec = UNIT_SEC[unit] ?? 1;
-  return { minSec: Number(least) * unitSec, maxSec: Number(most) * unitSec };
+  const parts = readParts(text).filter((part) => !part.vague);
+  return parts.length > 0 ? boundsOf(parts) : undefined;
 }

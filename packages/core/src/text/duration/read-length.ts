@@ -1,19 +1,27 @@
-import { MINUTE_SEC, type Step } from '../../schedule';
-import { readDuration } from './read-duration';
+import { LIMITS, MINUTE_SEC, type Step } from '../../schedule';
+import { boundsOf, readParts } from './parts';
 
 export type Length = Pick<Step, 'durationSec' | 'variable' | 'minSec' | 'maxSec'> & {
-  /** The text gave no length, so this one is a default. */
+  /** The text gave no figure, so this length is a guess. */
   guessed: boolean;
 };
 
+const USUAL_GUESS_SEC = 5 * MINUTE_SEC;
+const UNTIL = /\b(?:untill?|till?)\b/i;
+
+/** The length of the step that a sentence describes. */
 export function readLength(text: string): Length {
-  const { minSec, maxSec } = readDuration(text) ?? {};
-  if (minSec === undefined || maxSec === undefined) {
-    return { durationSec: 5 * MINUTE_SEC, variable: true, guessed: true };
+  const parts = readParts(text);
+  const durationSec = parts.reduce((sum, part) => sum + part.estimateSec, 0);
+  if (parts.length === 0 || durationSec > LIMITS.lengthSec) {
+    return { durationSec: USUAL_GUESS_SEC, variable: true, guessed: true };
   }
-  if (minSec === maxSec) {
-    return { durationSec: minSec, variable: /\b(about|until)\b/i.test(text), guessed: false };
+  if (parts.some((part) => part.vague)) return { durationSec, variable: true, guessed: true };
+
+  const bounds = boundsOf(parts);
+  if (bounds.minSec !== bounds.maxSec) {
+    return { durationSec, variable: true, ...bounds, guessed: false };
   }
-  const durationSec = Math.round((minSec + maxSec) / 2);
-  return { durationSec, variable: true, minSec, maxSec, guessed: false };
+  const variable = parts.some((part) => part.rough) || UNTIL.test(text);
+  return { durationSec, variable, guessed: false };
 }

@@ -1,0 +1,51 @@
+import type { Mention } from './mentions';
+
+const NEW_ACTION = /\b(?:and|then|before|followed|until)\b|[,;.]/;
+const OFFERS_CHOICE = /\b(?:or|but|preferably|ideally|alternatively|otherwise|instead of)\b/;
+const NOT_A_CHOICE = /\bor (?:until|till|so|more|longer|less|when)\b|\bbut not\b|\([^()]*\)/g;
+
+const RULES = [isChoice, isInListOfChoices, isOtherCase, isInBrackets, isCheckpoint];
+
+/** Whether a length is another way to give the one before it, and so adds nothing to it. */
+export function isAlternative(mention: Mention, earlier: Mention): boolean {
+  return !isFurther(mention) && RULES.some((applies) => applies(mention, earlier));
+}
+
+/** "Another 5 minutes", "5 minutes more". */
+function isFurther({ before, after }: Mention): boolean {
+  return /\b(?:another|additional|further)$/.test(before) || /^more\b/.test(after);
+}
+
+/** "20 minutes at 180 °C, or 15 minutes with a fan", but not "add stock or water and boil 5 min". */
+function isChoice({ before }: Mention): boolean {
+  if (/\bor(?: for| about| even)*$/.test(before)) return true;
+  const between = before.replace(NOT_A_CHOICE, '');
+  const choice = OFFERS_CHOICE.exec(between);
+  if (!choice) return false;
+  const leadUp = between.slice(0, choice.index).replace(/[,;.] $/, '');
+  return !NEW_ACTION.test(leadUp) && !/\b(?:and|then|followed)\b/.test(between.slice(choice.index));
+}
+
+/** The middle of "overnight at 37 °C, 6 hours at 45 °C, or 2 hours at 55 °C". */
+function isInListOfChoices({ before, after }: Mention): boolean {
+  return /,(?: for)?$/.test(before) && /\bor(?: for)?$/.test(after);
+}
+
+/** "4 minutes for rare, 6 minutes for medium". */
+function isOtherCase({ before, after }: Mention, earlier: Mention): boolean {
+  const namesCase = /^(?:(?:per|a|each) side )?(?:for|if|when)\b/;
+  return namesCase.test(earlier.after) && namesCase.test(after) && !/\bthen\b/.test(before);
+}
+
+/** "90 s (2 x 45 s)", "an hour in the fridge (15 minutes in the freezer)". */
+export function isInBrackets({ before }: Mention): boolean {
+  const opening = before.lastIndexOf('(');
+  return opening >= 0 && !before.includes(')') && !NEW_ACTION.test(before.slice(0, opening));
+}
+
+/** "Bake 40 minutes, turning after 20 minutes", "covered for the first 10 minutes". */
+function isCheckpoint({ before }: Mention): boolean {
+  return (
+    /\b(?:after|the first|at the)(?: about| around)?$/.test(before) && !/\bthen\b/.test(before)
+  );
+}

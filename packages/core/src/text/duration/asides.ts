@@ -1,0 +1,63 @@
+import { DAY_SEC, LIMITS } from '../../schedule';
+import type { Mention } from './mentions';
+
+const ASIDES = [isFrequency, isPartOfStep, isMoment, isDescription, isStorageAdvice];
+
+/** Whether a length says something other than how long the step takes. */
+export function isAside(mention: Mention): boolean {
+  return mention.minSec > LIMITS.lengthSec || ASIDES.some((applies) => applies(mention));
+}
+
+/** "Every 5 minutes", "in 30-second bursts". */
+function isFrequency({ before, after }: Mention): boolean {
+  return (
+    /\b(?:every|every other|per|intervals of|increments of)(?: about| ~)?$/.test(before) ||
+    /^(?:intervals?|increments?|apart|at a time)\b/.test(after) ||
+    (/\bin$/.test(before) && /^(?:bursts|blasts|pulses)\b/.test(after))
+  );
+}
+
+/** "During the last 3 minutes", "with 5 minutes to go". */
+function isPartOfStep({ before, after }: Mention): boolean {
+  return (
+    /\b(?:last|the final|during the|during this)$/.test(before) ||
+    (/\bduring$/.test(before) && /^(?:incubation|wait|spin|rest)\b/.test(after)) ||
+    /^(?:left|remaining|to go|into|from the end)\b/.test(after)
+  );
+}
+
+/** "A day ahead", "within 30 minutes", "check at 20 minutes". */
+function isMoment({ before, after }: Mention): boolean {
+  const isTimed = /\bfor(?: \S+){0,2}$/.test(before);
+  return (
+    /\bwithin(?: about| the first)?$|\b(?:check|test|start checking)(?: \w+){0,2} at$/.test(
+      before
+    ) ||
+    /\bif after$/.test(before) ||
+    (!isTimed && /^(?:ahead|in advance|ago|earlier|beforehand|before the end)\b/.test(after))
+  );
+}
+
+/** "3-day-old bread", "a 12 h:12 h light cycle", "the overnight culture", "m-2 s-1". */
+function isDescription({ kind, before, after }: Mention): boolean {
+  if (kind === 'overnight') return /^(?:cultures?|oats)\b/.test(after);
+  const isRatio = [':', '/'].includes(after) || [':', '/'].includes(before);
+  return (
+    (isRatio && /\bcycle|\ba$/.test(`${after} ${before}`)) ||
+    /^(?:- )?(?:old|light|dark|photoperiod)\b/.test(after) ||
+    /\bm -$/.test(before)
+  );
+}
+
+const KEEPS = /\b(?:keeps|will (?:keep|last|stay)|stable|(?:good|fresh) for|shelf life)\b[^;]*$/;
+const MAY_BE_STORED = /\b(?:can|may) (?:\w+ )?be (?:stored|kept|frozen|refrigerated|held)\b/;
+const STORES = /\b(?:stor(?:e|ed|es|ing|age)|lasts?|leftovers?)\b/;
+const HOLDS_UP_TO = /\b(?:keep|refrigerate|freeze|fridge|freezer)\b.*\bup to$/;
+const MATURES = /\b(?:until|at least|ferment|infuse|mature|shaking)\b/;
+
+/** "Keeps for five days", "store in the fridge for up to a week". */
+export function isStorageAdvice({ maxSec, before, after }: Mention): boolean {
+  if (KEEPS.test(before) || MAY_BE_STORED.test(before)) return true;
+  if (maxSec < DAY_SEC || MATURES.test(`${before} ${after}`)) return false;
+  return STORES.test(before) || HOLDS_UP_TO.test(before);
+}

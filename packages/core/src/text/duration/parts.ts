@@ -1,0 +1,95 @@
+import { LIMITS } from '../../schedule';
+import { isAlternative, isInBrackets } from './alternatives';
+import { isAside } from './asides';
+import { findLengths, type Mention } from './mentions';
+import { multiplied } from './multiples';
+
+/** One stretch of the time that a sentence takes. "At least" has no `maxSec`, "up to" no `minSec`. */
+export type Part = {
+  minSec?: number;
+  maxSec?: number;
+  estimateSec: number;
+  /** It came with "about" or the like. */
+  rough: boolean;
+  /** It had no figure: "a few hours". */
+  vague: boolean;
+};
+
+const AT_LEAST = /(?:\bat ?least|\bminimum(?: of)?|\b(?:no|not) less than|[>≥])(?: for| another)?$/;
+const MORE_THAN = /\b(?:more than|longer than|for over)$/;
+const OR_LONGER = /^(?:\( |, )?(?:or (?:longer|more)|minimum|at least)\b(?! \d)/;
+const UP_TO = /(?:\bup ?to|\bat most|\bmaximum of|\bfor (?:a )?max(?:imum)?|\bless than|[<≤])$/;
+const NO_MORE_THAN = /\b(?:no|not|t|never)\b[^,;]* (?:more than|longer than|exceed)$/;
+const AT_MOST = /^(?:\( |, )?(?:at (?:the )?most|or less|max(?:imum)?(?! \w))\b/;
+const ABOUT =
+  /(?:\b(?:about|around|approx|approximately|roughly|circa|ca|nearly|almost)|~)(?: \S+)?$/;
+const OR_SO = /^(?:or so|(?:- )?ish|approx|approximately)\b/;
+const TOTAL_BEFORE = /\b(?:total|totall?ing)(?: \w+ing)?(?: time)?(?: of| is| :)?(?: about| ~)?$/;
+const TOTAL_AFTER = /^(?:total|in total|in all|altogether|overall)\b/;
+
+/** The stretches of time that add up to how long a sentence takes. */
+export function readParts(text: string): Part[] {
+  const mentions = findLengths(text).filter((mention) => !isAside(mention));
+  const total = mentions.find(isTotal);
+  if (total) return [partOf(total, text)];
+
+  const [first, second] = mentions;
+  if (first && second && mentions.length === 2 && isLimitOf(second, first)) {
+    return [{ ...partOf(first, text), maxSec: second.maxSec }];
+  }
+  return multiplied(withoutAlternatives(mentions)).map((mention) => partOf(mention, text));
+}
+
+function isTotal({ before, after }: Mention): boolean {
+  return TOTAL_BEFORE.test(before) || TOTAL_AFTER.test(after);
+}
+
+/** The end of "at least 30 minutes, and up to 2 hours". */
+function isLimitOf({ before, maxSec }: Mention, first: Mention): boolean {
+  const setsLimit = /(?:^|[,(] |\b(?:and|or|but) )(?:for )?(?:up to|no (?:more|longer) than)$/;
+  return setsLimit.test(before) && maxSec > first.maxSec;
+}
+
+function withoutAlternatives(mentions: Mention[]): Mention[] {
+  const kept: Mention[] = [];
+  for (const mention of mentions) {
+    const earlier = kept.at(-1);
+    if (!earlier || !isAlternative(mention, earlier)) kept.push(mention);
+    else if (spellsOut(mention, earlier)) kept[kept.length - 1] = mention;
+  }
+  // Beside a real figure, "a few seconds" is noise.
+  const exact = kept.filter((mention) => mention.kind !== 'vague');
+  return exact.length > 0 ? exact : kept;
+}
+
+/** The figure in "overnight (18 h)". */
+function spellsOut(mention: Mention, earlier: Mention): boolean {
+  const isPlainer = earlier.kind !== 'figure' && mention.kind === 'figure';
+  return isPlainer && isInBrackets(mention) && !/\bor\b/.test(mention.before);
+}
+
+function partOf(mention: Mention, text: string): Part {
+  const { kind, minSec, maxSec, before, after } = mention;
+  const written = text.slice(mention.start, mention.end);
+  const hasNoLeast = NO_MORE_THAN.test(before) || AT_MOST.test(after);
+  const saysMore = MORE_THAN.test(before) || OR_LONGER.test(after) || /\+|or more/.test(written);
+  const isAtLeast = AT_LEAST.test(before) || (saysMore && !hasNoLeast);
+  const isUpTo = !isAtLeast && (hasNoLeast || UP_TO.test(before));
+  return {
+    minSec: isUpTo ? undefined : minSec,
+    maxSec: isAtLeast ? undefined : maxSec,
+    estimateSec: Math.round((minSec + maxSec) / 2),
+    rough: ABOUT.test(before) || OR_SO.test(after) || /ish|or so/.test(written),
+    vague: kind === 'vague',
+  };
+}
+
+/** The least and most that parts take together. A bound that the text leaves open is left out. */
+export function boundsOf(parts: Part[]): Pick<Part, 'minSec' | 'maxSec'> {
+  const minSec = parts.reduce((sum, part) => sum + (part.minSec ?? 0), 0);
+  const maxSec = parts.reduce((sum, part) => sum + (part.maxSec ?? Infinity), 0);
+  return {
+    ...(parts.some((part) => part.minSec !== undefined) && { minSec }),
+    ...(maxSec <= LIMITS.lengthSec && { maxSec }),
+  };
+}
