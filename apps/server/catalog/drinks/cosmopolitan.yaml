@@ -15,12 +15,12 @@ materials:
 steps:
   - id: citrus
     name: Prepare the citrus for the cosmos
-    text: Squeeze the lime and pare two coins of peel from the orange.
+    text: Squeeze 20 ml of juice from the lime and pare two coins of peel from the orange.
     length: about 2 min
     handsOn: true
   - id: shake
     name: Shake and pour the cosmopolitans
-    text: Shake the vodka, triple sec and both juices with ice. Strain into martini glasses and pinch a piece of peel over each.
+    text: Shake the vodka, triple sec, cranberry juice and lime juice with ice. Strain into martini glasses and pinch a piece of peel over each.
     length: about 2 min
     handsOn: true
     uses: [shaker]

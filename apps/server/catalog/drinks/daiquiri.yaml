@@ -18,7 +18,7 @@ steps:
     track: Glass
   - id: juice
     name: Juice the lime for the daiquiri
-    text: Squeeze 25 ml of juice.
+    text: Squeeze the lime and measure 25 ml of juice.
     length: about 1 min
     handsOn: true
     after: []

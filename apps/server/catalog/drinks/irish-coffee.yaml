@@ -18,7 +18,7 @@ steps:
     length: about 3 min
   - id: brew
     name: Brew the coffee and warm the glasses
-    text: Pour 300 ml over the coffee in a cafetière and stand the rest in the glasses.
+    text: Pour 300 ml over the coffee in a cafetière and fill the glasses with the rest.
     length: 4 min
     within: 2 min
   - id: whip
@@ -30,7 +30,7 @@ steps:
     track: Cream
   - id: float
     name: Build the Irish coffees
-    text: Empty the glasses, press the coffee and stir it in them with the sugar and whiskey. Float the cream on top over the back of a spoon.
+    text: Empty the glasses, press the coffee and share it between them. Stir in the sugar and whiskey. Float the cream on top over the back of a spoon.
     length: about 2 min
     handsOn: true
     after: [brew, whip]

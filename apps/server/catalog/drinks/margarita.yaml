@@ -20,7 +20,7 @@ steps:
     handsOn: true
   - id: rim
     name: Salt the margarita glasses
-    text: Wipe a wedge round the outside of each rim and roll it in the salt.
+    text: Wipe a wedge round the rim of each glass, then dip the rim in the salt.
     length: about 1 min
     handsOn: true
   - id: shake

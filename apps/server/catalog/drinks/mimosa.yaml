@@ -11,7 +11,7 @@ materials:
 steps:
   - id: squeeze
     name: Squeeze the oranges for the mimosas
-    text: Squeeze about 450 ml of juice and sieve it, since pulp makes the wine froth over.
+    text: Squeeze the oranges for about 450 ml of juice and sieve it, since pulp makes the wine froth over.
     length: about 7 min
     handsOn: true
   - id: chill

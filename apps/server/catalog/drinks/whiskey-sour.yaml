@@ -15,7 +15,7 @@ materials:
 steps:
   - id: juice
     name: Juice the lemon for the sour
-    text: Squeeze and strain 25 ml of juice.
+    text: Squeeze the lemon and strain off 25 ml of juice.
     length: about 1 min
     handsOn: true
   - id: foam

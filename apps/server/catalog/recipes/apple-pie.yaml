@@ -35,7 +35,7 @@ steps:
     track: Filling
   - id: build
     name: Fill and cover the apple pie
-    text: Roll out the larger disc on a floured surface and line a 23 cm dish. Pack in the apples, cover with the second round and crimp. Brush with beaten egg, sprinkle with the last sugar and cut four vents.
+    text: Roll out the larger disc on a floured surface and line a 23 cm dish. Pack in the apples, roll out the smaller disc for a lid and crimp it on. Brush with beaten egg, sprinkle with the last sugar and cut four vents.
     length: about 14 min
     handsOn: true
     after: [chill, apples]

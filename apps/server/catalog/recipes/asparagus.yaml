@@ -13,7 +13,7 @@ materials:
 steps:
   - id: snap
     name: Trim the asparagus
-    text: Snap off the woody ends. Roll the spears in the oil on a tray and season them.
+    text: Snap the woody ends off the asparagus. Roll the spears in the oil on a tray with salt and pepper.
     length: about 4 min
     handsOn: true
   - id: roast
@@ -23,7 +23,7 @@ steps:
     uses: [oven at 200 °C]
   - id: lemon
     name: Finish the asparagus with lemon
-    text: Move to a plate, grate over a little zest and add a squeeze of juice.
+    text: Move to a plate, grate over a little lemon zest and add a squeeze of juice.
     length: about 1 min
     handsOn: true
     within: 2 min

@@ -17,7 +17,7 @@ steps:
     length: about 4 min
     handsOn: true
   - id: bake
-    name: Bake the potatoes
+    name: Bake the jacket potatoes
     text: Bake straight on the shelf at 200 °C (400 °F) until the skins crackle and a skewer slides to the centre.
     length: 60 to 75 min
     uses: [oven at 200 °C]

@@ -24,7 +24,7 @@ steps:
     length: 15 min
   - id: toast
     name: Toast the ciabatta
-    text: Char the bread on both sides in a hot griddle pan and rub each slice with the cut garlic.
+    text: Char the ciabatta on both sides in a hot griddle pan and rub each slice with the cut garlic.
     length: about 5 min
     handsOn: true
     uses: [burner]

@@ -14,7 +14,7 @@ materials:
 steps:
   - id: slice
     name: Slice the tomatoes and mozzarella
-    text: Cut both into 1 cm slices. Salt the tomatoes and lay the cheese on kitchen paper.
+    text: Cut the tomatoes and mozzarella into 1 cm slices. Salt the tomatoes and lay the cheese on kitchen paper.
     length: about 5 min
     handsOn: true
   - id: temper

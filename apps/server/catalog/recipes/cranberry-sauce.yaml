@@ -24,7 +24,7 @@ materials:
 steps:
   - id: combine
     name: Start the cranberry sauce
-    text: Pick out any soft berries. Put the rest in a saucepan with the sugar, water and the orange's grated zest and juice.
+    text: Pick out any soft cranberries. Put the rest in a saucepan with the sugar, water and the orange's grated zest and juice.
     length: about 4 min
     handsOn: true
   - id: simmer

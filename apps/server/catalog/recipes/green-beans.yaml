@@ -25,7 +25,7 @@ steps:
     track: Prep
   - id: boil
     name: Boil the green beans
-    text: Cook the beans uncovered until bright green and tender with a slight bite.
+    text: Add the beans and cook uncovered until bright green and tender with a slight bite.
     length: 4 to 5 min
     uses: [burner]
     after: [water, trim]

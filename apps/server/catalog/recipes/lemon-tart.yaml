@@ -51,7 +51,7 @@ steps:
     track: Filling
   - id: bake
     name: Fill and bake the lemon tart
-    text: Pour the filling into the case on the oven shelf and bake at 160 °C (325 °F) until barely set in the centre.
+    text: Turn the oven down to 160 °C (325 °F). Pour the filling into the case on the oven shelf and bake until barely set in the centre.
     length: 30 to 35 min
     uses: [oven at 160 °C]
     after: [dry, filling]

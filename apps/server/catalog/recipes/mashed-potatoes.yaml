@@ -23,7 +23,7 @@ steps:
     length: 22 to 28 min
     uses: [burner]
   - id: drain
-    name: Drain the potatoes
+    name: Drain the potatoes for the mash
     text: Tip into a colander and leave the steam to escape.
     length: about 1 min
     handsOn: true

@@ -19,7 +19,7 @@ steps:
     handsOn: true
   - id: rest
     name: Rest the pizza dough
-    text: Cover with the upturned bowl; it will be far less sticky afterwards.
+    text: Cover the bowl and leave the dough; it will be far less sticky afterwards.
     length: 15 min
   - id: knead
     name: Knead the pizza dough

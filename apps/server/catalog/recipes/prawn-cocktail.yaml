@@ -3,7 +3,7 @@ otherNames: [shrimp cocktail, prawns marie rose]
 kind: seafood
 role: starter
 tags: [british, christmas, dinner party, no-cook, gluten-free, dairy-free]
-contains: [shellfish, egg, lettuce, tomato, lemon]
+contains: [shellfish, prawn, egg, lettuce, tomato, lemon]
 makes: 4 servings
 materials:
   - 350 g cooked, peeled prawns

@@ -46,7 +46,7 @@ steps:
     track: Filling
   - id: fill
     name: Fill the pumpkin pie
-    text: Stand the dish on a tray and pour in the filling.
+    text: Turn the oven down to 180 °C (350 °F). Stand the dish on a tray and pour in the filling.
     length: about 2 min
     handsOn: true
     after: [blind, filling]

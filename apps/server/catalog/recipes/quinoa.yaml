@@ -13,7 +13,7 @@ materials:
 steps:
   - id: toast
     name: Rinse and toast the quinoa
-    text: Rinse well in a fine sieve to remove the bitter coating, then stir in the oil in a saucepan until it smells nutty.
+    text: Rinse the quinoa in a fine sieve to remove its bitter coating, then stir it with the oil over a medium heat until it smells nutty.
     length: about 4 min
     handsOn: true
     uses: [burner]

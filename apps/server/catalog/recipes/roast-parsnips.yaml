@@ -14,7 +14,7 @@ materials:
 steps:
   - id: quarter
     name: Peel and quarter the parsnips
-    text: Peel and quarter lengthways, cutting out any woody core. Toss in a tin with the oil and salt.
+    text: Peel the parsnips and quarter them lengthways, cutting out any woody core. Toss in a tin with the oil and salt.
     length: about 7 min
     handsOn: true
   - id: roast

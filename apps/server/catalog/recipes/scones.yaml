@@ -17,7 +17,7 @@ materials:
 steps:
   - id: dough
     name: Make the scone dough
-    text: Rub the butter into the flour, baking powder and salt. Add the sugar and cut in the milk with a table knife until it clumps.
+    text: Rub the butter into the flour, baking powder and salt. Add the sugar, then stir in the milk with a table knife until the dough clumps.
     length: about 7 min
     handsOn: true
   - id: cut

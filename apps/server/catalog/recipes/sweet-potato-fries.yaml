@@ -14,7 +14,7 @@ materials:
 steps:
   - id: cut
     name: Cut and coat the sweet potato fries
-    text: Peel and cut into 1 cm sticks. Shake with the cornflour and paprika, then toss in the oil and spread on two lined trays, not touching.
+    text: Peel the sweet potatoes and cut them into 1 cm sticks. Shake with the cornflour and paprika, then toss in the oil and spread on two lined trays, not touching.
     length: about 10 min
     handsOn: true
   - id: bake

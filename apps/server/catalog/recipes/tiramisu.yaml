@@ -1,9 +1,9 @@
 title: Tiramisu
-otherNames: [tiramisù, coffee trifle]
+otherNames: [coffee trifle, italian coffee dessert]
 kind: pudding
 role: dessert
 tags: [italian, dinner party, no-bake, make-ahead, vegetarian]
-contains: [coffee, gluten, dairy, egg, alcohol]
+contains: [coffee, caffeine, chocolate, gluten, dairy, egg, alcohol]
 makes: 8 servings
 materials:
   - 4 egg yolks
@@ -35,7 +35,7 @@ steps:
     within: 15 min
   - id: layer
     name: Layer the tiramisu
-    text: Dip half the fingers quickly in the coffee and line a 20 × 25 cm dish. Spread with half the cream, then make a second layer of each.
+    text: Dip half the sponge fingers quickly in the coffee and line a 20 × 25 cm dish. Spread with half the cream, then repeat both layers.
     length: about 10 min
     handsOn: true
     within: 15 min

@@ -30,7 +30,7 @@ steps:
   - id: bake
     name: Bake the sponges
     text: Bake at 180 °C (350 °F) until the centres spring back when pressed.
-    length: 22 to 26 min
+    length: 23 to 28 min
     uses: [oven at 180 °C]
     within: 10 min
   - id: cool
