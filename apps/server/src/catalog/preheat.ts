@@ -48,7 +48,7 @@ function placeForPreheat(steps: OutlineStep[]): number {
   return Math.max(0, steps.slice(0, -1).findLastIndex(canWait));
 }
 
-function preheatStep(temperature: string): OutlineStep {
+export function preheatStep(temperature: string): OutlineStep {
   return {
     key: `preheat ${temperature}`,
     name: `Preheat the oven to ${temperature}`,
