@@ -1,8 +1,8 @@
 title: Children's birthday party
 otherNames: [children's party, kids party, kids' birthday party, birthday party, child's birthday]
 kind: party
-tags: [birthday, children, celebration, two adults]
-makes: About 12 children aged 4 to 8
+tags: [birthday, children, celebration]
+makes: a party for 12 children aged 4 to 8, run by two adults
 materials:
   - Balloons, tableware and music
   - Colouring sheets and crayons

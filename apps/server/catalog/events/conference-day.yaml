@@ -2,7 +2,7 @@ title: Conference day
 otherNames: [conference, one-day conference, symposium, summit, conference agenda]
 kind: meeting
 tags: [work, talks, all day]
-makes: About 150 delegates in two rooms
+makes: a day for about 150 delegates in two rooms
 materials:
   - Badges and the delegate list
   - Signs and printed programmes

@@ -2,7 +2,7 @@ title: Dinner party
 otherNames: [host a dinner, hosting dinner, supper party, dinner with friends]
 kind: party
 tags: [entertaining, evening, home]
-makes: 6 to 8 guests
+makes: an evening for 6 to 8 guests
 materials:
   - A cold starter, a casserole and a dessert, all made ahead
   - Bread, salad and nibbles
@@ -27,29 +27,31 @@ steps:
     length: about 15 min
     handsOn: true
     track: Kitchen
-  - id: change
-    name: Get changed and put on music
-    text: Put out the nibbles and light the candles last.
-    length: about 25 min
-    handsOn: true
   - id: casserole
     name: Put the casserole in the oven
     text: Stir in a splash of water and put its lid on.
     length: about 2 min
     handsOn: true
     track: Kitchen
+    uses: [oven at 160 °C]
   - id: heat
     name: Heat the casserole through
-    text: Heat at 180 °C (350 °F), stirring once, until it bubbles and is 74 °C in the middle.
-    length: 55 to 65 min
-    uses: [oven at 180 °C]
+    text: Heat at 160 °C (325 °F), stirring once, until it bubbles and is 74 °C in the middle.
+    length: 70 to 85 min
+    uses: [oven at 160 °C]
     track: Kitchen
     within: 0 min
+  - id: change
+    name: Get changed and put on music
+    text: Put out the nibbles and light the candles last.
+    length: about 25 min
+    handsOn: true
+    after: [casserole]
   - id: welcome
     name: Welcome the guests with drinks
     text: Take coats, fill glasses and introduce people.
     length: 40 min
-    after: [casserole, chill]
+    after: [change, chill]
   - id: starter
     name: Sit down to the starter
     text: Bring the bread and water to the table.

@@ -2,7 +2,7 @@ title: Five-a-side tournament
 otherNames: [football tournament, soccer tournament, sports tournament, tournament, round robin]
 kind: show
 tags: [sport, outdoors, half day]
-makes: 4 teams on two pitches
+makes: a tournament for 4 teams on two pitches
 materials:
   - Two pitches with anchored goals
   - Balls, bibs and whistles

@@ -2,7 +2,7 @@ title: Gala evening
 otherNames: [gala, gala dinner, charity gala, fundraiser, fundraising dinner, charity ball]
 kind: ceremony
 tags: [fundraising, formal, evening]
-makes: About 200 guests
+makes: an evening for about 200 guests
 materials:
   - The guest list, table plan and special diets
   - The host's script and an appeal film

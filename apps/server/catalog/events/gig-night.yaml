@@ -2,7 +2,7 @@ title: Gig night
 otherNames: [gig, concert, live music night, band night, live show]
 kind: show
 tags: [music, performance, evening]
-makes: A support act and a headliner
+makes: a night with a support act and a headliner
 materials:
   - PA, microphones, monitors and spare leads
   - Each act's stage plan and set list

@@ -2,7 +2,7 @@ title: Graduation ceremony
 otherNames: [graduation, commencement, degree ceremony, prize-giving]
 kind: ceremony
 tags: [school, university, formal, celebration]
-makes: About 150 graduates
+makes: a ceremony for about 150 graduates
 materials:
   - Gowns and caps
   - Certificates in calling order

@@ -2,7 +2,7 @@ title: Moving day
 otherNames: [moving house, house move, moving home, move house, removal day]
 kind: meeting
 tags: [home, moving, all day]
-makes: A two-bedroom home, moved locally with a crew
+makes: a local move of a two-bedroom home, with a crew
 materials:
   - Packed boxes, labelled by room
   - A van, blankets, straps and a trolley

@@ -2,7 +2,7 @@ title: Surprise party
 otherNames: [surprise birthday party, surprise birthday, surprise celebration]
 kind: party
 tags: [birthday, celebration, evening, home]
-makes: About 25 guests
+makes: a party for about 25 guests
 materials:
   - Decorations and a playlist
   - Buffet food, drinks and ice

@@ -2,7 +2,7 @@ title: Theatre performance
 otherNames: [theatre show, theater performance, school play, opening night, show night, stage show]
 kind: show
 tags: [theatre, performance, evening]
-makes: A play in two acts
+makes: a play in two acts
 materials:
   - The prompt book and cue sheets
   - Props and costumes, with their checklists

@@ -2,7 +2,7 @@ title: Wedding day
 otherNames: [wedding, wedding timeline, wedding day timeline, getting married]
 kind: ceremony
 tags: [wedding, celebration, all day]
-makes: About 80 guests
+makes: a day for about 80 guests
 materials:
   - Rings, vows and the marriage paperwork
   - Outfits, bouquets and buttonholes

@@ -2,7 +2,7 @@ title: Wedding reception
 otherNames: [reception, wedding breakfast, wedding party, evening reception]
 kind: party
 tags: [wedding, celebration, evening]
-makes: About 80 guests
+makes: a reception for about 80 guests
 materials:
   - The seating plan and a list of special diets
   - A microphone

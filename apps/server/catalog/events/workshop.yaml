@@ -2,7 +2,7 @@ title: Half-day workshop
 otherNames: [workshop, training session, training workshop, team workshop, seminar]
 kind: meeting
 tags: [work, training, half day]
-makes: About 16 people, with two facilitators
+makes: a workshop for about 16 people, with two facilitators
 materials:
   - Slides and a screen
   - Flip charts, markers, sticky notes and voting dots

@@ -2,9 +2,9 @@ title: Acid-base titration
 otherNames: [titration, acid base titration, neutralisation titration, titrate]
 kind: flask
 tags: [chemistry, teaching lab, school]
-makes: One rough and three accurate titres
+makes: one rough and three accurate titres
 materials:
-  - 150 ml standardised 0.100 M sodium hydroxide (irritant, so wear eye protection)
+  - 200 ml standardised 0.100 M sodium hydroxide (irritant, so wear eye protection)
   - 120 ml hydrochloric acid of unknown strength, near 0.1 M
   - Phenolphthalein indicator (flammable)
   - A 50 ml burette, stand and funnel

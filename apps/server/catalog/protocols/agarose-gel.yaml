@@ -2,7 +2,7 @@ title: Agarose gel electrophoresis
 otherNames: [agarose gel, gel electrophoresis, DNA gel, run a gel, gel, electrophoresis]
 kind: gel
 tags: [dna, molecular biology, teaching lab]
-makes: One 1% mini gel, for DNA of 0.5 to 10 kb
+makes: one 1% mini gel, for DNA of 0.5 to 10 kb
 materials:
   - 0.5 g agarose
   - 400 ml 1× TAE buffer

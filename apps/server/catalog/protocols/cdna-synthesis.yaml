@@ -33,6 +33,7 @@ steps:
     text: Give each tube 4 µl of buffer, 2 µl of DTT and 1 µl of inhibitor. Add 1 µl of enzyme to one and 1 µl of water to the control. Mix gently and spin briefly.
     length: about 4 min
     handsOn: true
+    within: 15 min
   - id: transcribe
     name: Run the reverse transcription
     text: Run 25 °C for 10 min, 37 °C for 50 min and 70 °C for 15 min, then hold at 4 °C. Engineered enzymes work hotter, so follow their own sheet.

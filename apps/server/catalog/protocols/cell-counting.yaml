@@ -2,7 +2,7 @@ title: Cell counting
 otherNames: [count cells, cell count, haemocytometer, hemocytometer, trypan blue exclusion]
 kind: microscope
 tags: [cell culture, mammalian cells, teaching lab]
-makes: A count and viability for one suspension
+makes: a count and viability for one suspension
 materials:
   - 20 µl single-cell suspension
   - 20 µl 0.4% trypan blue (a possible carcinogen, so wear gloves)

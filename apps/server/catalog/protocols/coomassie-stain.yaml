@@ -31,7 +31,7 @@ steps:
     uses: [rocker]
   - id: change
     name: Put the gel in fresh destain
-    text: Pour off the blue liquid into its bottle and add 50 ml of destain.
+    text: Pour the blue liquid into the solvent waste and add 50 ml of destain.
     length: about 2 min
     handsOn: true
   - id: destain

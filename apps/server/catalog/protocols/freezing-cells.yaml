@@ -2,7 +2,7 @@ title: Freezing cells
 otherNames: [freeze cells, freeze down cells, cell freezing, cryopreservation, cell banking]
 kind: flask
 tags: [cell culture, mammalian cells, overnight]
-makes: About 4 vials from one T75 flask
+makes: about 4 vials from one T75 flask
 materials:
   - A healthy T75 flask of adherent cells, about 80% confluent
   - 10 ml PBS, 2 ml trypsin-EDTA and 8 ml complete medium, all warm

@@ -2,7 +2,7 @@ title: Gibson assembly
 otherNames: [Gibson, Gibson cloning, isothermal assembly, HiFi assembly]
 kind: tube
 tags: [dna, cloning, molecular biology]
-makes: One 20 µl assembly and its control
+makes: one 20 µl assembly and its control
 materials:
   - Linear vector, 50 to 100 ng a reaction
   - Purified inserts whose ends overlap their neighbours by 20 to 40 bp

@@ -4,7 +4,7 @@ kind: microscope
 tags: [bacteria, staining, microbiology, microscopy, teaching lab]
 makes: 1 slide
 materials:
-  - A bacterial culture less than a day old
+  - A culture of a teaching strain of bacteria, less than a day old
   - Crystal violet (harmful, so wear gloves)
   - Gram's iodine
   - 95% ethanol (flammable)

@@ -2,7 +2,7 @@ title: H&E stain
 otherNames: [H&E, H&E staining, H and E, haematoxylin and eosin, hematoxylin and eosin]
 kind: microscope
 tags: [histology, staining, microscopy]
-makes: One rack of paraffin sections
+makes: one rack of paraffin sections
 materials:
   - Paraffin sections, 4 to 5 µm, baked onto slides
   - 4 jars of xylene (flammable and harmful, for the fume cupboard only)
@@ -74,6 +74,7 @@ steps:
     length: about 8 min
     handsOn: true
     uses: [hood]
+    within: 30 min
   - id: dry
     name: Let the H&E slides dry
     text: Leave them flat in the fume cupboard.

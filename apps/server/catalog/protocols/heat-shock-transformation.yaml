@@ -55,6 +55,7 @@ steps:
     text: Shake at 37 °C and 250 rpm while they build up their resistance.
     length: 60 min
     uses: [shaking incubator at 37 °C]
+    within: 5 min
   - id: spread
     name: Spread the cells on the plate
     text: Spread 100 µl evenly over the agar. Keep the rest at 4 °C in case colonies are few.
@@ -70,6 +71,7 @@ steps:
     text: Incubate upside down at 37 °C.
     length: 14 to 16 h
     uses: [incubator at 37 °C]
+    within: 30 min
   - id: count
     name: Check the plate for colonies
     text: Count the colonies, ignoring tiny satellites. Seal the plate and keep it at 4 °C, and autoclave the waste.

@@ -2,7 +2,7 @@ title: Pouring LB agar plates
 otherNames: [LB plates, agar plates, pour plates, pouring plates, LB agar]
 kind: plate
 tags: [bacteria, microbiology, media]
-makes: About 20 plates
+makes: about 20 plates
 materials:
   - 5 g tryptone
   - 2.5 g yeast extract

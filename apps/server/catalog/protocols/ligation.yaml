@@ -2,7 +2,7 @@ title: DNA ligation
 otherNames: [ligation, T4 ligation, ligate, sticky-end ligation]
 kind: tube
 tags: [dna, cloning, molecular biology]
-makes: One 20 µl sticky-end ligation and its control
+makes: one 20 µl sticky-end ligation and its control
 materials:
   - 100 ng cut, purified vector
   - Cut, purified insert

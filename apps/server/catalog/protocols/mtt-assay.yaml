@@ -2,7 +2,7 @@ title: MTT assay
 otherNames: [MTT, cell viability assay, cytotoxicity assay, cell proliferation assay]
 kind: plate
 tags: [cell culture, mammalian cells, assay, overnight]
-makes: One 96-well plate
+makes: one 96-well plate
 materials:
   - 7 ml adherent cells at 50,000 to 100,000 a millilitre
   - 20 ml complete medium

@@ -11,7 +11,7 @@ otherNames:
   ]
 kind: flask
 tags: [cell culture, mammalian cells]
-makes: One T75 flask of adherent cells, split 1 in 5
+makes: one T75 flask of adherent cells, split 1 in 5
 materials:
   - A T75 flask of adherent cells, 70 to 90% confluent
   - 30 ml complete medium with serum

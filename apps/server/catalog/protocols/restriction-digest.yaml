@@ -3,7 +3,7 @@ otherNames:
   [digest, restriction enzyme digest, restriction digestion, double digest, diagnostic digest]
 kind: tube
 tags: [dna, cloning, molecular biology]
-makes: One 50 µl digest
+makes: one 50 µl digest
 materials:
   - 1 µg DNA
   - 1 µl (10 to 20 units) of each restriction enzyme

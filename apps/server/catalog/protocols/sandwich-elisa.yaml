@@ -2,7 +2,7 @@ title: Sandwich ELISA
 otherNames: [ELISA, enzyme-linked immunosorbent assay, capture ELISA, cytokine ELISA]
 kind: plate
 tags: [protein, antibody, assay, immunology, overnight]
-makes: One 96-well plate
+makes: one 96-well plate
 materials:
   - A high-binding 96-well plate and plate seals
   - Matched capture and biotinylated detection antibodies

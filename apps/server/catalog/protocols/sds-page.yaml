@@ -2,7 +2,7 @@ title: SDS-PAGE
 otherNames: [SDS PAGE, protein gel, polyacrylamide gel, protein electrophoresis, SDS gel]
 kind: gel
 tags: [protein, biochemistry]
-makes: One hand-cast 10% mini gel, 1 mm thick, with 9 samples
+makes: one hand-cast 10% mini gel, 1 mm thick, with 9 samples
 materials:
   - 4 ml 30% acrylamide/bis (a neurotoxin and carcinogen, so wear gloves)
   - 2.5 ml 1.5 M Tris, pH 8.8

@@ -2,7 +2,7 @@ title: Serial dilution and plate count
 otherNames: [serial dilution, plate count, CFU count, viable count, spread plating]
 kind: plate
 tags: [bacteria, microbiology, teaching lab, overnight]
-makes: A viable count for one culture
+makes: a viable count for one culture
 materials:
   - 100 µl overnight culture of a laboratory E. coli strain
   - 7 ml sterile 0.9% saline

@@ -2,7 +2,7 @@ title: Thawing cells
 otherNames: [thaw cells, cell thawing, revive cells, cell recovery]
 kind: flask
 tags: [cell culture, mammalian cells]
-makes: One T75 flask from one vial
+makes: one T75 flask from one vial
 materials:
   - A frozen vial of about 1 to 2 million cells
   - 25 ml complete medium
@@ -32,6 +32,7 @@ steps:
     length: 1 to 2 min
     handsOn: true
     uses: [water bath at 37 °C]
+    within: 10 min
   - id: dilute
     name: Dilute the thawed cells
     text: Wipe the vial with ethanol and add its contents drop by drop to the tube of medium. Warm DMSO harms cells, so do not pause.

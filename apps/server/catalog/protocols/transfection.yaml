@@ -3,7 +3,7 @@ otherNames:
   [transfection, transfect cells, lipofection, transient transfection, Lipofectamine transfection]
 kind: plate
 tags: [cell culture, mammalian cells, dna, overnight]
-makes: One 6-well plate
+makes: one 6-well plate
 materials:
   - 3 million adherent cells in suspension, such as HEK293
   - 25 ml complete medium without antibiotics

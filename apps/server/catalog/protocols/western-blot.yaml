@@ -51,6 +51,7 @@ steps:
     text: Keep the membrane, papers and sponges under cold transfer buffer.
     length: 10 min
     track: Membrane
+    within: 0 min
   - id: stack
     name: Build the transfer sandwich
     text: From the black (negative) side, stack sponge, paper, gel, membrane, paper and sponge. Roll out every bubble and put the cassette in the tank with the ice pack and transfer buffer.

@@ -1,4 +1,4 @@
-title: 5 km interval run
+title: 5 km pace intervals
 otherNames:
   [5k intervals, 5k training, running intervals, interval run, track workout, speed session]
 kind: run

@@ -1,5 +1,5 @@
 title: Full-body stretch
-otherNames: [stretching, stretch, stretching routine, mobility routine, flexibility routine]
+otherNames: [stretching, stretches, stretching routine, mobility routine, flexibility routine]
 kind: stretch
 tags: [flexibility, recovery, beginner, home]
 makes: 1 routine from neck to calves
