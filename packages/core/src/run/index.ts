@@ -1,1 +1,10 @@
+export * from './apply-action';
+export * from './cards';
+export * from './clocks';
+export * from './observe-clock';
 export * from './schema';
+export * from './start-run';
+export * from './start-time';
+export * from './status';
+export type { StartConflict, StepState, StepStatus } from './step-status';
+export * from './summary';

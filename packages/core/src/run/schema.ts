@@ -1,6 +1,8 @@
 import { z } from 'zod';
 import { findProblems, LIMITS, scheduleSchema } from '../schedule';
 
+export const SECOND_MS = 1000;
+
 const instant = z.number().min(0).max(Date.UTC(9999, 0));
 const id = z.guid().toLowerCase();
 
@@ -20,7 +22,10 @@ const stepActionSchema = z.object({
   force: z.boolean().optional(),
 });
 
-const wholeRunActionSchema = z.object({ kind: z.enum(['pause', 'resume', 'end']), at: instant });
+export const runActionSchema = z.discriminatedUnion('kind', [
+  stepActionSchema,
+  z.object({ kind: z.enum(['pause', 'resume', 'end']), at: instant }),
+]);
 
 const runFields = z.object({
   id,
@@ -35,13 +40,13 @@ const runFields = z.object({
   /** Every step, in the order in which they get resources. */
   turns: z.array(turnSchema).max(LIMITS.steps),
   /** Every action that changed something, oldest first. */
-  actions: z.array(z.discriminatedUnion('kind', [stepActionSchema, wholeRunActionSchema])),
+  actions: z.array(runActionSchema),
 });
 
 export type Run = z.infer<typeof runFields>;
 export type Turn = z.infer<typeof turnSchema>;
 export type StepAction = z.infer<typeof stepActionSchema>;
-export type RunAction = Run['actions'][number];
+export type RunAction = z.infer<typeof runActionSchema>;
 
 function namesItsOwnSteps({ schedule, turns, actions }: Run): boolean {
   const stepIds = new Set(turns.map((turn) => turn.stepId));
