@@ -3,7 +3,7 @@ otherNames: [horiatiki, village salad, feta salad]
 kind: salad
 role: side
 tags: [greek, mediterranean, summer, no-cook, vegetarian, gluten-free]
-contains: [tomato, cucumber, bell pepper, onion, olive, dairy]
+contains: [tomato, cucumber, pepper, onion, olive, dairy]
 makes: 4 servings
 materials:
   - 500 g ripe tomatoes

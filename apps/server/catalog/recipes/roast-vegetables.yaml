@@ -3,7 +3,7 @@ otherNames: [roasted vegetables, roast veg, roasted veggies, mediterranean veget
 kind: vegetable
 role: side
 tags: [mediterranean, roast, traybake, vegetarian, vegan, dairy-free, gluten-free]
-contains: [courgette, bell pepper, aubergine, onion, tomato, garlic]
+contains: [courgette, pepper, aubergine, onion, tomato, garlic]
 makes: 4 servings
 materials:
   - 2 courgettes
