@@ -1,3 +1,4 @@
+export * from './alerts';
 export * from './compose';
 export * from './merge';
 export * from './outline';

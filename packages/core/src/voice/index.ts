@@ -1,1 +1,2 @@
-export {};
+export * from './utterance-splitter';
+export * from './voice-command';

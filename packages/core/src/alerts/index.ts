@@ -1,0 +1,2 @@
+export * from './lock-screen';
+export * from './upcoming-alerts';
