@@ -2,6 +2,7 @@ export * from './can-plan';
 export * from './explain-start';
 export * from './longest-chain';
 export * from './missed-waits';
+export * from './optimize/optimize-schedule';
 export * from './plan';
 export * from './plan-schedule';
 export * from './resource-usage';
