@@ -1,10 +1,18 @@
 import type { Mention } from './mentions';
 
-const NEW_ACTION = /\b(?:and|then|before|followed|until)\b|[,;.]/;
+const NEW_ACTION = /\b(?:and|then|before|followed|until)\b|(?<!\d)[,;.]/;
 const OFFERS_CHOICE = /\b(?:or|but|preferably|ideally|alternatively|otherwise|instead of)\b/;
 const NOT_A_CHOICE = /\bor (?:until|till|so|more|longer|less|when)\b|\bbut not\b|\([^()]*\)/g;
 
-const RULES = [isChoice, isInListOfChoices, isOtherCase, isInBrackets, isCheckpoint];
+const RULES = [
+  isChoice,
+  isInListOfChoices,
+  isOtherCase,
+  isInBrackets,
+  isCheckpoint,
+  isWarning,
+  isPulse,
+];
 
 /** Whether a length is another way to give the one before it, and so adds nothing to it. */
 export function isAlternative(mention: Mention, earlier: Mention): boolean {
@@ -23,7 +31,8 @@ function isChoice({ before }: Mention): boolean {
   const choice = OFFERS_CHOICE.exec(between);
   if (!choice) return false;
   const leadUp = between.slice(0, choice.index).replace(/[,;.] $/, '');
-  return !NEW_ACTION.test(leadUp) && !/\b(?:and|then|followed)\b/.test(between.slice(choice.index));
+  const offer = between.slice(choice.index);
+  return !NEW_ACTION.test(leadUp) && !/\b(?:and|then|followed|add)\b/.test(offer);
 }
 
 /** The middle of "overnight at 37 °C, 6 hours at 45 °C, or 2 hours at 55 °C". */
@@ -40,7 +49,8 @@ function isOtherCase({ before, after }: Mention, earlier: Mention): boolean {
 /** "90 s (2 x 45 s)", "an hour in the fridge (15 minutes in the freezer)". */
 export function isInBrackets({ before }: Mention): boolean {
   const opening = before.lastIndexOf('(');
-  return opening >= 0 && !before.includes(')') && !NEW_ACTION.test(before.slice(0, opening));
+  const isOpen = opening > before.lastIndexOf(')');
+  return isOpen && !NEW_ACTION.test(before.slice(0, opening).replace(/^\. /, ''));
 }
 
 /** "Bake 40 minutes, turning after 20 minutes", "covered for the first 10 minutes". */
@@ -48,4 +58,15 @@ function isCheckpoint({ before }: Mention): boolean {
   return (
     /\b(?:after|the first|at the)(?: about| around)?$/.test(before) && !/\bthen\b/.test(before)
   );
+}
+
+/** "Boil 10 minutes; do not boil for more than 15 minutes". */
+function isWarning({ before }: Mention): boolean {
+  return /\b(?:not|t|never)\b[^,;)]* (?:than|exceed|over|beyond|past)$/.test(before);
+}
+
+/** "Sonicate for 5 min, 30 s on and 30 s off". */
+function isPulse({ after }: Mention, earlier: Mention): boolean {
+  const onOrOff = /^(?:on|off)(?! (?!and\b)\w)\b/;
+  return onOrOff.test(after) && !onOrOff.test(earlier.after);
 }

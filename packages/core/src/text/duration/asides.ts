@@ -1,7 +1,7 @@
 import { DAY_SEC, LIMITS } from '../../schedule';
 import type { Mention } from './mentions';
 
-const ASIDES = [isFrequency, isPartOfStep, isMoment, isDescription, isStorageAdvice];
+const ASIDES = [isFrequency, isPartOfStep, isMoment, isDescription, isLightCycle, isStorageAdvice];
 
 /** Whether a length says something other than how long the step takes. */
 export function isAside(mention: Mention): boolean {
@@ -12,7 +12,8 @@ export function isAside(mention: Mention): boolean {
 function isFrequency({ before, after }: Mention): boolean {
   return (
     /\b(?:every|every other|per|intervals of|increments of)(?: about| ~)?$/.test(before) ||
-    /^(?:intervals?|increments?|apart|at a time)\b/.test(after) ||
+    /(?:ing each|° c \/)$/.test(before) ||
+    /^(?:intervals?|increments?|apart|at a time|every$)\b/.test(after) ||
     (/\bin$/.test(before) && /^(?:bursts|blasts|pulses)\b/.test(after))
   );
 }
@@ -22,6 +23,7 @@ function isPartOfStep({ before, after }: Mention): boolean {
   return (
     /\b(?:last|the final|during the|during this)$/.test(before) ||
     (/\bduring$/.test(before) && /^(?:incubation|wait|spin|rest)\b/.test(after)) ||
+    (/\badding\b(?!.*\bfor\b)/.test(before) && after.startsWith('before')) ||
     /^(?:left|remaining|to go|into|from the end)\b/.test(after)
   );
 }
@@ -38,18 +40,22 @@ function isMoment({ before, after }: Mention): boolean {
   );
 }
 
-/** "3-day-old bread", "a 12 h:12 h light cycle", "the overnight culture", "m-2 s-1". */
+/** "3-day-old bread", "the overnight culture", "Figure 2h", "m-2 s-1". */
 function isDescription({ kind, before, after }: Mention): boolean {
   if (kind === 'overnight') return /^(?:cultures?|oats)\b/.test(after);
-  const isRatio = [':', '/'].includes(after) || [':', '/'].includes(before);
+  return /^(?:old|- old|- long)\b/.test(after) || /\b(?:m -|figure|fig|fig \.)$/.test(before);
+}
+
+/** "16 h light/8 h dark", "a 12 h:12 h cycle". */
+function isLightCycle({ before, after }: Mention): boolean {
   return (
-    (isRatio && /\bcycle|\ba$/.test(`${after} ${before}`)) ||
-    /^(?:- )?(?:old|light|dark|photoperiod)\b/.test(after) ||
-    /\bm -$/.test(before)
+    /^(?:of )?(?:light\b|photoperiod|day [/:])/.test(after) ||
+    (/^(?:of )?(?:light|day)\b/.test(before) && /^(?:of )?(?:dark|night)/.test(after)) ||
+    (after === ':' && /\b(?:a|an|under)$/.test(before))
   );
 }
 
-const KEEPS = /\b(?:keeps|will (?:keep|last|stay)|stable|(?:good|fresh) for|shelf life)\b[^;]*$/;
+const KEEPS = /\b(?:keeps|will (?:keep|last|stay)|stable|(?:good|fresh) for|shelf life)\b[^;(]*$/;
 const MAY_BE_STORED = /\b(?:can|may) (?:\w+ )?be (?:stored|kept|frozen|refrigerated|held)\b/;
 const STORES = /\b(?:stor(?:e|ed|es|ing|age)|lasts?|leftovers?)\b/;
 const HOLDS_UP_TO = /\b(?:keep|refrigerate|freeze|fridge|freezer)\b.*\bup to$/;

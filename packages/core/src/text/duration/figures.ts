@@ -34,7 +34,8 @@ export function endsClause(tokens: Token[], index: number): boolean {
 function singleUnitAt(tokens: Token[], index: number): Figure | undefined {
   const number = numberAt(tokens, index);
   if (!number) return oneUnitAt(tokens, index);
-  const unit = unitAt(tokens, number.value < 1 ? skipOfAn(tokens, number.next) : number.next);
+  const next = skipGloss(tokens, number.next);
+  const unit = unitAt(tokens, number.value < 1 ? skipOfAn(tokens, next) : next);
   return unit && { sec: number.value * unit.value, unitSec: unit.value, next: unit.next };
 }
 
@@ -44,6 +45,13 @@ function oneUnitAt(tokens: Token[], index: number): Figure | undefined {
   if (!unit || unit.value === 1 || textAt(tokens, unit.next - 1).length === 1) return undefined;
   const isRate = RATE_WORDS.has(textAt(tokens, index - 1));
   return isRate ? undefined : { sec: unit.value, unitSec: unit.value, next: unit.next };
+}
+
+/** The middle of "ten (10) minutes" and "10 ± 1 min". */
+function skipGloss(tokens: Token[], index: number): number {
+  const mark = textAt(tokens, index);
+  if (mark === '±') return index + 2;
+  return mark === '(' && textAt(tokens, index + 2) === ')' ? index + 3 : index;
 }
 
 /** The middle of "a quarter of an hour" and "half a minute". */
@@ -72,7 +80,8 @@ function fractionAfter(tokens: Token[], first: Figure): Read<number> | undefined
 function sixtiethsAfter(tokens: Token[], { unitSec, next }: Figure): Read<number> | undefined {
   const digits = textAt(tokens, next);
   if (![HOUR_SEC, MINUTE_SEC].includes(unitSec) || !/^[0-5]\d$/.test(digits)) return undefined;
-  if (!isAttached(tokens, next) && !endsClause(tokens, next + 1)) return undefined;
+  const isJoined = isAttached(tokens, next) && !/^[°º˚℃]/.test(textAt(tokens, next + 1));
+  if (!isJoined && !endsClause(tokens, next + 1)) return undefined;
   return { value: (Number(digits) * unitSec) / 60, next: next + 1 };
 }
 

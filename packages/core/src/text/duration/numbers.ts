@@ -49,8 +49,9 @@ export function fractionAt(tokens: Token[], index: number): Read<number> | undef
   const second = textAt(tokens, index + 1);
   if (second === '/') {
     const [above, below] = [Number(first), Number(textAt(tokens, index + 2))];
-    // Nobody times in fifths or less: "10/15 minutes" is a range.
-    return above < below && below <= 4 ? { value: above / below, next: index + 3 } : undefined;
+    // "10/15 minutes" and "2/3 minutes" are ranges.
+    const isRange = below > 4 || (above > 1 && textAt(tokens, index + 3).startsWith('min'));
+    return above < below && !isRange ? { value: above / below, next: index + 3 } : undefined;
   }
 
   const partIndex = second === '-' ? index + 2 : index + 1;

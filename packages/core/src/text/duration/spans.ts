@@ -15,6 +15,8 @@ export type Span = {
 };
 
 const RANGE_LINKS = wordList('- to or ~ /');
+/** "Gas mark 4 - 25 minutes" is no range. */
+const NUMBERED_THINGS = wordList('step mark gas speed setting level');
 const BEFORE_BARE_NUMBER = wordList('for another further additional');
 const VAGUE_COUNTS = new Map(Object.entries({ couple: 2, few: 3, several: 4 }));
 const OVERNIGHT = [['overnight'], ['over', 'night'], ['over', '-', 'night'], ['o', '/', 'n']];
@@ -50,7 +52,9 @@ function rangeFrom(tokens: Token[], index: number, least: Figure): Span | undefi
   const mostIndex = skipRangeLink(tokens, index, least.next);
   if (!mostIndex) return undefined;
   const most = figureAt(tokens, mostIndex);
-  if (most) return most.sec > least.sec ? spanTo(most, least.sec) : undefined;
+  // "4 hours or 8 hours on low" is a choice.
+  const isChoice = textAt(tokens, least.next) === 'or';
+  if (most) return most.sec > least.sec && !isChoice ? spanTo(most, least.sec) : undefined;
   const next = skipWords(tokens, least.next, ['or', 'two']);
   return next ? spanTo({ ...least, sec: 2 * least.sec, next }, least.sec) : undefined;
 }
@@ -59,7 +63,7 @@ function rangeFrom(tokens: Token[], index: number, least: Figure): Span | undefi
 function sharedUnitRangeAt(tokens: Token[], index: number): Span | undefined {
   const least = numberAt(tokens, index);
   const mostIndex = least && skipRangeLink(tokens, index, least.next);
-  if (!least || !mostIndex) return undefined;
+  if (!least || !mostIndex || NUMBERED_THINGS.has(textAt(tokens, index - 1))) return undefined;
   const most = figureAt(tokens, mostIndex);
   if (!most) return undefined;
   const minSec = least.value * most.unitSec;

@@ -10,13 +10,20 @@ export type Token = {
 /** Something read from tokens, and the index of the first token after it. */
 export type Read<Value> = { value: Value; next: number };
 
-const TOKEN = /\d+(?:[.,]\d+)?|(?<!\S)\.\d+|[a-zA-Zµμà-öø-ÿ]+|\S/g;
+const TOKEN = /\d+(?:[.,]\d+)?|(?<!\S)\.\d+|[a-zA-Zµμà-öø-ÿ]+|''|’’|\S/g;
 
-const LOOK_ALIKES = { '-': '‐‑‒–—−', "'": '‘’′´', '"': '“”″', '/': '⁄', x: '×', '~': '≈∼' };
+const LOOK_ALIKES = {
+  '-': '‐ ‑ ‒ – — −',
+  "'": '‘ ’ ′ ´',
+  '"': "“ ” ″ '' ’’",
+  '/': '⁄',
+  '~': '≈ ∼',
+  x: '×',
+};
 
 const PLAIN_MARKS = new Map(
   Object.entries(LOOK_ALIKES).flatMap(([plain, marks]) =>
-    marks.split('').map((mark) => [mark, plain] as const)
+    marks.split(' ').map((mark) => [mark, plain] as const)
   )
 );
 

@@ -31,7 +31,7 @@ const MEANS_TIME = new Map<string, Check>([
   // "3 M NaCl", "a 400m run"
   ['m', (tokens, index) => isLowerCase(tokens, index) && !isDistance(tokens, index)],
   // "16S rRNA"
-  ['s', (tokens, index) => isLowerCase(tokens, index)],
+  ['s', (tokens, index) => isLowerCase(tokens, index) && !namesGene(tokens, index)],
   // "FeCl3·6H2O"
   ['h', (tokens, index) => isLowerCase(tokens, index) || !runsIntoFormula(tokens, index)],
   // "Figure 2d"
@@ -39,7 +39,7 @@ const MEANS_TIME = new Map<string, Check>([
   // A 10" pan
   ['"', followsFor],
   // "The 3' end"
-  ["'", (tokens, index) => AFTER_PRIME_MINUTES.test(phrase(tokens, index + 1, index + 3))],
+  ["'", isPrimeForMinutes],
 ]);
 
 /** The unit that follows a figure, as its seconds. */
@@ -61,6 +61,15 @@ function isLowerCase(tokens: Token[], index: number): boolean {
 
 function followsFor(tokens: Token[], index: number): boolean {
   return TIMED.test(phrase(tokens, index - 5, index));
+}
+
+function namesGene(tokens: Token[], index: number): boolean {
+  return /^(?:r[dr]na|ribosomal|genes?|primers?|pcr)$/.test(textAt(tokens, index + 1));
+}
+
+function isPrimeForMinutes(tokens: Token[], index: number): boolean {
+  const endsStrand = /\b5 ' (?:-|to)\W.*3$/.test(phrase(tokens, index - 20, index));
+  return !endsStrand && AFTER_PRIME_MINUTES.test(phrase(tokens, index + 1, index + 3));
 }
 
 function isDistance(tokens: Token[], index: number): boolean {

@@ -1,0 +1,76 @@
+import { readDuration } from '../duration/read-duration';
+import { startsSentence, startsWithAction, wordsOf } from './actions';
+import { sectionTitled } from './headings';
+import type { Line } from './lines';
+
+const AMOUNT = /^[\d½¼¾⅓⅔]/;
+const MEASURED =
+  /^[\d½¼¾⅓⅔][\d½¼¾⅓⅔ ./-]{0,9}(?:[mkµμu]?g|[mcdµμu]?l|oz|lbs?|cups?|tsp|tbsp|\w+spoons?|grams?|ounces?|pounds?|cloves?|cans?|tins?)\b/i;
+/** "Cream cheese" and "Wash buffer, ice cold" start like actions, but are shorter than this. */
+const FEWEST_INSTRUCTION_WORDS = 5;
+
+/** Takes lists of ingredients or materials out of a text, as lines for the schedule's notes. */
+export function separateMaterials(lines: Line[]): { materials: string[]; method: Line[] } {
+  const listed = new Set([...untitledList(lines), ...titledLists(lines)]);
+  return {
+    materials: lines.filter((line) => listed.has(line)).map(asNote),
+    method: lines.filter((line) => !listed.has(line)),
+  };
+}
+
+function asNote({ kind, text }: Line): string {
+  return kind !== 'heading' && (kind !== 'plain' || AMOUNT.test(text)) ? `• ${text}` : text;
+}
+
+/** From "Ingredients" to the next title or instruction, with any introduction above the first. */
+function titledLists(lines: Line[]): Line[] {
+  const listed: Line[] = [];
+  const firstInstruction = lines.findIndex(isDirection);
+  let listEnd = 0;
+  for (const [index, line] of lines.entries()) {
+    if (index < listEnd || sectionOf(line) !== 'materials') continue;
+    const from = index < firstInstruction ? listEnd : index;
+    listEnd = endOfList(lines, index + 1);
+    listed.push(...lines.slice(from, listEnd));
+  }
+  return listed;
+}
+
+/** Measured amounts above the first instruction need no title to be known for what they are. */
+function untitledList(lines: Line[]): Line[] {
+  const opening = lines.slice(0, endOfList(lines, 0));
+  const measured = opening.filter((line) => MEASURED.test(line.text));
+  return measured.length >= 2 ? opening : [];
+}
+
+function endOfList(lines: Line[], from: number): number {
+  let end = from;
+  for (let index = from; index < lines.length; index += 1) {
+    const line = lines[index];
+    if (!line || sectionOf(line) || isInstruction(line)) break;
+    // A heading with no item under it belongs to the steps that follow.
+    if (line.kind !== 'heading') end = index + 1;
+  }
+  return end;
+}
+
+/** Also of "Ingredients: flour, water, salt". */
+function sectionOf({ text }: Line): ReturnType<typeof sectionTitled> {
+  const [label = ''] = text.slice(0, 80).split(':', 1);
+  return sectionTitled(label);
+}
+
+function isDirection({ kind, text }: Line): boolean {
+  if (kind === 'heading' || !startsWithAction(text)) return false;
+  if (kind === 'numbered' || /[.!]$/.test(text)) return true;
+  const words = wordsOf(text);
+  const saysPurpose = /^(?:\S+ ){1,4}(?:to taste|to serve|for \w+ing)\b/.test(text);
+  return !saysPurpose && (words.includes('the') || words.length >= FEWEST_INSTRUCTION_WORDS);
+}
+
+function isInstruction(line: Line): boolean {
+  const { kind, text } = line;
+  if (kind === 'heading' || AMOUNT.test(text)) return false;
+  if (startsWithAction(text)) return isDirection(line) || readDuration(text) !== undefined;
+  return startsSentence(text) && kind !== 'bullet';
+}
