@@ -1,0 +1,66 @@
+import { fonts, radii, spacing, touchTargets, typeScale } from '@meanwhile/design-tokens';
+import Check from 'lucide-react-native/icons/check';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import ChevronUp from 'lucide-react-native/icons/chevron-up';
+import { type ReactNode, useState } from 'react';
+import DropDownPicker from 'react-native-dropdown-picker';
+import { useTheme } from '../theme/use-theme';
+import { Field } from './Field';
+import { Icon } from './Icon';
+import type { Option } from './option';
+
+const Opener = (): ReactNode => <Icon icon={ChevronDown} tone="muted" />;
+const Closer = (): ReactNode => <Icon icon={ChevronUp} tone="muted" />;
+const Tick = (): ReactNode => <Icon icon={Check} tone="primary" />;
+
+type Props<Value> = {
+  label: string;
+  options: Option<Value>[];
+  value: Value;
+  onChange: (value: Value) => void;
+};
+
+export function Dropdown<Value extends string>({
+  label,
+  options,
+  value,
+  onChange,
+}: Props<Value>): ReactNode {
+  const { colors } = useTheme();
+  const [open, setOpen] = useState(false);
+  const chosen = options.find((option) => option.value === value);
+  const frame = {
+    backgroundColor: colors.well,
+    borderColor: colors.line,
+    borderRadius: radii.field,
+  };
+
+  return (
+    <Field label={label}>
+      <DropDownPicker
+        props={{
+          role: 'button',
+          'aria-label': `${label}: ${chosen?.label ?? ''}`,
+          'aria-expanded': open,
+        }}
+        itemProps={{ role: 'menuitem' }}
+        items={options}
+        value={value}
+        setValue={(choose) => onChange(choose(value))}
+        open={open}
+        setOpen={setOpen}
+        listMode="SCROLLVIEW"
+        dropDownDirection="BOTTOM"
+        scrollViewProps={{ nestedScrollEnabled: true, keyboardShouldPersistTaps: 'handled' }}
+        style={[frame, { minHeight: touchTargets.touch, paddingHorizontal: spacing.md }]}
+        // In the flow of the form, so that no scroll view or sheet can clip the list.
+        dropDownContainerStyle={[frame, { position: 'relative', top: 0 }]}
+        listItemContainerStyle={{ height: touchTargets.touch, paddingHorizontal: spacing.md }}
+        textStyle={{ ...typeScale.body, fontFamily: fonts.regular, color: colors.ink }}
+        ArrowDownIconComponent={Opener}
+        ArrowUpIconComponent={Closer}
+        TickIconComponent={Tick}
+      />
+    </Field>
+  );
+}
