@@ -1,0 +1,37 @@
+import { DarkTheme, DefaultTheme, Stack, ThemeProvider } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+import { setBackgroundColorAsync } from 'expo-system-ui';
+import { type ReactNode, useEffect } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { OverlayHost } from '../../components/overlays/OverlayHost';
+import { useRuntime } from '../../runtime/use-runtime';
+import { useTheme } from '../../theme/use-theme';
+import { CrashedScreen } from './CrashedScreen';
+import { useLaunch } from './use-launch';
+import { WriteFailureBanner } from './WriteFailureBanner';
+
+export function RootLayout(): ReactNode {
+  const { overlays } = useRuntime();
+  const { colors, scheme } = useTheme();
+  const launched = useLaunch();
+
+  useEffect(() => {
+    void setBackgroundColorAsync(colors.groundTop);
+  }, [colors]);
+
+  if (!launched) return null;
+  return (
+    <GestureHandlerRootView>
+      <ThemeProvider value={scheme === 'dark' ? DarkTheme : DefaultTheme}>
+        <StatusBar style="auto" />
+        <OverlayHost overlays={overlays}>
+          <Stack
+            screenOptions={{ headerShown: false }}
+            unstable_screenErrorBoundary={CrashedScreen}
+          />
+          <WriteFailureBanner />
+        </OverlayHost>
+      </ThemeProvider>
+    </GestureHandlerRootView>
+  );
+}

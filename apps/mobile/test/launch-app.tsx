@@ -1,0 +1,76 @@
+import { join } from 'node:path';
+import type { Schedule } from '@meanwhile/core';
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
+import { renderRouter } from 'expo-router/testing-library';
+import { Dimensions } from 'react-native';
+import { createRuntime, type Runtime } from '../src/runtime/create-runtime';
+import { RuntimeContext } from '../src/runtime/use-runtime';
+import { createFakeServices, type FakeServices } from './fake-services';
+
+export const PHONE = { width: 390, height: 844 };
+export const TABLET = { width: 1180, height: 820 };
+export const LAUNCH_AT = Date.parse('2027-03-01T17:00:00Z');
+
+type Options = {
+  url?: string;
+  schedules?: Schedule[];
+  /** Hand in an earlier launch's services to start again with what it stored. */
+  services?: FakeServices;
+  window?: { width: number; height: number };
+  now?: number;
+  /** Runs before the first screen is drawn. */
+  prepare?: (runtime: Runtime) => unknown;
+};
+
+/** The whole app on fake services and a fake clock. */
+export async function launchApp({
+  url = '/',
+  schedules = [],
+  services = createFakeServices(),
+  window = PHONE,
+  now = LAUNCH_AT,
+  prepare,
+}: Options = {}) {
+  jest.useFakeTimers({ now });
+  Dimensions.set({ window: { ...window, scale: 2, fontScale: 1 } });
+
+  const runtime = createRuntime(services);
+  await runtime.loaded;
+  await Promise.all(schedules.map((schedule) => runtime.library.save(schedule)));
+  await prepare?.(runtime);
+
+  const app = renderRouter(join(__dirname, '../app'), {
+    initialUrl: url,
+    wrapper: ({ children }) => <RuntimeContext value={runtime}>{children}</RuntimeContext>,
+  });
+  await settle();
+
+  function kill() {
+    app.unmount();
+    jest.clearAllTimers();
+  }
+
+  return { runtime, services, pathname: () => app.getPathname(), kill };
+}
+
+/** Lets promises and due timers run, and the screen catch up with them. */
+export const settle = (ms = 0) => act(() => jest.advanceTimersByTimeAsync(ms));
+
+/** Moves the clock on in one jump, and lets it tick once. */
+export async function passMinutes(minutes: number) {
+  jest.setSystemTime(Date.now() + minutes * 60_000 - 1000);
+  await settle(1000);
+}
+
+export async function press(name: string | RegExp, role = 'button', scope = screen) {
+  fireEvent.press(scope.getByRole(role, { name }));
+  await settle();
+}
+
+export const answerDialog = (name: string) =>
+  press(name, 'button', within(screen.getByTestId('dialog')));
+
+export async function typeInto(label: string, text: string) {
+  fireEvent.changeText(screen.getByLabelText(label), text);
+  await settle();
+}

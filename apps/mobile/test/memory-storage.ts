@@ -1,0 +1,17 @@
+/** Set `full` to make writes fail. */
+export function createMemoryStorage(contents: Record<string, string> = {}) {
+  const values = new Map(Object.entries(contents));
+  const storage = {
+    full: false,
+    getAllKeys: async () => [...values.keys()],
+    getItem: async (key: string) => values.get(key) ?? null,
+    async setItem(key: string, value: string) {
+      if (storage.full) throw new Error('The disk is full');
+      values.set(key, value);
+    },
+    async removeItem(key: string) {
+      values.delete(key);
+    },
+  };
+  return storage;
+}
