@@ -1,0 +1,31 @@
+import type { Entry } from './entry';
+import { isSpellingOf, keywords } from './words';
+
+export type FindByName = (name: string) => Entry | undefined;
+
+/**
+ * Finds the entry that a whole name means, by its title or another of its names, misspelt or not.
+ * Part of a name finds nothing: "chicken" could be any of a dozen dishes.
+ */
+export function createNameLookup(entries: Entry[]): FindByName {
+  const names = [
+    ...entries.map((entry) => ({ entry, words: keywords(entry.title) })),
+    ...entries.flatMap((entry) =>
+      entry.otherNames.map((name) => ({ entry, words: keywords(name) }))
+    ),
+  ];
+  // Reversed, so that a title wins over the same words as another entry's other name.
+  const byLetters = new Map(names.toReversed().map(({ entry, words }) => [words.join(''), entry]));
+
+  return (name) => {
+    const typed = keywords(name);
+    return byLetters.get(typed.join('')) ?? names.find(({ words }) => spells(typed, words))?.entry;
+  };
+}
+
+function spells(typed: string[], words: string[]): boolean {
+  return (
+    typed.length === words.length &&
+    typed.every((word, index) => isSpellingOf(word, words[index] ?? ''))
+  );
+}

@@ -1,0 +1,62 @@
+import { buildEntry } from '../../test/build-entry';
+import { createSearch } from './search';
+
+const search = createSearch([
+  buildEntry({ title: 'Tuna pasta bake', contains: ['fish', 'gluten'] }),
+  buildEntry({ title: 'Lasagne', tags: ['italian', 'pasta'], contains: ['beef', 'gluten'] }),
+  buildEntry({ title: 'Aubergine parmigiana', otherNames: ['eggplant parmesan'] }),
+  buildEntry({ title: 'Crêpes', kind: 'pancake' }),
+  buildEntry({ title: 'Chicken curry', tags: ['gluten-free'] }),
+  buildEntry({ title: 'Green curry', otherNames: ['curry'], contains: ['chicken'] }),
+]);
+
+const titles = (query: string) => search(query).map(({ title }) => title);
+
+test('an empty query lists every entry by title', () => {
+  expect(titles('')).toEqual([
+    'Aubergine parmigiana',
+    'Chicken curry',
+    'Crêpes',
+    'Green curry',
+    'Lasagne',
+    'Tuna pasta bake',
+  ]);
+});
+
+test.each([
+  ['case and accents', 'CREPES', 'Crêpes'],
+  ['a misspelling', 'lasange', 'Lasagne'],
+  ['another name', 'eggplant', 'Aubergine parmigiana'],
+  ['a half-typed word', 'auber', 'Aubergine parmigiana'],
+  ['the order of words', 'bake tuna', 'Tuna pasta bake'],
+])('search forgives %s', (_case, query, title) => {
+  expect(titles(query)).toEqual([title]);
+});
+
+test('an entry is found by its kind', () => {
+  expect(titles('pancakes')).toEqual(['Crêpes']);
+});
+
+test('a word in a title outranks the same word in a tag', () => {
+  expect(titles('pasta')).toEqual(['Tuna pasta bake', 'Lasagne']);
+});
+
+test('the entry that the whole query names comes first', () => {
+  expect(titles('curry')).toEqual(['Green curry', 'Chicken curry']);
+});
+
+test('each further word narrows the results', () => {
+  expect(titles('pasta with beef')).toEqual(['Lasagne']);
+});
+
+test('a diet is found with or without its hyphen', () => {
+  expect(titles('gluten free')).toEqual(['Chicken curry']);
+});
+
+test('a dish is not found by what it is free of', () => {
+  expect(titles('gluten')).toEqual(['Lasagne', 'Tuna pasta bake']);
+});
+
+test.each(['xylophone', '.*', '🍝'])('"%s" finds nothing', (query) => {
+  expect(titles(query)).toEqual([]);
+});
