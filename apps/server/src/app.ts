@@ -1,11 +1,16 @@
 import { LIMITS } from '@meanwhile/core';
 import express, { type Express, type RequestHandler } from 'express';
 import helmet from 'helmet';
+import { accountRoutes } from './account/routes';
+import { authRoutes } from './auth/routes';
 import { healthRoutes } from './http/health-routes';
 import { logRequests } from './http/log-requests';
 import { Refusal } from './http/refusal';
 import { replyToErrors } from './http/reply-to-errors';
+import { scheduleRoutes } from './schedules/routes';
 import type { Services } from './services';
+import { associationRoutes } from './sharing/association-routes';
+import { sharingRoutes } from './sharing/routes';
 
 /** Room for the largest schedule, and for a run of it. */
 const MAX_BODY_BYTES = 2 * LIMITS.bytes;
@@ -24,11 +29,16 @@ export function createApp(services: Services): Express {
   app.set('trust proxy', services.settings.TRUSTED_PROXIES);
 
   app.use(logRequests(services.log));
-  app.use(helmet());
+  app.use(helmet({ contentSecurityPolicy: { directives: { scriptSrc: "'none'" } } }));
   app.use(forbidCaching);
   app.use(express.json({ limit: MAX_BODY_BYTES }));
 
   app.use(healthRoutes(services));
+  app.use(authRoutes(services));
+  app.use(accountRoutes(services));
+  app.use(scheduleRoutes(services));
+  app.use(sharingRoutes(services));
+  app.use(associationRoutes(services));
 
   app.use(refuseUnknownRoute);
   app.use(replyToErrors(services.log));

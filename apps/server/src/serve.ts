@@ -6,24 +6,26 @@ import type { Services } from './services';
 const CLEAN_UP_EVERY_MS = 60 * 60 * 1000;
 const SHUTDOWN_GRACE_MS = 10_000;
 
-/** Listens until SIGINT or SIGTERM, then lets requests finish and closes the database. */
+/** Resolves once it listens. On SIGINT or SIGTERM it lets requests finish, then lets go of all. */
 export async function serve(app: RequestListener, services: Services): Promise<void> {
   const { settings, log, database } = services;
-  const stopAsked = new Promise((resolve) => process.on('SIGINT', resolve).on('SIGTERM', resolve));
-
   const server = createServer(app);
   await once(server.listen(settings.PORT), 'listening');
-  log.info({ address: server.address() }, 'Listening');
 
   const cleanUp = setInterval(() => {
     deleteExpiredRows(database).catch((err: unknown) => log.warn({ err }, 'Clean-up failed'));
   }, CLEAN_UP_EVERY_MS);
 
-  await stopAsked;
-  clearInterval(cleanUp);
-  await closeServer(server);
-  await database.end();
-  log.info('Stopped');
+  // A promise, because the signal can come twice: from the terminal, and passed on by npm.
+  const signalled = new Promise((resolve) => process.on('SIGINT', resolve).on('SIGTERM', resolve));
+  void signalled.then(async () => {
+    clearInterval(cleanUp);
+    await closeServer(server);
+    await database.end();
+    log.info('Stopped');
+  });
+
+  log.info({ address: server.address() }, 'Listening');
 }
 
 export async function closeServer(server: Server): Promise<void> {

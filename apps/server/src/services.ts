@@ -1,5 +1,8 @@
 import type { Pool } from 'pg';
 import type { Logger } from 'pino';
+import { appleProvider } from './auth/identity/apple';
+import { googleProvider } from './auth/identity/google';
+import type { IdentityProviders } from './auth/identity/provider';
 import { type SendMail, smtpMailer } from './auth/mailer';
 import { createPool } from './database/pool';
 import type { Settings } from './settings';
@@ -10,6 +13,7 @@ export type Services = {
   log: Logger;
   database: Pool;
   sendMail: SendMail;
+  identityProviders: IdentityProviders;
 };
 
 export function createServices(settings: Settings, log: Logger): Services {
@@ -18,5 +22,6 @@ export function createServices(settings: Settings, log: Logger): Services {
     log,
     database: createPool(settings.DATABASE_URL, log),
     sendMail: smtpMailer(settings),
+    identityProviders: { google: googleProvider(settings), apple: appleProvider(settings) },
   };
 }

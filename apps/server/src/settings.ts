@@ -3,6 +3,8 @@ import { z } from 'zod';
 /** The app's bundle id on iOS, and its package on Android. */
 export const APP_ID = 'app.meanwhile.mobile';
 
+export const DEFAULT_PORT = 4000;
+
 const list = z
   .string()
   .transform((text) => text.split(/[\s,]+/).filter(Boolean))
@@ -10,12 +12,12 @@ const list = z
 
 const settingsSchema = z
   .object({
-    DATABASE_URL: z.string().regex(/^postgres(ql)?:\/\//, 'Expected a postgres:// address'),
+    DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/ }),
     SMTP_URL: z.url({ protocol: /^smtps?$/ }),
     MAIL_FROM: z.string().includes('@'),
     PUBLIC_URL: z.url({ protocol: /^https?$/ }).transform((url) => url.replace(/\/$/, '')),
     APP_SECRET: z.string().min(32),
-    PORT: z.coerce.number().int().min(0).max(65_535).default(4000),
+    PORT: z.coerce.number().int().min(0).max(65_535).default(DEFAULT_PORT),
     // With none trusted, a caller can't dodge the limits per IP by sending X-Forwarded-For.
     TRUSTED_PROXIES: z.coerce.number().int().min(0).default(0),
     GOOGLE_CLIENT_IDS: list,

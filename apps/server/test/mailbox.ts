@@ -29,6 +29,7 @@ export async function startMailbox() {
     url: `smtp://${await listen(smtp.server)}`,
     messagesTo,
     lastCodeFor,
+    onNextConnection: (listener: () => void) => smtp.server.once('connection', listener),
     stop: () => new Promise<void>((resolve) => smtp.close(resolve)),
   };
 }

@@ -50,7 +50,12 @@ export const identitySignInRequestSchema = z.object({
   /** Random, and new for each sign-in. The provider is given its SHA-256 in lower-case hex. */
   nonce: z.string().min(1).max(200),
   /** Apple tells the name to the phone only, and only once. */
-  displayName: z.string().max(200).optional(),
+  displayName: z
+    .string()
+    .overwrite((name) => name.replace(/\p{Cc}/gu, ''))
+    .trim()
+    .max(200)
+    .optional(),
   /** Apple's, which lets the server revoke the sign-in when the account is deleted. */
   authorizationCode: z.string().max(2048).optional(),
   /** After `emailCodeNeeded`: have a code mailed, then repeat the request with it. */

@@ -2,5 +2,6 @@ export * from './account';
 export * from './auth';
 export * from './catalog';
 export * from './error';
+export * from './rights';
 export * from './schedules';
 export * from './sharing';

@@ -1,4 +1,5 @@
-import type { Request, RequestHandler } from 'express';
+import type { IncomingMessage } from 'node:http';
+import type { NextFunction, Response } from 'express';
 import type { Queryable } from '../database/pool';
 import { Refusal } from '../http/refusal';
 import { resumeSession } from './sessions';
@@ -12,8 +13,11 @@ declare global {
   }
 }
 
+// Express's own handler type would hide the types of a route's parameters.
+type Guard = (request: IncomingMessage, response: Response, next: NextFunction) => Promise<void>;
+
 /** Refuses guests, and leaves the caller's id in `response.locals.userId`. */
-export function requireSignIn(database: Queryable): RequestHandler {
+export function requireSignIn(database: Queryable): Guard {
   return async (request, response, next) => {
     const token = bearerToken(request);
     const userId = token && (await resumeSession(database, token));
@@ -23,6 +27,6 @@ export function requireSignIn(database: Queryable): RequestHandler {
   };
 }
 
-export function bearerToken(request: Request): string | undefined {
-  return request.get('Authorization')?.match(/^Bearer +(\S+)$/i)?.[1];
+export function bearerToken(request: IncomingMessage): string | undefined {
+  return request.headers.authorization?.match(/^Bearer +(\S+)$/i)?.[1];
 }

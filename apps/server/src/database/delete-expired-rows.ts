@@ -4,5 +4,6 @@ import type { Queryable } from './pool';
 export async function deleteExpiredRows(database: Queryable): Promise<void> {
   await database.query('delete from sessions where expires_at < now()');
   await database.query('delete from email_codes where expires_at < now()');
+  await database.query('delete from mutations where expires_at < now()');
   await database.query('delete from rate_limits where expire < epoch_ms(now())');
 }
