@@ -3,6 +3,7 @@ import express, { type Express, type RequestHandler } from 'express';
 import helmet from 'helmet';
 import { accountRoutes } from './account/routes';
 import { authRoutes } from './auth/routes';
+import { catalogRoutes } from './catalog/routes';
 import { healthRoutes } from './http/health-routes';
 import { logRequests } from './http/log-requests';
 import { Refusal } from './http/refusal';
@@ -39,6 +40,7 @@ export function createApp(services: Services): Express {
   app.use(scheduleRoutes(services));
   app.use(sharingRoutes(services));
   app.use(associationRoutes(services));
+  app.use(catalogRoutes(services));
 
   app.use(refuseUnknownRoute);
   app.use(replyToErrors(services.log));

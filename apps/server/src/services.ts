@@ -4,6 +4,8 @@ import { appleProvider } from './auth/identity/apple';
 import { googleProvider } from './auth/identity/google';
 import type { IdentityProviders } from './auth/identity/provider';
 import { type SendMail, smtpMailer } from './auth/mailer';
+import type { Entry } from './catalog/entry';
+import { loadEntries } from './catalog/load-entries';
 import { createPool } from './database/pool';
 import type { Settings } from './settings';
 
@@ -14,6 +16,7 @@ export type Services = {
   database: Pool;
   sendMail: SendMail;
   identityProviders: IdentityProviders;
+  catalog: Entry[];
 };
 
 export function createServices(settings: Settings, log: Logger): Services {
@@ -23,5 +26,6 @@ export function createServices(settings: Settings, log: Logger): Services {
     database: createPool(settings.DATABASE_URL, log),
     sendMail: smtpMailer(settings),
     identityProviders: { google: googleProvider(settings), apple: appleProvider(settings) },
+    catalog: loadEntries(),
   };
 }

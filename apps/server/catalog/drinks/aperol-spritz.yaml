@@ -2,7 +2,7 @@ title: Aperol spritz
 otherNames: [spritz, spritz veneziano]
 kind: wine
 role: drink
-tags: [italian, aperitif, summer, dairy-free]
+tags: [cocktail, italian, aperitif, summer, dairy-free]
 contains: [alcohol, orange]
 makes: 2 glasses
 materials:

@@ -2,7 +2,7 @@ title: Bloody Mary
 otherNames: [bloody marys, vodka and tomato juice]
 kind: highball
 role: drink
-tags: [american, brunch, spicy, dairy-free]
+tags: [cocktail, american, brunch, spicy, dairy-free]
 contains: [alcohol, tomato, celery, lemon, fish, gluten]
 makes: 2 glasses
 materials:

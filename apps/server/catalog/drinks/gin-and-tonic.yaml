@@ -2,7 +2,7 @@ title: Gin and tonic
 otherNames: [g&t, g and t, gin tonic]
 kind: highball
 role: drink
-tags: [british, aperitif, summer, vegetarian, vegan, dairy-free]
+tags: [cocktail, british, aperitif, summer, vegetarian, vegan, dairy-free]
 contains: [alcohol, lime]
 makes: 2 glasses
 materials:

@@ -2,7 +2,7 @@ title: Mimosa
 otherNames: [mimosas, buck's fizz, champagne and orange juice]
 kind: wine
 role: drink
-tags: [brunch, christmas, celebration, gluten-free, dairy-free]
+tags: [cocktail, brunch, christmas, celebration, gluten-free, dairy-free]
 contains: [alcohol, orange]
 makes: 6 glasses
 materials:

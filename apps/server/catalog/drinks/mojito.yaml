@@ -2,7 +2,7 @@ title: Mojito
 otherNames: [mojitos, rum mojito]
 kind: highball
 role: drink
-tags: [cuban, summer, party, vegetarian, vegan, dairy-free, gluten-free]
+tags: [cocktail, cuban, summer, party, vegetarian, vegan, dairy-free, gluten-free]
 contains: [alcohol, lime, mint]
 makes: 2 glasses
 materials:

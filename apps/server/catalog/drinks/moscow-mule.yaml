@@ -2,7 +2,7 @@ title: Moscow mule
 otherNames: [vodka mule, vodka and ginger beer]
 kind: highball
 role: drink
-tags: [american, party, vegetarian, vegan, dairy-free]
+tags: [cocktail, american, party, vegetarian, vegan, dairy-free]
 contains: [alcohol, ginger, lime]
 makes: 1 mug
 materials:

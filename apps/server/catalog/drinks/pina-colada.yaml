@@ -2,7 +2,7 @@ title: Piña colada
 otherNames: [frozen pina colada, colada]
 kind: highball
 role: drink
-tags: [caribbean, summer, party, blended, vegetarian, vegan, dairy-free, gluten-free]
+tags: [cocktail, caribbean, summer, party, blended, vegetarian, vegan, dairy-free, gluten-free]
 contains: [alcohol, pineapple, coconut, lime]
 makes: 2 glasses
 materials:

@@ -2,7 +2,7 @@ title: Virgin mojito
 otherNames: [nojito, mojito mocktail, mocktail, lime and mint cooler]
 kind: highball
 role: drink
-tags: [summer, party, alcohol-free, vegetarian, vegan, dairy-free, gluten-free]
+tags: [cocktail, summer, party, alcohol-free, vegetarian, vegan, dairy-free, gluten-free]
 contains: [lime, mint, apple]
 makes: 4 glasses
 materials:

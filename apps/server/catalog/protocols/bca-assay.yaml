@@ -1,6 +1,6 @@
 title: BCA protein assay
 otherNames: [BCA, BCA assay, bicinchoninic acid assay, protein quantification, protein assay]
-kind: plate
+kind: microplate
 tags: [protein, assay, biochemistry]
 makes: 8 standards and up to 24 samples, in triplicate
 materials:

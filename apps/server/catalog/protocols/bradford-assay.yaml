@@ -1,6 +1,6 @@
 title: Bradford assay
 otherNames: [Bradford, Bradford protein assay, dye-binding assay]
-kind: plate
+kind: microplate
 tags: [protein, assay, biochemistry, teaching lab]
 makes: 6 standards and up to 10 samples, in triplicate
 materials:

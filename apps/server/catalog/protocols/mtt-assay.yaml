@@ -1,6 +1,6 @@
 title: MTT assay
 otherNames: [MTT, cell viability assay, cytotoxicity assay, cell proliferation assay]
-kind: plate
+kind: microplate
 tags: [cell culture, mammalian cells, assay, overnight]
 makes: one 96-well plate
 materials:

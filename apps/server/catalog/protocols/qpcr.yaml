@@ -1,6 +1,6 @@
 title: qPCR
 otherNames: [quantitative PCR, real-time PCR, RT-qPCR, qRT-PCR, SYBR Green qPCR]
-kind: plate
+kind: microplate
 tags: [dna, rna, gene expression, molecular biology]
 makes: '48 wells of 20 µl: 2 genes, 6 samples and 2 controls, in triplicate'
 materials:

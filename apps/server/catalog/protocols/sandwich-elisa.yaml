@@ -1,6 +1,6 @@
 title: Sandwich ELISA
 otherNames: [ELISA, enzyme-linked immunosorbent assay, capture ELISA, cytokine ELISA]
-kind: plate
+kind: microplate
 tags: [protein, antibody, assay, immunology, overnight]
 makes: one 96-well plate
 materials:

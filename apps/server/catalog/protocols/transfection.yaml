@@ -1,7 +1,7 @@
 title: Lipid transfection
 otherNames:
   [transfection, transfect cells, lipofection, transient transfection, Lipofectamine transfection]
-kind: plate
+kind: microplate
 tags: [cell culture, mammalian cells, dna, overnight]
 makes: one 6-well plate
 materials:

@@ -6,7 +6,8 @@ import { z } from 'zod';
 import { type Entry, entrySchema, SECTIONS } from './entry';
 import { linkFaults } from './link-faults';
 
-export const CATALOG_FOLDER = fileURLToPath(new URL('../../catalog', import.meta.url));
+const CATALOG_FOLDER = fileURLToPath(new URL('../../catalog', import.meta.url));
+export const PICTURES_FOLDER = join(CATALOG_FOLDER, 'pictures');
 
 /** Reads every data file, and throws at the first faulty one. */
 export function loadEntries(): Entry[] {

@@ -60,3 +60,9 @@ test('a dish is not found by what it is free of', () => {
 test.each(['xylophone', '.*', '🍝'])('"%s" finds nothing', (query) => {
   expect(titles(query)).toEqual([]);
 });
+
+test('a query gives its best 80 matches at most', () => {
+  const soups = Array.from({ length: 81 }, (_, index) => buildEntry({ title: `Soup ${index}` }));
+
+  expect(createSearch(soups)('soup')).toHaveLength(80);
+});

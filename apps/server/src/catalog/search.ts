@@ -19,6 +19,9 @@ const FIELDS: { weight: number; texts: (entry: Entry) => string[] }[] = [
 /** The share of its weight that a word earns when it is half typed or misspelt. */
 const INEXACT_SHARE = 0.5;
 
+/** Each match is sent whole, and a query of one letter matches most of a tab. */
+const MAX_MATCHES = 80;
+
 /** Finds the entries that have every word of a query, best first. An empty query lists them all. */
 export function createSearch(entries: Entry[]): Search {
   const byTitle = entries.toSorted((a, b) => a.title.localeCompare(b.title, 'en'));
@@ -37,7 +40,7 @@ export function createSearch(entries: Entry[]): Search {
       .sort((a, b) => score(b) - score(a));
 
     const named = findByName(query);
-    return named ? [...new Set([named, ...found])] : found;
+    return [...new Set(named ? [named, ...found] : found)].slice(0, MAX_MATCHES);
   };
 }
 
