@@ -47,10 +47,10 @@ export function waitReason(status: RunStatus, upNext: StepStatus): WaitReason {
   const { state, heldBack, conflicts, startAt: untilAt } = upNext;
   if (state === 'waiting') {
     const [last] = awaitedSteps(status, upNext.step).sort((a, b) => b.endAt - a.endAt);
-    if (!last) return { kind: untilAt > status.startedAt ? 'heldBack' : 'runStart', untilAt };
-    return { kind: 'dependency', untilAt: last.endAt, step: last.step };
+    if (last) return { kind: 'dependency', untilAt: last.endAt, step: last.step };
   }
   if (heldBack) return { kind: 'heldBack', untilAt };
+  if (conflicts.length === 0) return { kind: 'runStart', untilAt };
 
   const lag = conflicts.find((conflict) => conflict.kind === 'lag');
   const resources = conflicts.flatMap((each) => (each.kind === 'resource' ? each.resource : []));

@@ -31,9 +31,9 @@ export type StepStatus = {
   /** A manual step that lacks nothing but its tap. */
   mayStart: boolean;
   startedByHand: boolean;
-  /** A ready step that is kept so that it ends on time. Start overrides this without `force`. */
+  /** Kept waiting so that it ends on time. Start overrides this without `force`. */
   heldBack: boolean;
-  /** For a ready step, why Start needs `force`. */
+  /** Why Start needs `force`, once the step's dependencies are over. */
   conflicts: StartConflict[];
 };
 
@@ -42,8 +42,9 @@ export function stepStatus(replay: Replay, live: LiveStep): StepStatus {
   const { timerMs, originAt, at } = replay;
   const state = stepState(live, timerMs);
   const isRunning = state === 'running';
-  const heldBack = state === 'ready' && isHeld(live, timerMs);
-  const conflicts = state === 'ready' ? startConflicts(replay, live) : [];
+  const isNext = state === 'ready' || (state === 'waiting' && live.openDependencies === 0);
+  const heldBack = isNext && isHeld(live, timerMs);
+  const conflicts = isNext ? startConflicts(replay, live) : [];
   const mayStart = state === 'ready' && !heldBack && conflicts.length === 0;
   const dueMs = isRunning ? live.dueMs : (live.offeredMs ?? timerMs);
   return {
@@ -79,7 +80,7 @@ function startConflicts(replay: Replay, live: LiveStep): StartConflict[] {
   const conflicts = live.claims
     .filter((claim) => claim.state === 'waiting')
     .map((claim) => resourceConflict(replay, claim));
-  if (live.lagOverMs <= replay.timerMs) return conflicts;
+  if (live.lagOverMs <= Math.max(replay.timerMs, 0)) return conflicts;
   return [{ kind: 'lag', untilAt: replay.originAt + live.lagOverMs }, ...conflicts];
 }
 
