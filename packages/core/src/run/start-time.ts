@@ -1,4 +1,4 @@
-import { type Anchor, DAY_SEC, HOUR_SEC } from '../schedule';
+import { type Anchor, HOUR_SEC } from '../schedule';
 import { SECOND_MS } from './schema';
 
 /** The instant at which the user wants a run to start, or to finish. */
@@ -16,11 +16,15 @@ export type StartOffer = {
 /** Someone who opens a 7:00 workout at 7:05 is late for today's, not early for tomorrow's. */
 const STILL_TODAY_SEC = HOUR_SEC;
 
+/** Someone who opens a 16-hour brisket an hour before dinner means tomorrow's dinner. */
+const LATEST_FINISH_SEC = 6 * HOUR_SEC;
+
 /** The coming instant that an anchor means, in the device's time zone. */
 export function anchorTarget({ kind, time }: Anchor, totalSec: number, now: number): TargetTime {
   const [hours = 0, minutes = 0] = time.split(':').map(Number);
-  const wholeDaysSec = kind === 'finish' ? totalSec - (totalSec % DAY_SEC) : 0;
-  const earliest = new Date(now + (wholeDaysSec - STILL_TODAY_SEC) * SECOND_MS);
+  const leadSec = kind === 'finish' ? totalSec : 0;
+  const earliestSec = Math.max(-STILL_TODAY_SEC, leadSec - LATEST_FINISH_SEC);
+  const earliest = new Date(now + earliestSec * SECOND_MS);
   const onDay = (day: number): number =>
     new Date(earliest.getFullYear(), earliest.getMonth(), day, hours, minutes).getTime();
 
