@@ -19,8 +19,10 @@ export class UtteranceSplitter {
 
   heard(transcript: string, { isFinal, at }: { isFinal: boolean; at: number }): string | undefined {
     const words = transcript.split(/\s+/).filter((word) => word !== '');
-    if (soundAlike(this.givenOut, words.slice(0, this.givenOut.length))) {
-      this.pending = words.slice(this.givenOut.length);
+    const repeated = repeatedWordCount(this.givenOut, words);
+    if (repeated !== undefined) {
+      this.givenOut = words.slice(0, repeated);
+      this.pending = words.slice(repeated);
     } else {
       // A final result that follows no new speech only rewords what was given out.
       this.pending = isFinal && this.pending.length === 0 ? [] : words;
@@ -56,6 +58,18 @@ export class UtteranceSplitter {
   }
 }
 
-function soundAlike(some: string[], others: string[]): boolean {
-  return spokenWords(some.join(' ')).join(' ') === spokenWords(others.join(' ')).join(' ');
+/**
+ * How many of the words repeat what was given out. A recognizer rewords, joins and splits earlier
+ * words as it hears more, so this looks only for the last of them, near its old place.
+ */
+function repeatedWordCount(givenOut: string[], words: string[]): number | undefined {
+  if (givenOut.length === 0) return 0;
+  const lastSound = soundOf(givenOut.at(-1));
+  return [0, -1, 1, -2, 2]
+    .map((shift) => givenOut.length + shift)
+    .find((count) => count > 0 && soundOf(words[count - 1]) === lastSound);
+}
+
+function soundOf(word = ''): string {
+  return spokenWords(word).join(' ');
 }
