@@ -1,3 +1,4 @@
+import { mailedCode, shared } from '../test/scenarios';
 import { serverForTests } from '../test/server-for-tests';
 
 const server = serverForTests();
@@ -22,4 +23,21 @@ test('an oversized body is refused with the limit', async () => {
   const { body } = await server.guest.put('/schedules').send({ notes: 'x'.repeat(2_000_000) });
 
   expect(body).toEqual({ code: 'tooLarge', message: expect.stringContaining('2000000') });
+});
+
+test("providers that aren't configured are not offered", async () => {
+  await server.guest.get('/auth/providers').expect({ google: false, apple: false });
+});
+
+test('the log names routes, but holds no token, code, address or link id', async () => {
+  const { owner, link } = await shared(server, 'view');
+  const code = await mailedCode(server, owner.email);
+  await server.guest.post('/auth/email/verify').send({ email: owner.email, code });
+  await server.guest.get(`/s/${link.id}`);
+  await server.guest.get(`/mistyped/${link.id}`);
+
+  const log = server.logLines.join('');
+
+  expect(log).toContain('/s/:linkId');
+  expect(log).not.toMatch(new RegExp(`${owner.token}|${owner.email}|${link.id}|\\b${code}\\b`));
 });

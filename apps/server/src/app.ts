@@ -8,6 +8,8 @@ import { healthRoutes } from './http/health-routes';
 import { logRequests } from './http/log-requests';
 import { Refusal } from './http/refusal';
 import { replyToErrors } from './http/reply-to-errors';
+import { pageRoutes } from './pages/routes';
+import { runRoutes } from './runs/routes';
 import { scheduleRoutes } from './schedules/routes';
 import type { Services } from './services';
 import { associationRoutes } from './sharing/association-routes';
@@ -38,9 +40,11 @@ export function createApp(services: Services): Express {
   app.use(authRoutes(services));
   app.use(accountRoutes(services));
   app.use(scheduleRoutes(services));
+  app.use(runRoutes(services));
   app.use(sharingRoutes(services));
   app.use(associationRoutes(services));
   app.use(catalogRoutes(services));
+  app.use(pageRoutes(services));
 
   app.use(refuseUnknownRoute);
   app.use(replyToErrors(services.log));

@@ -1,5 +1,5 @@
 import type { LinkRole, ShareLink } from '@meanwhile/contracts';
-import type { Schedule } from '@meanwhile/core';
+import { applyAction, type Run, type Schedule, startRun } from '@meanwhile/core';
 import { buildSchedule, newId } from '@meanwhile/core/test';
 import type { TestServer, TestUser } from './test-server';
 
@@ -17,6 +17,13 @@ export async function saved(user: TestUser, schedule = dinner()) {
   await save(user, schedule).expect(200);
   return schedule;
 }
+
+export function endedRun(schedule = dinner()) {
+  const run = startRun(schedule, { id: newId(), at: Date.parse('2027-01-01T18:00Z') });
+  return applyAction(run, { kind: 'end', at: Date.parse('2027-01-01T18:15Z') });
+}
+
+export const upload = (user: TestUser, run: Run) => user.api.put('/runs').send({ run });
 
 export async function linkTo(owner: TestUser, { id }: Schedule, role: LinkRole) {
   const { body } = await owner.api.post(`/schedules/${id}/share`).send({ role }).expect(200);

@@ -8,7 +8,7 @@ type Grant = { provider: ProviderName; refreshToken: string };
 
 export async function deleteAccount(services: Services, userId: string): Promise<void> {
   const { database, settings } = services;
-  const { email } = await readUser(database, userId);
+  const user = await readUser(database, userId);
   const { rows: grants } = await database.query<Grant>(
     `select provider, refresh_token as "refreshToken" from identities
      where user_id = $1 and refresh_token is not null`,
@@ -16,10 +16,10 @@ export async function deleteAccount(services: Services, userId: string): Promise
   );
 
   await inTransaction(database, async (transaction) => {
-    // Every table that refers to a user cascades. The other two know only the address.
+    // Every table that refers to a user cascades. These two hold no reference.
     await transaction.query('delete from users where id = $1', [userId]);
-    await transaction.query('delete from email_codes where email = $1', [email]);
-    await forgetCounts(transaction, settings, email);
+    await transaction.query('delete from email_codes where email = $1', [user.email]);
+    await forgetCounts(transaction, settings, user);
   });
 
   await Promise.all(grants.map((grant) => revoke(services, grant)));

@@ -1,6 +1,6 @@
-import type { IncomingMessage } from 'node:http';
-import type { NextFunction, Response } from 'express';
+import type { IncomingHttpHeaders } from 'node:http';
 import type { Queryable } from '../database/pool';
+import type { Guard } from '../http/guard';
 import { Refusal } from '../http/refusal';
 import { resumeSession } from './sessions';
 
@@ -13,13 +13,10 @@ declare global {
   }
 }
 
-// Express's own handler type would hide the types of a route's parameters.
-type Guard = (request: IncomingMessage, response: Response, next: NextFunction) => Promise<void>;
-
 /** Refuses guests, and leaves the caller's id in `response.locals.userId`. */
 export function requireSignIn(database: Queryable): Guard {
   return async (request, response, next) => {
-    const token = bearerToken(request);
+    const token = bearerToken(request.headers);
     const userId = token && (await resumeSession(database, token));
     if (!userId) throw new Refusal('signInNeeded', 'Sign in first.');
     response.locals.userId = userId;
@@ -27,6 +24,6 @@ export function requireSignIn(database: Queryable): Guard {
   };
 }
 
-export function bearerToken(request: IncomingMessage): string | undefined {
-  return request.headers.authorization?.match(/^Bearer +(\S+)$/i)?.[1];
+export function bearerToken({ authorization }: IncomingHttpHeaders): string | undefined {
+  return authorization?.match(/^Bearer +(\S+)$/i)?.[1];
 }

@@ -57,8 +57,8 @@ export function authRoutes(services: Services): Router {
     response.json(await setPassword(database, email, password));
   });
 
-  router.post('/auth/sign-out', async (request, response) => {
-    const token = bearerToken(request);
+  router.post('/auth/sign-out', async ({ headers }, response) => {
+    const token = bearerToken(headers);
     if (token) await endSession(database, token);
     response.sendStatus(204);
   });

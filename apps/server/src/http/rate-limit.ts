@@ -1,3 +1,4 @@
+import type { User } from '@meanwhile/contracts';
 import { RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
 import type { Queryable } from '../database/pool';
 import { hmac } from '../hmac';
@@ -7,7 +8,7 @@ import { Refusal } from './refusal';
 
 type Rule = { name: string; times: number; withinSec: number };
 
-/** `who` is an email or IP address. Only its HMAC is stored. */
+/** `who` is an email address, an IP address or a user's id. Only its HMAC is stored. */
 export type RateLimit = {
   /** Counts one use, and refuses it if that is one too many. */
   take: (who: string) => Promise<void>;
@@ -42,9 +43,10 @@ export function createRateLimit({ database, settings }: Services, rule: Rule): R
 export async function forgetCounts(
   database: Queryable,
   settings: Settings,
-  who: string
+  { id, email }: User
 ): Promise<void> {
-  await database.query(`delete from rate_limits where split_part(key, ':', 2) = $1`, [
-    hmac(settings, who),
+  await database.query(`delete from rate_limits where split_part(key, ':', 2) in ($1, $2)`, [
+    hmac(settings, id),
+    hmac(settings, email),
   ]);
 }

@@ -8,6 +8,7 @@ import { Router } from 'express';
 import { requireSignIn } from '../auth/require-sign-in';
 import { parseRequest } from '../http/parse-request';
 import { Refusal } from '../http/refusal';
+import { limitWrites } from '../http/request-limits';
 import type { Services } from '../services';
 import { accessOf } from './access';
 import { deleteSchedule } from './delete';
@@ -16,7 +17,8 @@ import { saveSchedule } from './save';
 
 const MAX_PROBLEMS = 50;
 
-export function scheduleRoutes({ database }: Services): Router {
+export function scheduleRoutes(services: Services): Router {
+  const { database } = services;
   const router = Router();
   const signedIn = requireSignIn(database);
 
@@ -35,7 +37,7 @@ export function scheduleRoutes({ database }: Services): Router {
     response.json(await readSchedule(database, accessOf(request, response)));
   });
 
-  router.put('/schedules', signedIn, async (request, response) => {
+  router.put('/schedules', signedIn, limitWrites(services), async (request, response) => {
     const save = parseRequest(saveScheduleRequestSchema, request.body);
     const schedule = requireValid(save.schedule);
     response.json(await saveSchedule(database, response.locals.userId, { ...save, schedule }));

@@ -2,6 +2,7 @@ import { createLinkRequestSchema, type ShareLink, type SharingReply } from '@mea
 import { Router } from 'express';
 import { requireSignIn } from '../auth/require-sign-in';
 import { parseId, parseRequest } from '../http/parse-request';
+import { limitLinkViews, limitWrites } from '../http/request-limits';
 import { accessOf, findRole, requireRight } from '../schedules/access';
 import type { Services } from '../services';
 import { joinByLink, leaveSchedule, listCollaborators, removeCollaborator } from './collaborators';
@@ -14,7 +15,8 @@ import {
   revokeLink,
 } from './links';
 
-export function sharingRoutes({ database, settings }: Services): Router {
+export function sharingRoutes(services: Services): Router {
+  const { database, settings } = services;
   const router = Router();
   const signedIn = requireSignIn(database);
 
@@ -22,10 +24,15 @@ export function sharingRoutes({ database, settings }: Services): Router {
     return { id, url: `${settings.PUBLIC_URL}/s/${id}`, role, createdAt };
   }
 
-  router.post('/schedules/:id/share', signedIn, async (request, response) => {
-    const { role } = parseRequest(createLinkRequestSchema, request.body);
-    response.json(withUrl(await createLink(database, accessOf(request, response), role)));
-  });
+  router.post(
+    '/schedules/:id/share',
+    signedIn,
+    limitWrites(services),
+    async (request, response) => {
+      const { role } = parseRequest(createLinkRequestSchema, request.body);
+      response.json(withUrl(await createLink(database, accessOf(request, response), role)));
+    }
+  );
 
   router.get('/schedules/:id/share', signedIn, async (request, response) => {
     const access = accessOf(request, response);
@@ -42,7 +49,7 @@ export function sharingRoutes({ database, settings }: Services): Router {
     else response.json(await removeCollaborator(database, access, collaboratorId));
   });
 
-  router.get('/share/:linkId', async (request, response) => {
+  router.get('/share/:linkId', limitLinkViews(services), async (request, response) => {
     const preview = await previewLink(database, request.params.linkId);
     if (!preview) throw linkInactive();
     response.json(preview);
