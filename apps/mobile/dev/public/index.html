@@ -24,6 +24,10 @@
       textarea {
         outline: none;
       }
+      /* react-native-web ignores a switch's thumb colour while it is on. */
+      div:has(+ input[role='switch']) {
+        background-color: white !important;
+      }
     </style>
   </head>
   <body>

@@ -2,7 +2,7 @@ import { fonts, radii, spacing, touchTargets, typeScale } from '@meanwhile/desig
 import Check from 'lucide-react-native/icons/check';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useEffect, useRef, useState } from 'react';
 import DropDownPicker from 'react-native-dropdown-picker';
 import { useTheme } from '../theme/use-theme';
 import { Field } from './Field';
@@ -26,8 +26,14 @@ export function Dropdown<Value extends string>({
   value,
   onChange,
 }: Props<Value>): ReactNode {
-  const { colors } = useTheme();
+  const { colors, scheme } = useTheme();
   const [open, setOpen] = useState(false);
+  // An open list keeps the callback that it opened with, which would undo any edit made since.
+  const latestOnChange = useRef(onChange);
+  useEffect(() => {
+    latestOnChange.current = onChange;
+  });
+
   const chosen = options.find((option) => option.value === value);
   const frame = {
     backgroundColor: colors.well,
@@ -39,14 +45,15 @@ export function Dropdown<Value extends string>({
     <Field label={label}>
       <DropDownPicker
         props={{
-          role: 'button',
+          accessibilityRole: 'button',
           'aria-label': `${label}: ${chosen?.label ?? ''}`,
           'aria-expanded': open,
         }}
-        itemProps={{ role: 'menuitem' }}
+        itemProps={{ accessibilityRole: 'menuitem' }}
+        theme={scheme === 'dark' ? 'DARK' : 'LIGHT'}
         items={options}
         value={value}
-        setValue={(choose) => onChange(choose(value))}
+        setValue={(choose) => latestOnChange.current(choose(value))}
         open={open}
         setOpen={setOpen}
         listMode="SCROLLVIEW"
