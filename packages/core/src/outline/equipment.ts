@@ -1,7 +1,12 @@
+import { MINUTE_SEC } from '../schedule';
+
 /** The resource that stands for one person's whole attention. */
 export const HANDS = 'Hands';
 export const OVEN = 'Oven';
 export const BURNER = 'Burner';
+
+/** How long a usual oven takes to heat. */
+export const PREHEAT_SEC = 15 * MINUTE_SEC;
 
 /** How many steps each piece of equipment serves at once in a usual kitchen or lab. */
 export const USUAL_EQUIPMENT: ReadonlyMap<string, number> = new Map([

@@ -3,6 +3,7 @@ export { findNumbers, type FoundNumber } from './duration/numbers';
 export * from './duration/read-duration';
 export * from './duration/read-length';
 export * from './schedule-from-text';
+export * from './split/split-into-tracks';
 export { startsWithAction } from './steps/actions';
 export * from './steps/clean-text';
 export type { ReadStep } from './steps/gather-steps';

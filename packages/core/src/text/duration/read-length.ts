@@ -6,7 +6,8 @@ export type Length = Pick<Step, 'durationSec' | 'variable' | 'minSec' | 'maxSec'
   guessed: boolean;
 };
 
-const USUAL_GUESS_SEC = 5 * MINUTE_SEC;
+/** The length of a step whose text gives none. */
+export const USUAL_GUESS_SEC = 5 * MINUTE_SEC;
 const UNTIL = /\b(?:untill?|till?)\b/i;
 
 /** The length of the step that a sentence describes. */

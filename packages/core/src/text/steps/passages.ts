@@ -1,5 +1,6 @@
 import { LIMITS } from '../../schedule';
 import { type Length, readLength } from '../duration/read-length';
+import { startsWithAction } from './actions';
 import { sectionTitled } from './headings';
 import { hasWords, type Line } from './lines';
 import { isLabelledRemark, isStatement, onlyGivesLength } from './remarks';
@@ -20,17 +21,26 @@ const LONGEST_PASSAGE_CHARS = LIMITS.notesChars - 1;
 export function* readPassages(lines: Line[]): Generator<Passage> {
   let isUnderRemarks = false;
   let hasSteps = false;
+  let isInList = false;
   for (const line of lines) {
     if (line.kind === 'heading' && hasSteps)
       isUnderRemarks = sectionTitled(line.text) === 'remarks';
-    const isAfterword = isUnderRemarks && line.kind !== 'numbered';
+    if (!isListItem(line)) isInList = false;
+    const isRemark = isInList || (isUnderRemarks && line.kind !== 'numbered');
     for (const [place, text] of piecesOf(line).entries()) {
       const length = readLength(text);
-      const role = isAfterword ? 'remark' : roleOf(text, length, place === 0 ? line.kind : 'plain');
+      const role = isRemark ? 'remark' : roleOf(text, length, place === 0 ? line.kind : 'plain');
       if (role === 'step') hasSteps = true;
       yield { role, text, length };
     }
+    if (line.kind !== 'heading' && line.text.endsWith(':')) isInList = true;
   }
+}
+
+/** "5 g tryptone", under "Dissolve the following:". */
+function isListItem({ kind, text }: Line): boolean {
+  const looksListed = kind === 'bullet' || (kind === 'plain' && /^\d/.test(text));
+  return looksListed && !startsWithAction(text) && readLength(text).guessed;
 }
 
 function piecesOf({ kind, text }: Line): string[] {

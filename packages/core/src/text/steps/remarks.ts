@@ -15,7 +15,7 @@ const STATING_VERBS = wordList(`is are was will won't should might may can can't
   it's it'll that's they're i i've tastes works depends makes helps goes`);
 /** "The cells are then washed", "you can add the cheese". */
 const TELLS_WHAT_TO_DO =
-  /\b(?:is|are|was|were|(?:should|must) be) (?:then |now |\w+ly )?\w+ed\b|\byou (?:can|should|must|need to|will) (?!also)/i;
+  /\b(?:is|are|was|were|(?:should|must) be) (?:then |now |\w+ly )?\w+ed\b|\byou (?:can|should|must|need to|will) (?!also|already|see|notice|feel|have|get|end up|be )/i;
 const CONDITION = /^(?:once|when|while|after|before|as soon as|meanwhile|now|then|next)\b/i;
 const GIVES_LENGTH =
   /^(?:\(|(?:this|it|that)\b.{0,30}\btakes?\b|(?:about|around|approximately|roughly) \d.{0,20}$)/i;

@@ -1,0 +1,39 @@
+import type { Direction } from './directions';
+import { thingsIn } from './things';
+
+const MEANWHILE = [
+  /\b(?:meanwhile|in the mean ?time|(?:while|whilst) (?:you wait|waiting))\b/,
+  /^(?:at the same time|in parallel|during (?:this|that|the (?:\S+ ){0,2}(?:incubation|spin|wait)))\b/,
+  /^in (?:another|a separate|a second) (?:\S+ ){0,2}(?:pan|pot|saucepan|skillet|bowl)\b/,
+];
+/** "While the rice cooks" and "as it is cooling", but not "while stirring" or "while still hot". */
+const WHILE_IT_RUNS =
+  /(?:\bwhile|\bwhilst|^as) ((?:[a-z']+ ){1,4}?)(?:bak|boil|brown|chill|cook|cool|dry|fry|heat|incubat|marinat|preheat|prov|rest|ris|roast|runn?|simmer|soak|spinn?|steam|steep|thaw)(?:e|e?s|ing)?\b/;
+const LEAVES_RUNNING = /.\b(?:while|whilst) (?:you (?:make|prepare|cook)|making|preparing)\b/;
+
+/** "Boil the pasta. Drain. Meanwhile…" looks back past the draining, but not much further. */
+const REACH_STEPS = 3;
+
+/** The earlier step that "meanwhile" or "while the rice cooks" points back to. */
+export function runningBeside(
+  { sentence }: Direction,
+  earlier: Direction[]
+): Direction | undefined {
+  const subject = subjectOfWhile(sentence);
+  const isAnnounced = LEAVES_RUNNING.test(earlier.at(-1)?.sentence ?? '');
+  if (!subject && !isAnnounced && !MEANWHILE.some((cue) => cue.test(sentence))) return undefined;
+
+  const latestFirst = [...earlier].reverse();
+  const named = latestFirst.find(({ things }) => subject?.some((thing) => things.includes(thing)));
+  if (named?.isWaiting && named.isTimed) return named;
+  return latestFirst.slice(0, REACH_STEPS).find(canBeLeft);
+}
+
+function subjectOfWhile(sentence: string): string[] | undefined {
+  const [, subject] = WHILE_IT_RUNS.exec(sentence) ?? [];
+  return subject && subject !== 'you ' ? thingsIn(subject) : undefined;
+}
+
+function canBeLeft({ isWaiting, equipment }: Direction): boolean {
+  return isWaiting || equipment !== undefined;
+}

@@ -1,0 +1,131 @@
+import { FIRST_TRACK, OVEN } from '../../outline';
+import { LIMITS, lookUp } from '../../schedule';
+import { carriesOn, partHeaded, partOpenedBy, startsAfresh } from './cues';
+import type { Direction } from './directions';
+import { runningBeside } from './meanwhile';
+import { thingsIn } from './things';
+
+export type Place = {
+  track: string;
+  after: Direction[];
+  opensStrand?: true;
+  /** Another step is to be done while this one runs. */
+  isLeftRunning?: true;
+};
+
+const SIDE_TRACK = 'Meanwhile';
+
+/**
+ * Sorts steps into strands. A cue opens a new strand and leaves the last one waiting; the first
+ * step that may need a waiting strand joins them all. Steps that are `aside` hold up nothing.
+ */
+export function sortIntoStrands(
+  directions: Direction[],
+  aside: Set<Direction>
+): Map<Direction, Place> {
+  const strands = new Strands();
+  for (const [index, direction] of directions.entries()) {
+    if (direction.heading) strands.passHeading(direction.heading);
+    if (aside.has(direction)) strands.setAside(direction);
+    // A full schedule has no room for a closing milestone, so its last step has to be the end.
+    else if (index === LIMITS.steps - 1) strands.join(direction);
+    else strands.add(direction);
+  }
+  return strands.places;
+}
+
+class Strands {
+  readonly places = new Map<Direction, Place>();
+  private readonly tracks = new Set([FIRST_TRACK, OVEN]);
+  /** The track of the heading above, to which joined strands return. */
+  private homeTrack = FIRST_TRACK;
+  private isAfterHeading = false;
+  /** The steps since strands last joined. The last of them ends the current strand. */
+  private recent: Direction[] = [];
+  /** The last step of each waiting strand. */
+  private waiting: Direction[] = [];
+  /** What the current strand works on, and what all steps before it did. */
+  private ownThings = new Set<string>();
+  private readonly otherThings = new Set<string>();
+
+  passHeading(heading: string): void {
+    this.homeTrack = this.claimTrack(partHeaded(heading)) ?? FIRST_TRACK;
+    this.isAfterHeading = true;
+  }
+
+  setAside(direction: Direction): void {
+    const running = runningBeside(direction, this.recent);
+    const after = running ? this.leaveRunning(running) : this.recent.slice(-1);
+    this.places.set(direction, { track: OVEN, after });
+  }
+
+  add(direction: Direction): void {
+    const last = this.recent.at(-1);
+    const part = this.claimTrack(partOpenedBy(direction.sentence)) ?? this.partJustHeaded();
+    if (!last) return this.place(direction, { track: part ?? FIRST_TRACK, after: [] });
+
+    const running = runningBeside(direction, this.recent);
+    const sideTrack = running && (part ?? this.claimTrack(this.freeSideTrack()));
+    if (running && sideTrack) return this.open(direction, sideTrack, this.leaveRunning(running));
+    if (part && this.needsNothingSoFar(direction)) return this.open(direction, part, []);
+    if (part || this.isAfterHeading || !this.staysInStrand(direction)) return this.join(direction);
+    this.place(direction, { track: lookUp(this.places, last).track, after: [last] });
+  }
+
+  join(direction: Direction): void {
+    const after = [...this.waiting, ...this.recent.slice(-1)];
+    if (this.waiting.length > 0) this.recent = [];
+    this.waiting = [];
+    this.place(direction, { track: this.homeTrack, after });
+  }
+
+  private open(direction: Direction, track: string, after: Direction[]): void {
+    this.waiting.push(...this.recent.slice(-1));
+    for (const thing of this.ownThings) this.otherThings.add(thing);
+    this.ownThings = new Set();
+    this.place(direction, { track, after, opensStrand: true });
+  }
+
+  private place(direction: Direction, place: Place): void {
+    this.places.set(direction, place);
+    this.recent.push(direction);
+    this.isAfterHeading = false;
+    for (const thing of [...direction.things, ...thingsIn(`the ${place.track}`)])
+      this.ownThings.add(thing);
+  }
+
+  /** Returns what the running step follows, which is what a step beside it follows too. */
+  private leaveRunning(running: Direction): Direction[] {
+    const place = lookUp(this.places, running);
+    place.isLeftRunning = true;
+    return place.after;
+  }
+
+  private needsNothingSoFar({ sentence, things }: Direction): boolean {
+    const isKnown = (thing: string): boolean =>
+      this.ownThings.has(thing) || this.otherThings.has(thing);
+    return startsAfresh(sentence) && !things.some(isKnown);
+  }
+
+  private staysInStrand({ sentence, things, equipment }: Direction): boolean {
+    if (equipment?.resource === OVEN || !carriesOn(sentence)) return false;
+    return this.waiting.length === 0 || !things.some((thing) => this.otherThings.has(thing));
+  }
+
+  private partJustHeaded(): string | undefined {
+    return this.isAfterHeading && this.homeTrack !== FIRST_TRACK ? this.homeTrack : undefined;
+  }
+
+  private freeSideTrack(): string {
+    const inUse = [...this.waiting, ...this.recent.slice(-1)].filter((end) =>
+      lookUp(this.places, end).track.startsWith(SIDE_TRACK)
+    );
+    return inUse.length === 0 ? SIDE_TRACK : `${SIDE_TRACK} ${inUse.length + 1}`;
+  }
+
+  /** Gives nothing once a schedule has all the tracks that it may. */
+  private claimTrack(name: string | undefined): string | undefined {
+    if (name && this.tracks.size < LIMITS.tracks) this.tracks.add(name);
+    return name && this.tracks.has(name) ? name : undefined;
+  }
+}
