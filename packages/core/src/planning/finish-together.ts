@@ -10,7 +10,8 @@ export function finishTogether(order: readonly Task[], resources: readonly Resou
   const backward = turnAround(order);
   const totalSec = lastEndSec(backward);
   acceptPresentWaits(backward);
-  const pinned = new Map(backward.filter(hasLongestWait).map((task) => [task, task.startSec]));
+  const hurried = backward.filter((task) => task.hasLongestWait);
+  const pinned = new Map(hurried.map((task) => [task, task.startSec]));
 
   placeTasks(backward, resources);
   if (countMissedWaits(backward) > 0 || lastEndSec(backward) > totalSec) {
@@ -27,8 +28,4 @@ function acceptPresentWaits(tasks: readonly Task[]): void {
       link.maxWaitSec = Math.max(link.maxWaitSec, waitSec(task, link));
     }
   }
-}
-
-function hasLongestWait({ dependencies, dependents }: Task): boolean {
-  return [...dependencies, ...dependents].some((link) => link.maxWaitSec < Infinity);
 }

@@ -26,6 +26,7 @@ export function countMissedWaits(tasks: readonly Task[]): number {
 }
 
 function countMissedWaitsOf(task: Task): number {
+  if (!task.hasLongestWait) return 0;
   let count = 0;
   for (const link of task.dependencies) {
     if (waitSec(task, link) > link.maxWaitSec) count += 1;

@@ -13,6 +13,8 @@ export type Task = {
   durationSec: number;
   dependencies: Link[];
   dependents: Link[];
+  /** Whether any of its links, either way, has a longest wait. */
+  hasLongestWait: boolean;
   demands: Demand[];
   startSec: number;
   endSec: number;
@@ -26,6 +28,7 @@ export function toTasks(schedule: Schedule): Task[] {
     durationSec: step.durationSec,
     dependencies: [],
     dependents: [],
+    hasLongestWait: false,
     demands: demandsOf(step, resourcePlaces),
     startSec: 0,
     endSec: 0,
@@ -37,6 +40,9 @@ export function toTasks(schedule: Schedule): Task[] {
       const earlier = lookUp(tasksById, fromStepId);
       task.dependencies.push({ task: earlier, lagSec, maxWaitSec });
       earlier.dependents.push({ task, lagSec, maxWaitSec });
+      if (maxWaitSec === Infinity) continue;
+      task.hasLongestWait = true;
+      earlier.hasLongestWait = true;
     }
   }
   return tasks;

@@ -23,11 +23,13 @@ export async function optimizeSchedule(
   { tries, seed, keepGoing = () => true }: OptimizeOptions
 ): Promise<Schedule> {
   const plan = planSchedule(schedule);
-  const order = placingOrder(toTasks(schedule));
-  const search = new Search(order, schedule.resources, plan.missedWaits.length, seededRandom(seed));
-
-  for (let done = 0; done + TRIES_PER_CANDIDATE <= tries; done += TRIES_PER_CANDIDATE) {
-    if (search.isUnbeatable || !(await keepGoing(done))) break;
+  const search = new Search(placingOrder(toTasks(schedule)), {
+    resources: schedule.resources,
+    candidates: Math.floor(tries / TRIES_PER_CANDIDATE),
+    allowedMisses: plan.missedWaits.length,
+    random: seededRandom(seed),
+  });
+  while (!search.isOver && (await keepGoing(search.candidatesTried * TRIES_PER_CANDIDATE))) {
     search.tryCandidate();
   }
 

@@ -7,13 +7,24 @@ import { pickFrom, type Random } from './random';
 
 export const TRIES_PER_CANDIDATE = 2;
 
-const POPULATION_SIZE = 40;
+/** The population shrinks from the first size to the last: it explores, and then it refines. */
+const FIRST_POPULATION = 40;
+const LAST_POPULATION = 4;
 const MOVES_PER_CHILD = 3;
 /** How far the first candidates stray from most urgent first, as a share of the plan's length. */
-const FIRST_BLUR = 0.3;
+const FIRST_BLUR = 0.8;
+
+type Terms = {
+  resources: Resource[];
+  /** How many candidates there is time for. */
+  candidates: number;
+  /** How many waits the schedule misses as it is. */
+  allowedMisses: number;
+  random: Random;
+};
 
 /** An order, and how its plan turns out. */
-export type Candidate = {
+type Candidate = {
   order: Task[];
   /** The same tasks from last to end to first to end, which is what children inherit. */
   backward: Task[];
@@ -28,53 +39,51 @@ export type Candidate = {
  * then from the start in the order that gave. Between candidates the tasks stay turned around.
  */
 export class Search {
-  private readonly resources: Resource[];
-  private readonly allowedMisses: number;
-  private readonly random: Random;
+  private readonly terms: Terms;
   private readonly bounds: Bounds;
   /** Best first. */
   private population: Candidate[] = [];
-  private candidatesTried = 0;
+  candidatesTried = 0;
 
-  constructor(order: Task[], resources: Resource[], allowedMisses: number, random: Random) {
-    this.resources = resources;
-    this.allowedMisses = allowedMisses;
-    this.random = random;
-    this.bounds = boundsOf(turnAround(order), resources);
+  constructor(order: Task[], terms: Terms) {
+    this.terms = terms;
+    this.bounds = boundsOf(turnAround(order), terms.resources);
   }
 
   get best(): Candidate | undefined {
     return this.population[0];
   }
 
-  get isUnbeatable(): boolean {
-    return this.best?.missedWaits === 0 && this.best.totalSec <= this.bounds.shortestSec;
+  get isOver(): boolean {
+    const { best } = this;
+    const isUnbeatable = best?.missedWaits === 0 && best.totalSec <= this.bounds.shortestSec;
+    return isUnbeatable || this.candidatesTried >= this.terms.candidates;
   }
 
   tryCandidate(): void {
-    const backward = this.candidatesTried < POPULATION_SIZE ? this.founder() : this.child();
+    const backward = this.candidatesTried < FIRST_POPULATION ? this.founder() : this.child();
     this.admit(this.evaluate(backward));
     this.candidatesTried += 1;
   }
 
   private founder(): Task[] {
     const { tailsSec, shortestSec } = this.bounds;
-    return urgentFirst(tailsSec, FIRST_BLUR * shortestSec, this.random);
+    return urgentFirst(tailsSec, FIRST_BLUR * shortestSec, this.terms.random);
   }
 
   private child(): Task[] {
-    const { population, random } = this;
-    const first = pickFrom(population, random);
-    const second = pickFrom(population, random);
+    const { random } = this.terms;
+    const first = pickFrom(this.population, random);
+    const second = pickFrom(this.population, random);
     const child = crossed(first.backward, second.backward, random);
     for (let moves = 0; moves < MOVES_PER_CHILD; moves += 1) moveOneTask(child, random);
     return child;
   }
 
   private evaluate(backward: Task[]): Candidate {
-    placeTasks(backward, this.resources);
+    placeTasks(backward, this.terms.resources);
     const order = turnAround(backward);
-    placeTasks(order, this.resources);
+    placeTasks(order, this.terms.resources);
     const totalSec = lastEndSec(order);
     const missedWaits = countMissedWaits(order);
     const sumOfStartsSec = order.reduce((sum, task) => sum + task.startSec, 0);
@@ -84,14 +93,16 @@ export class Search {
   /** Keeps the best, with no plan twice. A newcomer wins a tie, so that the search keeps moving. */
   private admit(candidate: Candidate): void {
     if (this.population.some((other) => isSamePlan(other, candidate))) return;
+    const shareLeft = 1 - this.candidatesTried / this.terms.candidates;
+    const size = Math.max(LAST_POPULATION, Math.ceil(FIRST_POPULATION * shareLeft));
     this.population = [candidate, ...this.population]
       .sort((a, b) => this.compare(a, b))
-      .slice(0, POPULATION_SIZE);
+      .slice(0, size);
   }
 
   /** Shorter is better, unless it misses more waits than are allowed. */
   private compare(a: Candidate, b: Candidate): number {
-    const { allowedMisses } = this;
+    const { allowedMisses } = this.terms;
     return (
       Math.max(a.missedWaits, allowedMisses) - Math.max(b.missedWaits, allowedMisses) ||
       a.totalSec - b.totalSec ||
