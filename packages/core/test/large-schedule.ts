@@ -1,4 +1,5 @@
 import fc from 'fast-check';
+import type { Schedule } from '../src/schedule';
 import { buildSchedule } from './build-schedule';
 
 const CAPACITIES = { Hands: 2, Oven: 2, Burner: 4, Mixer: 1 };
@@ -22,4 +23,17 @@ export function largeSchedule({ steps = 300, tracks = 20, seed = 1 } = {}) {
     title: `${steps} steps`,
     capacities: CAPACITIES,
   });
+}
+
+/** Gives every fifth step a longest wait of ten minutes, and every other step a setting. */
+export function withWaitsAndSettings(schedule: Schedule): Schedule {
+  const settings = ['hot', undefined, 'warm', undefined];
+  const steps = schedule.steps.map((step, index) => ({
+    ...step,
+    dependencies: step.dependencies.map((link, place) =>
+      index % 5 === 0 && place === 0 ? { ...link, maxWaitSec: 600 } : link
+    ),
+    resources: step.resources.map((use) => ({ ...use, setting: settings[index % 4] })),
+  }));
+  return { ...schedule, steps };
 }
