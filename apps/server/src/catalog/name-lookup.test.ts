@@ -5,7 +5,7 @@ const findByName = createNameLookup([
   buildEntry({ title: 'Roast potatoes', otherNames: ['roasties'] }),
   buildEntry({ title: 'Roast chicken', otherNames: ['roast', 'gravy'] }),
   buildEntry({ title: 'Gravy' }),
-  buildEntry({ title: 'Beef' }),
+  buildEntry({ title: 'Bread' }),
   buildEntry({ title: 'Crème brûlée' }),
   buildEntry({ title: "Shepherd's pie" }),
   buildEntry({ title: 'Fish and chips' }),
@@ -33,8 +33,8 @@ test("a title wins over another entry's other name", () => {
 
 test.each([
   ['part of a name', 'chicken'],
-  ['a short word one letter away', 'beer'],
-  ['a word with another first letter', 'toast'],
+  ['an everyday word one letter from a short name', 'break'],
+  ['a word with another first letter', 'toast potatoes'],
   ['no words', ' ?! '],
 ])('%s finds nothing', (_case, name) => {
   expect(findByName(name)).toBeUndefined();

@@ -1,6 +1,9 @@
 import type { Entry } from './entry';
 import { isSpellingOf, keywords } from './words';
 
+/** Below this, a word alone is too often another word: today and toddy, break and bread. */
+const LETTERS_TO_FORGIVE_A_SLIP = 7;
+
 export type FindByName = (name: string) => Entry | undefined;
 
 /**
@@ -26,6 +29,7 @@ export function createNameLookup(entries: Entry[]): FindByName {
 function spells(typed: string[], words: string[]): boolean {
   return (
     typed.length === words.length &&
+    words.join('').length >= LETTERS_TO_FORGIVE_A_SLIP &&
     typed.every((word, index) => isSpellingOf(word, words[index] ?? ''))
   );
 }

@@ -8,16 +8,22 @@ type Scores = Map<Entry, number>;
 /** For each word, the entries that have it and how much it says about each. */
 type WordIndex = Map<string, Scores>;
 
+/** An ingredient counts only when typed whole, or "pasta" would find pasteurised egg. */
+const INGREDIENT_WEIGHT = 1;
+
 /** From the least telling to the most. */
 const FIELDS: { weight: number; texts: (entry: Entry) => string[] }[] = [
-  { weight: 1, texts: ({ contains }) => contains },
+  { weight: INGREDIENT_WEIGHT, texts: ({ contains, materials }) => [...contains, ...materials] },
   { weight: 2, texts: ({ kind, role = '', tags }) => [kind, role, ...tags] },
   { weight: 3, texts: ({ otherNames }) => otherNames },
   { weight: 5, texts: ({ title }) => [title] },
 ];
 
 /** The share of its weight that a word earns when it is half typed or misspelt. */
-const INEXACT_SHARE = 0.5;
+const INEXACT_SHARE = 0.3;
+
+/** "Gluten-free" becomes one word, "freeofgluten", so that a search for gluten doesn't find it. */
+const FREE_OF = 'freeof';
 
 /** Each match is sent whole, and a query of one letter matches most of a tab. */
 const MAX_MATCHES = 80;
@@ -30,23 +36,31 @@ export function createSearch(entries: Entry[]): Search {
 
   return (query) => {
     if (query === '') return byTitle;
-    const wordScores = [...new Set(searchWords(query))].map((word) => scoresFor(word, index));
-    if (wordScores.length === 0) return [];
-
-    const score = (entry: Entry): number =>
-      wordScores.reduce((sum, scores) => sum + (scores.get(entry) ?? 0), 0);
-    const found = byTitle
-      .filter((entry) => wordScores.every((scores) => scores.has(entry)))
-      .sort((a, b) => score(b) - score(a));
-
+    const found = rank(byTitle, query, index);
     const named = findByName(query);
     return [...new Set(named ? [named, ...found] : found)].slice(0, MAX_MATCHES);
   };
 }
 
-/** "Gluten-free" becomes one word, "freegluten", so that a search for gluten doesn't find it. */
+function rank(entries: Entry[], query: string, index: WordIndex): Entry[] {
+  const typed = [...new Set(searchWords(query))];
+  const wordScores = typed.flatMap((word) => {
+    const scores = scoresFor(word, index);
+    // An unknown word is passed over, as in "easy curry". "Nut-free" never is.
+    return scores.size > 0 || word.startsWith(FREE_OF) ? [scores] : [];
+  });
+  const isMostlyUnknown = wordScores.length === 0 || wordScores.length < typed.length / 2;
+  if (isMostlyUnknown) return [];
+
+  const score = (entry: Entry): number =>
+    wordScores.reduce((sum, scores) => sum + (scores.get(entry) ?? 0), 0);
+  return entries
+    .filter((entry) => wordScores.every((scores) => scores.has(entry)))
+    .sort((a, b) => score(b) - score(a));
+}
+
 function searchWords(text: string): string[] {
-  return keywords(text.replace(/\b(\w+)[ -]free\b/gi, 'free$1'));
+  return keywords(text.replace(/\b(\w+)[ -]free\b/gi, `${FREE_OF}$1`));
 }
 
 function indexWords(entries: Entry[]): WordIndex {
@@ -67,14 +81,19 @@ function scoresFor(typed: string, index: WordIndex): Scores {
   for (const word of wordsMeantBy(typed, [...index.keys()])) {
     const share = word === typed ? 1 : INEXACT_SHARE;
     for (const [entry, weight] of index.get(word) ?? []) {
+      if (word !== typed && weight === INGREDIENT_WEIGHT) continue;
       best.set(entry, Math.max(best.get(entry) ?? 0, weight * share));
     }
   }
   return best;
 }
 
-/** A word counts as misspelt only when no known word begins with it. */
+/** A word counts as misspelt only when no known word begins with it, and a diet never does. */
 function wordsMeantBy(typed: string, known: string[]): string[] {
   const begun = known.filter((word) => word.startsWith(typed));
-  return begun.length > 0 ? begun : known.filter((word) => isSpellingOf(typed, word));
+  if (begun.length > 0 || typed.startsWith(FREE_OF)) return begun;
+  return known.filter((word) => {
+    const beginnings = [word.slice(0, typed.length), word.slice(0, typed.length + 1), word];
+    return beginnings.some((beginning) => isSpellingOf(typed, beginning));
+  });
 }

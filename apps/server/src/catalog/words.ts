@@ -1,6 +1,6 @@
 const FILLERS = new Set(['a', 'an', 'and', 'n', 'the', 'of', 'with', 'in', 'on', 'for', 'recipe']);
 
-/** The words that tell one name from another: lower case, unaccented and singular. */
+/** The words that tell one name from another: lower case, unaccented and without plurals. */
 export function keywords(text: string): string[] {
   const words = text
     .normalize('NFKD')
@@ -9,12 +9,15 @@ export function keywords(text: string): string[] {
     .split(/[^\p{L}\p{N}]+/u)
     .filter(Boolean);
   const telling = words.filter((word) => !FILLERS.has(word));
-  return (telling.length > 0 ? telling : words).map(singular);
+  return (telling.length > 0 ? telling : words).map(stem);
 }
 
-/** Rough, but names and queries go through it alike. */
-function singular(word: string): string {
-  return word.replace(/(?<=..(o|ch|sh))es$|(?<=..[^su])s$/, '');
+/** Rough ("curry" and "curries" become "currie"), but names and queries go through it alike. */
+function stem(word: string): string {
+  return word
+    .replace(/(?<=o|ch|sh)es$/, '')
+    .replace(/(?<=..[^su])s$/, '')
+    .replace(/(?<![aeiou])y$/, 'ie');
 }
 
 /** Whether `typed` is `word`, give or take the slips that a word of its length can bear. */
@@ -24,7 +27,7 @@ export function isSpellingOf(typed: string, word: string): boolean {
 }
 
 function forgivenSlips(typed: string, word: string): number {
-  if (Math.min(typed.length, word.length) >= 8) return 2;
+  if (Math.min(typed.length, word.length) >= 9) return 2;
   // Among short words a slip makes another word: beef, beer, beet.
   return Math.max(typed.length, word.length) >= 5 ? 1 : 0;
 }
