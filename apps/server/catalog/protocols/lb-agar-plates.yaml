@@ -50,7 +50,7 @@ steps:
     after: [cool, label]
   - id: set
     name: Let the agar plates set
-    text: Do not move them until they are firm.
+    text: Leave the plates undisturbed until they are firm.
     length: 30 to 45 min
   - id: dry
     name: Dry the agar plates

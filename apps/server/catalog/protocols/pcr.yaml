@@ -40,7 +40,7 @@ steps:
     uses: [thermocycler]
   - id: cycle
     name: Run the PCR
-    text: Run all 30 cycles with the lid heated to 105 °C, until the block reaches its 4 °C hold.
+    text: Run the whole programme with the lid heated to 105 °C, until the block reaches its 4 °C hold.
     length: 80 to 95 min
     uses: [thermocycler]
     within: 0 min

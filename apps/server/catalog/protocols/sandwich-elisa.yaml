@@ -58,7 +58,7 @@ steps:
     within: 15 min
   - id: detect
     name: Incubate with detection antibody
-    text: Seal and leave at room temperature. Some antibody pairs ask for twice as long.
+    text: Seal and leave at room temperature. Some antibody pairs ask for double the time.
     length: 60 min
     within: 0 min
   - id: add-hrp

@@ -21,7 +21,7 @@ steps:
     handsOn: true
   - id: rise
     name: Let the roll dough rise
-    text: Leave covered in a warm place until twice the size.
+    text: Leave covered in a warm place until doubled in size.
     length: 60 to 80 min
   - id: shape
     name: Shape the rolls
