@@ -1,3 +1,4 @@
+export * from './any-instructions';
 export * from './any-run';
 export * from './any-schedule';
 export * from './build-schedule';

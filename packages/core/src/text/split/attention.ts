@@ -3,7 +3,7 @@ import { wordsOf } from '../steps/actions';
 import { wordList } from '../word-list';
 
 const WAITING_WORDS = wordList(`
-  allow autoclave bake boil braise centrifuge chill cool defrost equilibrate ferment freeze
+  allow autoclave bake boil braise centrifugation centrifuge chill cool defrost equilibrate ferment freeze
   incubate infuse leave let marinate microwave occasionally parboil poach proof prove refrigerate
   rest rise roast simmer soak spin stand steam steep thaw wait
 `);

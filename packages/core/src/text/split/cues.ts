@@ -22,7 +22,7 @@ const NEW_VESSEL =
   /\b(?:in|into|to) (?:a|another) (?:\S+ ){0,2}(?:bowl|pan|pot|saucepan|skillet|jug|blender)\b/;
 const ADDS_TO_SOMETHING = /^\w+ in (?!a\b)/;
 const BRINGS_TOGETHER =
-  /\b(?:serve|assemble|everything|both|reserved|cooked|cooled|chilled|baked|roasted|boiling|drained|juices|drippings|same|on top|back)\b|^(?:once|when|after)\b/;
+  /\b(?:serve|assemble|everything|both|reserved|cooked|cooled|chilled|baked|roasted|boiling|drained|juices|drippings|pasta water|cooking (?:water|liquid)|same|on top|back)\b|^(?:once|when|after)\b/;
 
 /** The track for the steps under "For the sauce:" or "Dough:". "Day 2" and "To serve" have none. */
 export function partHeaded(heading: string): string | undefined {

@@ -16,7 +16,10 @@ const SIGNS: Record<Workplace, Sign[]> = {
       words: /\b(?:simmer|boil|parboil|fry|sear|poach|steam|blanch)\b|\bsaut[eé](?!e?d)/,
     },
     { resource: BURNER, words: /\b(?:low|medium|high|moderate|gentle) (?:heat|flame)\b/ },
-    { resource: BURNER, words: /(?:^|[,;] |\b(?:and|then) )(?:cook|heat|melt|brown(?! sugar))\b/ },
+    {
+      resource: BURNER,
+      words: /(?:^|[,;] |\b(?:and|then|let|let it) )(?:cook|heat|melt|brown(?! sugar))\b/,
+    },
     { resource: 'Blender', words: /\b(?:blender|food processor)\b/ },
     { resource: 'Mixer', words: /\bmixer\b/ },
   ],
@@ -27,7 +30,8 @@ const SIGNS: Record<Workplace, Sign[]> = {
     },
     {
       resource: 'Centrifuge',
-      words: /(?:centrifuged?|microfuge|\bspin)\b(?![- ](?:tube|bottle|column|filter))/,
+      words:
+        /(?:centrifug(?:ed?|ation|ing)|microfuge|\bspin)\b(?!\W{1,2}(?:tube|bottle|column|filter))/,
       hasTemperature: true,
     },
     { resource: 'Water bath', words: /\bwater ?bath\b/, hasTemperature: true },

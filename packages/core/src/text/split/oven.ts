@@ -1,7 +1,8 @@
 import { type OutlineUse, OVEN } from '../../outline';
 import { ovenTemperatureIn } from './temperature';
 
-const OTHER_OVENS = /\b(?:dutch|microwave|toaster) oven|\boven[- ]?(?:proof|safe|gloves|mitts)/g;
+const OTHER_OVENS =
+  /\b(?:dutch|microwave|toaster) oven|\boven[- ]?(?:proof|safe|dish|tray|tin|glove|mitt)/g;
 const BAKES = /(?<!\b(?:the|a|your|dry|pan|no|ready to)[ -])\b(?:bake|roast)\b/;
 const PUTS_IN = /\b(?:in|into|to|of) (?:(?!out\b)\S+ ){0,4}oven\b/;
 const TAKES_OUT = /\b(?:from|out of) (?:the )?oven\b/g;

@@ -3,7 +3,7 @@ import { wordList } from '../word-list';
 
 const SMALL_WORDS = wordList(`
   about after again all also and another any are aside before but down each few for from half has
-  have hour into its just little meantime meanwhile min minute more not off once one onto other out
+  have hour into its just least little meantime meanwhile min minute more not off once one onto other out
   over per sec second should some than that the their them then they this three through time
   together too two under until very well when while will with you your
 `);

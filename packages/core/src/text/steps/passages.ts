@@ -1,6 +1,7 @@
 import { LIMITS } from '../../schedule';
 import { type Length, readLength } from '../duration/read-length';
 import { startsWithAction } from './actions';
+import { withoutEcho } from './echo';
 import { sectionTitled } from './headings';
 import { hasWords, type Line } from './lines';
 import { isLabelledRemark, isStatement, onlyGivesLength } from './remarks';
@@ -20,17 +21,17 @@ const LONGEST_PASSAGE_CHARS = LIMITS.notesChars - 1;
 /** Reads as it is asked, so that a text with too many steps is refused without reading it all. */
 export function* readPassages(lines: Line[]): Generator<Passage> {
   let isUnderRemarks = false;
-  let hasSteps = false;
+  let lastLength: Length | undefined;
   let isInList = false;
   for (const line of lines) {
-    if (line.kind === 'heading' && hasSteps)
+    if (line.kind === 'heading' && lastLength)
       isUnderRemarks = sectionTitled(line.text) === 'remarks';
     if (!isListItem(line)) isInList = false;
     const isRemark = isInList || (isUnderRemarks && line.kind !== 'numbered');
     for (const [place, text] of piecesOf(line).entries()) {
-      const length = readLength(text);
+      const length = readLength(withoutEcho(text, lastLength));
       const role = isRemark ? 'remark' : roleOf(text, length, place === 0 ? line.kind : 'plain');
-      if (role === 'step') hasSteps = true;
+      if (role === 'step' || role === 'timing') lastLength = length;
       yield { role, text, length };
     }
     if (line.kind !== 'heading' && line.text.endsWith(':')) isInList = true;
