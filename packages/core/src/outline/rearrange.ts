@@ -1,3 +1,4 @@
+import { nameKey } from '../compose/names';
 import { lookUp, type NewId, type Schedule } from '../schedule';
 import { outlineOf } from './from-schedule';
 import type { Outline, OutlineLink, OutlineStep } from './schema';
@@ -12,13 +13,13 @@ export type Arrangement = Pick<Outline, 'capacities'> & { placings: Placing[] };
 export function rearrange(draft: Schedule, arrangement: Arrangement, newId: NewId): Schedule {
   const before = outlineOf(draft);
   const stepsById = new Map(before.steps.map((step) => [step.key, step]));
-  const ownNames = new Map(draft.resources.map(({ name }) => [name.toLowerCase(), name]));
+  const ownNames = new Map(draft.resources.map(({ name }) => [nameKey(name), name]));
 
   const steps = arrangement.placings.map((placing) => {
     const step = lookUp(stepsById, placing.key);
     const uses = [...placing.uses, ...step.uses].map((use) => ({
       ...use,
-      resource: ownNames.get(use.resource.toLowerCase()) ?? use.resource,
+      resource: ownNames.get(nameKey(use.resource)) ?? use.resource,
     }));
     return {
       ...step,

@@ -1,7 +1,15 @@
 import { DAY_SEC, LIMITS } from '../../schedule';
 import type { Mention } from './mentions';
 
-const ASIDES = [isFrequency, isPartOfStep, isMoment, isDescription, isLightCycle, isStorageAdvice];
+const ASIDES = [
+  isFrequency,
+  isPartOfStep,
+  isMoment,
+  isComparison,
+  isDescription,
+  isLightCycle,
+  isStorageAdvice,
+];
 
 /** Whether a length says something other than how long the step takes. */
 export function isAside(mention: Mention): boolean {
@@ -40,10 +48,18 @@ function isMoment({ before, after }: Mention): boolean {
   );
 }
 
-/** "3-day-old bread", "the overnight culture", "Figure 2h", "m-2 s-1". */
+/** "2 minutes less than the packet says". */
+function isComparison({ after }: Mention): boolean {
+  return /^(?:(?:less|fewer|longer|more) than|(?:short|shy) of)\b/.test(after);
+}
+
+/** "3-day-old bread", "the 5-minute rice", "the overnight culture", "Figure 2h", "m-2 s-1". */
 function isDescription({ kind, before, after }: Mention): boolean {
   if (kind === 'overnight') return /^(?:cultures?|oats)\b/.test(after);
-  return /^(?:old|- old|- long)\b/.test(after) || /\b(?:m -|figure|fig|fig \.)$/.test(before);
+  return (
+    /^(?:old|- old|- long)\b/.test(after) ||
+    /\b(?:(?<!for )the|m -|figure|fig|fig \.)$/.test(before)
+  );
 }
 
 /** "16 h light/8 h dark", "a 12 h:12 h cycle". */

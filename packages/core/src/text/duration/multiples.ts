@@ -24,7 +24,8 @@ const TIMES_LATER = counting(
   /^(?:each )?(?:(?:in|with|at|on) [^,]*?)?(?:, |\( )?COUNT (?:times|x \)|x $)/
 );
 
-const SIDE_NEXT = /^(?:\) |or so |more )?(?:per|a|\/|(?:on |for )?(?:each|either|every)) side\b/;
+const SIDE_NEXT =
+  /^(?:\) |or so |more )?(?:per|a|\/|(?:on |for )?(?:each|either|every)) (?:side|leg|arm)\b/;
 const SIDE_LATER = /\b(?:per|on each) side\b/;
 const SIDE_EARLIER = /\b(?:each|per|either) side\b(?!.*\bwith\b)/;
 const OTHER_SIDE_TOO = /\b(?:repeat|the same) (?:on|for|with) the (?:other|second) side\W*$/;
@@ -58,8 +59,7 @@ function ownAction({ before, after }: Mention): { lead: string; tail: string } {
 
 /** "4 minutes per side" and "each side for 4 minutes", but not "4 minutes on both sides". */
 function sidesOf(mention: Mention): Times | undefined {
-  const { before, after } = mention;
-  if (!`${before} ${after}`.includes('side')) return undefined;
+  const { after } = mention;
   const { lead, tail } = ownAction(mention);
   const isDoubled =
     SIDE_NEXT.test(after) ||

@@ -44,6 +44,8 @@ test.each([
   ['Simmer 45 minutes to 1 hour', 45, 60],
   ['Stir for a minute or two', 1, 2],
   ['Boil 10/15 minutes', 10, 15],
+  ['Chill 30 min. to 1 hr.', 30, 60],
+  ['Marinate 2 hours to overnight', 120, 960],
   ['Soak overnight', 480, 960],
   ['Grow o/n at 37 °C', 480, 960],
 ])('"%s" is a range of %d to %d minutes', (text, least, most) => {
@@ -72,6 +74,7 @@ test.each([
   ['Boil 5 minutes, then simmer 20 minutes', 25],
   ['Bake for 20 minutes, turn, and bake for another 10', 30],
   ['Fry 2 min, add stock or water and boil 5 min', 7],
+  ['Fry 5 minutes on one side and 3 on the other', 8],
   ['Sear 3 minutes per side, rest 5 minutes', 11],
 ])('the actions in "%s" add up to %d minutes', (text, expected) => {
   expect(readDuration(text)).toEqual(minutes(expected));
@@ -85,6 +88,7 @@ test.each([
   ['Fry 4 minutes per side', 8],
   ['Fry each side for 4 minutes', 8],
   ['Fry 4 minutes and repeat on the other side', 8],
+  ['Hold for 30 seconds on each leg', 1],
   ['Wash 3 x 5 min', 15],
   ['Wash 5 min × 3', 15],
   ['Wash three times in PBS for 5 min each', 15],
@@ -118,6 +122,8 @@ test.each([
   ['a frequency', 'Simmer 20 minutes, stirring every 5 minutes'],
   ['a part of the step', 'Boil 20 minutes, adding the peas for the last 3 minutes'],
   ['a moment', 'A day ahead, toast the nuts for 20 minutes'],
+  ['a comparison', 'Boil 20 minutes, 2 minutes less than the packet says'],
+  ['a name', 'Add the 5-minute rice and bake 20 minutes'],
   ['a description', 'Soak the 2-day-old bread for 20 minutes'],
   ['an overnight culture', 'Spin the overnight culture for 20 min'],
   ['storage advice', 'Cool for 20 minutes; it keeps for five days'],

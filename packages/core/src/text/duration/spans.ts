@@ -2,7 +2,7 @@ import { HOUR_SEC, MINUTE_SEC } from '../../schedule';
 import { wordList } from '../word-list';
 import { endsClause, type Figure, figureAt } from './figures';
 import { numberAt } from './numbers';
-import { skipWords, textAt, type Token } from './tokens';
+import { phrase, skipWords, textAt, type Token } from './tokens';
 import { unitAt } from './units';
 
 /** A length as written: one figure, a range, or words that stand for one. */
@@ -18,6 +18,7 @@ const RANGE_LINKS = wordList('- to or ~ /');
 /** "Gas mark 4 - 25 minutes" is no range. */
 const NUMBERED_THINGS = wordList('step mark gas speed setting level');
 const BEFORE_BARE_NUMBER = wordList('for another further additional');
+const OTHER_SIDE = /^(?:more )?on the (?:other|second)\b/;
 const VAGUE_COUNTS = new Map(Object.entries({ couple: 2, few: 3, several: 4 }));
 const OVERNIGHT = [['overnight'], ['over', 'night'], ['over', '-', 'night'], ['o', '/', 'n']];
 const OVERNIGHT_STARTS = new Set(OVERNIGHT.map(([first]) => first));
@@ -30,6 +31,7 @@ export function spanAt(tokens: Token[], index: number, earlier?: Span): Span | u
     sharedUnitRangeAt(tokens, index) ??
     overnightAt(tokens, index) ??
     vagueAt(tokens, index) ??
+    (earlier && otherSideAt(tokens, index, earlier.unitSec)) ??
     (earlier && bareNumberAt(tokens, index, earlier.unitSec))
   );
 }
@@ -47,10 +49,14 @@ function skipRangeLink(tokens: Token[], index: number, linkIndex: number): numbe
   return RANGE_LINKS.has(textAt(tokens, linkIndex + 1)) ? linkIndex + 2 : linkIndex + 1;
 }
 
-/** "45 min to 1 hour", "a minute or two". */
+/** "45 min. to 1 hour", "2 hours to overnight", "a minute or two". */
 function rangeFrom(tokens: Token[], index: number, least: Figure): Span | undefined {
-  const mostIndex = skipRangeLink(tokens, index, least.next);
+  const mostIndex =
+    skipWords(tokens, least.next, ['.', 'to']) ?? skipRangeLink(tokens, index, least.next);
   if (!mostIndex) return undefined;
+  const night = textAt(tokens, mostIndex - 1) === 'to' && overnightAt(tokens, mostIndex);
+  if (night && least.sec < night.maxSec) return { ...night, minSec: least.sec };
+
   const most = figureAt(tokens, mostIndex);
   // "4 hours or 8 hours on low" is a choice.
   const isChoice = textAt(tokens, least.next) === 'or';
@@ -87,6 +93,17 @@ function vagueAt(tokens: Token[], index: number): Span | undefined {
   if (!unit || (unit.value === MINUTE_SEC && count > 2)) return undefined;
   const sec = count * unit.value;
   return { kind: 'vague', minSec: sec, maxSec: sec, unitSec: unit.value, next: unit.next };
+}
+
+/** The end of "5 minutes on one side and 2-3 on the other". */
+function otherSideAt(tokens: Token[], index: number, unitSec: number): Span | undefined {
+  const least = numberAt(tokens, index);
+  if (!least) return undefined;
+  const mostIndex = skipRangeLink(tokens, index, least.next);
+  const most = mostIndex ? numberAt(tokens, mostIndex) : least;
+  if (!most || most.value < least.value) return undefined;
+  if (!OTHER_SIDE.test(phrase(tokens, most.next, most.next + 4))) return undefined;
+  return spanTo({ sec: most.value * unitSec, unitSec, next: most.next }, least.value * unitSec);
 }
 
 /** The end of "bake for 20 minutes, turn, and bake for another 10". */

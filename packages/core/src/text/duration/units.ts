@@ -4,7 +4,7 @@ import { isAttached, phrase, type Read, textAt, type Token } from './tokens';
 
 const SPELLINGS: [number, string][] = [
   [1, `second seconds sec secs s "`],
-  [MINUTE_SEC, `minute minutes minuts mintues min mins mn m '`],
+  [MINUTE_SEC, `minute minutes minuts minuets mintues min mins mn m '`],
   [HOUR_SEC, 'hour hours hr hrs h hs'],
   [DAY_SEC, 'day days d'],
   [7 * DAY_SEC, 'week weeks wk wks'],

@@ -8,7 +8,8 @@ const WAITING_WORDS = wordList(`
   rest rise roast simmer soak spin stand steam steep thaw wait
 `);
 /** The same words where nobody waits: "the rest of the flour", "carve the roast". */
-const AS_NOUNS = /\b(?:the|your) (?:rest|roast|steam)\b|\bspin column|\bstand mixer|\bcool water/g;
+const AS_NOUNS =
+  /\b(?:the|your) (?:rest|roast|steam)\b|\b(?:spin|centrifuge) (?:column|tube)|\bstand mixer|\bcool water/g;
 const COOKS_BY_ITSELF =
   /\bcover and cook\b|\bcook\b.*\b(?:package|packet|al dente|boiling|covered)\b/;
 const NEVER_LEFT = /\b(?:constantly|continuously|continually|all the time|by hand)\b/;

@@ -18,7 +18,7 @@ const ALL_BOLD = /^\*\*[^*.]{1,60}\*\*$/;
 const HAS_LETTER = /\p{L}/u;
 
 export function readLines(cleanText: string): Line[] {
-  const rows = cleanText.split('\n').map((row) => row.trim());
+  const rows = cleanText.split('\n').flatMap((row) => atRunInNumbers(row.trim()));
   const width = wrapWidth(rows);
   const lines: Line[] = [];
   let open: Line | undefined;
@@ -41,6 +41,11 @@ export function readLines(cleanText: string): Line[] {
 
 export function hasWords(text: string): boolean {
   return HAS_LETTER.test(text);
+}
+
+/** "1) mix 2) bake". With brackets about, a "2)" may be the end of "(makes 2)". */
+function atRunInNumbers(row: string): string[] {
+  return /^\d\) /.test(row) && !row.includes('(') ? row.split(/ (?=\d\d?\) )/) : [row];
 }
 
 function lineOf(row: string): Line {

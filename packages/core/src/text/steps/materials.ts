@@ -8,6 +8,8 @@ const MEASURED =
   /^[\d½¼¾⅓⅔][\d½¼¾⅓⅔ ./-]{0,9}(?:[mkµμu]?g|[mcdµμu]?l|oz|lbs?|cups?|tsp|tbsp|\w+spoons?|grams?|ounces?|pounds?|cloves?|cans?|tins?)\b/i;
 /** "Cream cheese" and "Wash buffer, ice cold" start like actions, but are shorter than this. */
 const FEWEST_INSTRUCTION_WORDS = 5;
+const NAMES_NO_THING =
+  /^(?:add|bake|beat|boil|chop|combine|cook|drain|fry|knead|melt|mix|pour|preheat|serve|simmer)\b/i;
 
 /** Takes lists of ingredients or materials out of a text, as lines for the schedule's notes. */
 export function separateMaterials(lines: Line[]): { materials: string[]; method: Line[] } {
@@ -62,7 +64,7 @@ function sectionOf({ text }: Line): ReturnType<typeof sectionTitled> {
 
 function isDirection({ kind, text }: Line): boolean {
   if (kind === 'heading' || !startsWithAction(text)) return false;
-  if (kind === 'numbered' || /[.!]$/.test(text)) return true;
+  if (kind === 'numbered' || /[.!:]$/.test(text) || NAMES_NO_THING.test(text)) return true;
   const words = wordsOf(text);
   const saysPurpose = /^(?:\S+ ){1,4}(?:to taste|to serve|for \w+ing)\b/.test(text);
   return !saysPurpose && (words.includes('the') || words.length >= FEWEST_INSTRUCTION_WORDS);

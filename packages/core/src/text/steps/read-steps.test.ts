@@ -33,6 +33,10 @@ describe('where steps end', () => {
     expect(namesIn('Heat to 350 F. Bake well.')).toEqual(['Heat to 350 F', 'Bake well']);
   });
 
+  test('bracketed numbers part the steps on one line', () => {
+    expect(namesIn('1) mix 2) bake 20 min')).toEqual(['Mix', 'Bake 20 min']);
+  });
+
   test('a line break ends a step', () => {
     expect(namesIn('chop onions', 'fry them')).toEqual(['Chop onions', 'Fry them']);
   });
@@ -136,6 +140,10 @@ describe('ingredients', () => {
       notes: 'Ingredients\n• 2 eggs\n• Butter',
       steps: [{ name: 'Fry the eggs' }],
     });
+  });
+
+  test('a curt instruction is not taken for one more ingredient', () => {
+    expect(namesIn('200 g flour', '100 ml milk', 'butter', 'mix well')).toEqual(['Mix well']);
   });
 
   test('amounts above the first instruction need no title', () => {
