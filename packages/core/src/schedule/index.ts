@@ -1,6 +1,7 @@
 export * from './copy';
 export * from './create';
 export * from './cycle';
+export * from './file';
 export * from './format-length';
 export * from './limits';
 export * from './lookup';

@@ -13,6 +13,11 @@ function text(maxChars: number): z.ZodString {
   return z.string().overwrite(withoutUnstorable).trim().max(maxChars);
 }
 
+/** Counted before it is read, so that a huge list is refused at once. */
+function listOf<Item>(item: z.ZodType<Item>, most: number): z.ZodType<Item[]> {
+  return z.array(z.unknown()).max(most).pipe(z.array(item));
+}
+
 const id = z.guid().toLowerCase();
 const order = z.int32();
 const seconds = z.int().min(0).max(LIMITS.lengthSec);
@@ -82,9 +87,9 @@ export const scheduleSchema = z.object({
   notes: text(LIMITS.scheduleNotesChars).optional(),
   timing: z.enum(['asap', 'together']),
   anchor: anchorSchema.optional(),
-  tracks: z.array(trackSchema).max(LIMITS.tracks),
-  resources: z.array(resourceSchema).max(LIMITS.resources),
-  steps: z.array(stepSchema).max(LIMITS.steps),
+  tracks: listOf(trackSchema, LIMITS.tracks),
+  resources: listOf(resourceSchema, LIMITS.resources),
+  steps: listOf(stepSchema, LIMITS.steps),
 });
 
 export type Schedule = z.infer<typeof scheduleSchema>;
