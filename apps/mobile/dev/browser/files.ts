@@ -14,6 +14,6 @@ export const browserFiles: Files = {
   shareJsonFile: download,
   async pickFile() {
     const file = (await getDocumentAsync({ base64: false })).assets?.[0]?.file;
-    return file && { name: file.name, sizeBytes: file.size, readText: () => file.text() };
+    return file && { sizeBytes: file.size, readText: () => file.text() };
   },
 };

@@ -1,5 +1,4 @@
 export type PickedFile = {
-  name: string;
   sizeBytes: number;
   /** Apart from picking, so that an oversized file is refused unread. */
   readText: () => Promise<string>;

@@ -1,0 +1,34 @@
+import { spacing } from '@meanwhile/design-tokens';
+import { FlashList } from '@shopify/flash-list';
+import type { ReactElement, ReactNode } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+import type { Entry } from './entries';
+
+const LEAST_COLUMN_WIDTH = 380;
+
+type Props = {
+  entries: Entry[];
+  header: ReactNode;
+  empty: ReactElement;
+  renderEntry: (entry: Entry) => ReactNode;
+};
+
+export function EntryList({ entries, header, empty, renderEntry }: Props): ReactNode {
+  const { width, fontScale } = useWindowDimensions();
+  const columns = Math.max(1, Math.floor(width / (LEAST_COLUMN_WIDTH * fontScale)));
+  return (
+    <FlashList
+      data={entries}
+      numColumns={columns}
+      keyExtractor={({ schedule }) => schedule.id}
+      renderItem={({ item }) => <View className="p-xs">{renderEntry(item)}</View>}
+      ListHeaderComponent={<View className="gap-sm p-xs">{header}</View>}
+      ListEmptyComponent={empty}
+      // A schedule that was just saved goes to the top, and should be seen there.
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      contentContainerStyle={{ flexGrow: 1, paddingHorizontal: spacing.md - spacing.xs }}
+    />
+  );
+}

@@ -1,0 +1,44 @@
+import { formatLength } from '@meanwhile/core';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { Text } from '../../components/Text';
+import { t } from '../../i18n';
+import { formatDay } from '../../i18n/time';
+import { useMinute } from '../../runtime/clock';
+import { type Entry, isValid } from './entries';
+import { Thumbnail } from './Thumbnail';
+
+export function titleOf({ schedule }: Entry): string {
+  return schedule.title.trim() || t('common.untitled');
+}
+
+export function EntrySummary({ entry }: { entry: Entry }): ReactNode {
+  const now = useMinute();
+  const { schedule, role, state, totalSec, lastRunAt } = entry;
+  const facts = [
+    t(`common.category.${schedule.category}`),
+    totalSec !== undefined && formatLength(totalSec),
+    role !== 'owner' && t(`library.role.${role}`),
+  ];
+  const lastRun =
+    lastRunAt === undefined
+      ? t('library.neverRun')
+      : t('library.lastRun', { day: formatDay(lastRunAt, now) });
+
+  return (
+    <View className="flex-1 flex-row items-center gap-3">
+      <Thumbnail schedule={schedule} valid={isValid(entry)} />
+      <View className="flex-1 gap-0.5">
+        <Text variant="strong" numberOfLines={2}>
+          {titleOf(entry)}
+        </Text>
+        <Text variant="detail" tone="muted">
+          {facts.filter(Boolean).join(' · ')}
+        </Text>
+        <Text variant="caption" tone={state === 'saved' ? 'muted' : 'attention'}>
+          {state === 'saved' ? lastRun : t(`library.state.${state}`)}
+        </Text>
+      </View>
+    </View>
+  );
+}

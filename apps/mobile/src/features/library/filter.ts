@@ -1,0 +1,29 @@
+import type { Category } from '@meanwhile/core';
+import type { Entry } from './entries';
+
+export type Ownership = 'mine' | 'shared';
+export type Filter = { query: string; category?: Category; ownership?: Ownership };
+
+export const NO_FILTER: Filter = { query: '' };
+
+export function ownershipOf({ role }: Entry): Ownership {
+  return role === 'owner' ? 'mine' : 'shared';
+}
+
+/** A title matches if it holds every word of the query, whatever their case and accents. */
+export function applyFilter(entries: Entry[], { query, category, ownership }: Filter): Entry[] {
+  const words = plainLetters(query).split(/\s+/).filter(Boolean);
+  return entries.filter(
+    (entry) =>
+      (!category || entry.schedule.category === category) &&
+      (!ownership || ownershipOf(entry) === ownership) &&
+      words.every((word) => plainLetters(entry.schedule.title).includes(word))
+  );
+}
+
+function plainLetters(text: string): string {
+  return text
+    .normalize('NFD')
+    .replace(/[\u0300-\u036f'’]/g, '')
+    .toLowerCase();
+}
