@@ -12,6 +12,15 @@ test('a finish anchor gives clock times, counted back', () => {
   expect(rows).toMatchObject([{ time: '18:30' }, { time: '18:40' }]);
 });
 
+test('a clock time shows its seconds if it has any', () => {
+  const circuit = buildSchedule(
+    { Burpees: { minutes: 0.5 }, Rest: { minutes: 0.5, after: ['Burpees'] } },
+    { anchor: { kind: 'start', time: '07:00' } }
+  );
+
+  expect(itineraryOf(circuit).rows).toMatchObject([{ time: '07:00' }, { time: '07:00:30' }]);
+});
+
 test('a schedule that crosses midnight shows its days', () => {
   const { rows } = itineraryOf(dinner({ anchor: { kind: 'finish', time: '00:25' } }));
 

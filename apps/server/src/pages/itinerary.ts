@@ -9,6 +9,7 @@ import {
   planSchedule,
   type Resource,
   type Schedule,
+  SECOND_MS,
   type Step,
   timesByStepId,
   type Track,
@@ -63,12 +64,13 @@ function elapsedTime(offsetSec: number): Moment {
 
 // The page knows neither the date nor the reader's zone, so it counts from a midnight in UTC.
 function clockTime(anchor: Anchor, { totalSec }: Plan, offsetSec: number): Moment {
-  const anchorSec = Date.parse(`1970-01-01T${anchor.time}Z`) / 1000;
+  const anchorSec = Date.parse(`1970-01-01T${anchor.time}Z`) / SECOND_MS;
   const startSec = anchor.kind === 'start' ? anchorSec : anchorSec - totalSec;
   const dayAt = (sec: number): number =>
     Math.floor((startSec + sec) / DAY_SEC) - Math.floor(startSec / DAY_SEC) + 1;
 
-  const time = new Date((startSec + offsetSec) * 1000).toISOString().slice(11, 16);
+  const withSeconds = new Date((startSec + offsetSec) * SECOND_MS).toISOString().slice(11, 19);
+  const time = withSeconds.replace(/:00$/, '');
   return dayAt(totalSec) > 1 ? { time, day: `Day ${dayAt(offsetSec)}` } : { time };
 }
 

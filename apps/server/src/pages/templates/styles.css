@@ -193,6 +193,7 @@ footer a {
 @media print {
   html {
     background: none;
+    color-scheme: light;
     font-size: 10.5pt;
   }
 
@@ -213,6 +214,7 @@ footer a {
   .card {
     padding: 0;
     border: 0;
+    background: none;
   }
 
   .steps li {
