@@ -2,7 +2,9 @@ import { join } from 'node:path';
 import type { Schedule } from '@meanwhile/core';
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { renderRouter } from 'expo-router/testing-library';
+import type { PropsWithChildren } from 'react';
 import { Dimensions } from 'react-native';
+import { createStore, useStore } from 'zustand';
 import { createRuntime, type Runtime } from '../src/runtime/create-runtime';
 import { RuntimeContext } from '../src/runtime/use-runtime';
 import { createFakeServices, type FakeServices } from './fake-services';
@@ -34,15 +36,19 @@ export async function launchApp({
   jest.useFakeTimers({ now });
   Dimensions.set({ window: { ...window, scale: 2, fontScale: 1 } });
 
+  // renderRouter drops every pending timer, so the runtime starts after it and is handed in late.
+  const started = createStore<{ runtime?: Runtime }>(() => ({}));
+  function WithRuntime({ children }: PropsWithChildren) {
+    const value = useStore(started).runtime;
+    return value ? <RuntimeContext value={value}>{children}</RuntimeContext> : null;
+  }
+  const app = renderRouter(join(__dirname, '../app'), { initialUrl: url, wrapper: WithRuntime });
+
   const runtime = createRuntime(services);
   await runtime.loaded;
   await Promise.all(schedules.map((schedule) => runtime.library.save(schedule)));
   await prepare?.(runtime);
-
-  const app = renderRouter(join(__dirname, '../app'), {
-    initialUrl: url,
-    wrapper: ({ children }) => <RuntimeContext value={runtime}>{children}</RuntimeContext>,
-  });
+  act(() => started.setState({ runtime }));
   await settle();
 
   function kill() {
