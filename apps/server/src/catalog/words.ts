@@ -1,11 +1,10 @@
+import { plainLetters } from '@meanwhile/core';
+
 const FILLERS = new Set(['a', 'an', 'and', 'n', 'the', 'of', 'with', 'in', 'on', 'for', 'recipe']);
 
 /** The words that tell one name from another: lower case, unaccented and without plurals. */
 export function keywords(text: string): string[] {
-  const words = text
-    .normalize('NFKD')
-    .toLowerCase()
-    .replace(/[\p{M}'’]/gu, '')
+  const words = plainLetters(text)
     .split(/[^\p{L}\p{N}]+/u)
     .filter(Boolean);
   const telling = words.filter((word) => !FILLERS.has(word));

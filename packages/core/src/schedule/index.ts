@@ -5,6 +5,7 @@ export * from './file';
 export * from './format-length';
 export * from './limits';
 export * from './lookup';
+export * from './plain-letters';
 export * from './problem';
 export * from './schema';
 export * from './validate';

@@ -21,7 +21,7 @@ export function EntryList({ entries, header, empty, renderEntry }: Props): React
       data={entries}
       numColumns={columns}
       keyExtractor={({ schedule }) => schedule.id}
-      renderItem={({ item }) => <View className="p-xs">{renderEntry(item)}</View>}
+      renderItem={({ item }) => <View className="grow p-xs">{renderEntry(item)}</View>}
       ListHeaderComponent={<View className="gap-sm p-xs">{header}</View>}
       ListEmptyComponent={empty}
       // A schedule that was just saved goes to the top, and should be seen there.

@@ -32,12 +32,14 @@ export const EntryRow = memo(function EntryRow({ entry, onMore }: Props): ReactN
   return (
     <Swipeable
       ref={swipeable}
+      containerStyle={{ flexGrow: 1 }}
+      childrenContainerStyle={{ flexGrow: 1 }}
       renderRightActions={(progress) => <DeleteHint progress={progress} />}
       onSwipeableOpenStartDrag={() => (swiping.current = true)}
       onSwipeableClose={() => (swiping.current = false)}
       onSwipeableWillOpen={askToDelete}
     >
-      <Card className="flex-row items-center pr-xs">
+      <Card className="grow flex-row items-center pr-xs">
         <Pressable
           role="button"
           onPress={open}

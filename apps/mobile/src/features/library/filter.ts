@@ -1,4 +1,4 @@
-import type { Category } from '@meanwhile/core';
+import { type Category, plainLetters } from '@meanwhile/core';
 import type { Entry } from './entries';
 
 export type Ownership = 'mine' | 'shared';
@@ -19,11 +19,4 @@ export function applyFilter(entries: Entry[], { query, category, ownership }: Fi
       (!ownership || ownershipOf(entry) === ownership) &&
       words.every((word) => plainLetters(entry.schedule.title).includes(word))
   );
-}
-
-function plainLetters(text: string): string {
-  return text
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f'’]/g, '')
-    .toLowerCase();
 }
