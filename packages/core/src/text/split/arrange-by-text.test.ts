@@ -87,6 +87,26 @@ describe('meanwhile', () => {
     ).toEqual(['Main', 'Meanwhile', 'Meanwhile', 'Main']);
   });
 
+  test('a side strand keeps the steps that handle its own things', () => {
+    const potatoes = 'Meanwhile, peel the potatoes. Put them in a pot. Boil 20 min. Drain.';
+    expect(linksIn('Roast the lamb 1 hour.', potatoes, 'Serve.').at(-1)).toEqual([0, 4]);
+  });
+
+  test('pouring a side strand over something waits for that thing', () => {
+    expect(
+      linksIn('Bake 30 min.', 'Meanwhile, whisk the glaze.', 'Pour the glaze over.')[2]
+    ).toEqual([0, 1]);
+  });
+
+  test('a second bowl waits for a pan that needs watching', () => {
+    expect(linksIn('Fry the bacon.', 'In a separate bowl, whisk the eggs.')).toEqual([[], [0]]);
+  });
+
+  test('a thing is waited for under its general name too', () => {
+    const links = linksIn('Boil the spaghetti.', 'Meanwhile, fry the bacon.', 'Add the pasta.');
+    expect(links[2]).toEqual([0, 1]);
+  });
+
   test('a step that could belong to either strand waits for both', () => {
     expect(linksIn('Bake 30 min.', 'Meanwhile, whisk the glaze.', 'Let cool.')[2]).toEqual([0, 1]);
   });
@@ -115,6 +135,10 @@ describe('parts', () => {
       track: 'Rolls',
       after: [1],
     });
+  });
+
+  test('a part that was begun earlier keeps its place', () => {
+    expect(linksIn('Marinate the chicken.', 'For the chicken:', 'Heat a pan.')).toEqual([[], [0]]);
   });
 
   test('a part that opens by adding to something keeps its place', () => {

@@ -14,15 +14,24 @@ const USUAL_PARTS = wordList(`
 
 const STARTING_VERBS = wordList(`
   beat blend blitz boil bring chop combine cook cream crush cut dice dilute dissolve fry grate grind
-  heat label make melt mince mix peel prepare rinse rub saute sauté sift slice thaw toast trim warm
-  weigh whip whisk
+  heat label make melt microwave mince mix peel prepare rinse rub saute sauté sift slice thaw
+  toast trim warm weigh whip whisk
 `);
 const FOLLOWING_VERBS = wordList('add knead mash reduce season simmer stir taste');
+const HANDLING_VERBS = wordList('cover drain leave let place pour put set strain transfer');
 const NEW_VESSEL =
   /\b(?:in|into|to) (?:a|another) (?:\S+ ){0,2}(?:bowl|pan|pot|saucepan|skillet|jug|blender)\b/;
 const ADDS_TO_SOMETHING = /^\w+ in (?!a\b)/;
-const BRINGS_TOGETHER =
-  /\b(?:serve|assemble|everything|both|reserved|cooked|cooled|chilled|baked|roasted|boiling|drained|juices|drippings|pasta water|cooking (?:water|liquid)|same|on top|back)\b|^(?:once|when|after)\b/;
+const GOES_ON_SOMETHING = /\b(?:over|onto|cover with)\b(?! (?:\w+ )?water)/;
+
+/** Signs that a step uses what was made elsewhere, without naming it. */
+const USES_EARLIER_WORK = [
+  /\b(?:serve|assemble|everything|both|same|on top|back)\b/,
+  /\b(?:reserved|cooked|cooled|chilled|baked|roasted|boiling|drained)\b/,
+  /\b(?:juices|drippings|cooking water|cooking liquid)\b/,
+  /^(?:once|when|after)\b/,
+  /^(?:cut|slice) (?:into|and|it)\b/,
+];
 
 /** The track for the steps under "For the sauce:" or "Dough:". "Day 2" and "To serve" have none. */
 export function partHeaded(heading: string): string | undefined {
@@ -39,17 +48,29 @@ export function partOpenedBy(sentence: string): string | undefined {
 
 /** Whether a step can be the first of something: "Melt the butter", but not "Add the butter". */
 export function startsAfresh(sentence: string): boolean {
-  if (BRINGS_TOGETHER.test(sentence) || ADDS_TO_SOMETHING.test(sentence)) return false;
+  if (usesEarlierWork(sentence) || ADDS_TO_SOMETHING.test(sentence)) return false;
   return STARTING_VERBS.has(firstVerb(sentence)) || NEW_VESSEL.test(sentence);
 }
 
-/** Whether a step reads as more of the same preparation: "Add the garlic", but not "Drain". */
-export function carriesOn(sentence: string): boolean {
+/** Whether a step reads as more of the same preparation: "Add the garlic", but not "Let cool". */
+export function carriesOn(
+  sentence: string,
+  sentenceBefore: string,
+  handlesOwnThing: boolean
+): boolean {
+  if (usesEarlierWork(sentence)) return false;
   const verb = firstVerb(sentence);
-  return (
-    !BRINGS_TOGETHER.test(sentence) &&
-    (STARTING_VERBS.has(verb) || FOLLOWING_VERBS.has(verb) || /^(?:pour|tip) in\b/.test(sentence))
-  );
+  if (STARTING_VERBS.has(verb) || FOLLOWING_VERBS.has(verb)) return true;
+  if (!HANDLING_VERBS.has(verb) || GOES_ON_SOMETHING.test(sentence)) return false;
+
+  // Anything can be poured or drained, so these verbs need a sign of whose it is.
+  const drainsOwnPot = verb === 'drain' && sentenceBefore.includes('boil');
+  const movesOwnWork = /^pour in\b|^\w+ them\b/.test(sentence);
+  return handlesOwnThing || drainsOwnPot || movesOwnWork;
+}
+
+function usesEarlierWork(sentence: string): boolean {
+  return USES_EARLIER_WORK.some((sign) => sign.test(sentence));
 }
 
 function firstVerb(sentence: string): string {

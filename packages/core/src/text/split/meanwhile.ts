@@ -4,8 +4,9 @@ import { thingsIn } from './things';
 const MEANWHILE = [
   /\b(?:meanwhile|in the mean ?time|(?:while|whilst) (?:you wait|waiting))\b/,
   /^(?:at the same time|in parallel|during (?:this|that|the (?:\S+ ){0,2}(?:incubation|spin|wait)))\b/,
-  /^in (?:another|a separate|a second) (?:\S+ ){0,2}(?:pan|pot|saucepan|skillet|bowl)\b/,
 ];
+const SECOND_VESSEL =
+  /^in (?:another|a separate|a second) (?:\S+ ){0,2}(?:pan|pot|saucepan|skillet|bowl)\b/;
 /** "While the rice cooks" and "as it is cooling", but not "while stirring" or "while still hot". */
 const WHILE_IT_RUNS =
   /(?:\bwhile|\bwhilst|^as) ((?:[a-z']+ ){1,4}?)(?:bak|boil|brown|chill|cook|cool|dry|fry|heat|incubat|marinat|preheat|prov|rest|ris|roast|runn?|simmer|soak|spinn?|steam|steep|thaw)(?:e|e?s|ing)?\b/;
@@ -20,8 +21,12 @@ export function runningBeside(
   earlier: Direction[]
 ): Direction | undefined {
   const subject = subjectOfWhile(sentence);
-  const isAnnounced = LEAVES_RUNNING.test(earlier.at(-1)?.sentence ?? '');
-  if (!subject && !isAnnounced && !MEANWHILE.some((cue) => cue.test(sentence))) return undefined;
+  const last = earlier.at(-1);
+  const isAnnounced = LEAVES_RUNNING.test(last?.sentence ?? '');
+  if (!subject && !isAnnounced && !MEANWHILE.some((cue) => cue.test(sentence))) {
+    // A second pan doesn't say that the first can be left alone.
+    return last?.isWaiting && SECOND_VESSEL.test(sentence) ? last : undefined;
+  }
 
   const latestFirst = [...earlier].reverse();
   const named = latestFirst.find(({ things }) => subject?.some((thing) => things.includes(thing)));

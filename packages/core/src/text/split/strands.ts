@@ -3,7 +3,7 @@ import { LIMITS, lookUp } from '../../schedule';
 import { carriesOn, partHeaded, partOpenedBy, startsAfresh } from './cues';
 import type { Direction } from './directions';
 import { runningBeside } from './meanwhile';
-import { thingsIn } from './things';
+import { GENERAL_NAMES, thingsIn } from './things';
 
 export type Place = {
   track: string;
@@ -67,8 +67,10 @@ class Strands {
     const running = runningBeside(direction, this.recent);
     const sideTrack = running && (part ?? this.claimTrack(this.freeSideTrack()));
     if (running && sideTrack) return this.open(direction, sideTrack, this.leaveRunning(running));
-    if (part && this.needsNothingSoFar(direction)) return this.open(direction, part, []);
-    if (part || this.isAfterHeading || !this.staysInStrand(direction)) return this.join(direction);
+    if (part && this.needsNothingSoFar(direction, part)) return this.open(direction, part, []);
+
+    const stays = !part && !this.isAfterHeading && this.staysInStrand(direction, last);
+    if (!stays) return this.join(direction);
     this.place(direction, { track: lookUp(this.places, last).track, after: [last] });
   }
 
@@ -90,8 +92,8 @@ class Strands {
     this.places.set(direction, place);
     this.recent.push(direction);
     this.isAfterHeading = false;
-    for (const thing of [...direction.things, ...thingsIn(`the ${place.track}`)])
-      this.ownThings.add(thing);
+    const things = [...direction.things, ...thingsIn(`the ${place.track}`)];
+    for (const thing of things) this.ownThings.add(thing);
   }
 
   /** Returns what the running step follows, which is what a step beside it follows too. */
@@ -101,15 +103,28 @@ class Strands {
     return place.after;
   }
 
-  private needsNothingSoFar({ sentence, things }: Direction): boolean {
-    const isKnown = (thing: string): boolean =>
-      this.ownThings.has(thing) || this.otherThings.has(thing);
-    return startsAfresh(sentence) && !things.some(isKnown);
+  private needsNothingSoFar({ sentence, things }: Direction, part: string): boolean {
+    const needed = things.filter((thing) => !part.toLowerCase().includes(thing));
+    const isEarlier = (thing: string): boolean =>
+      this.ownThings.has(thing) || this.isOutside(thing);
+    return startsAfresh(sentence) && !needed.some(isEarlier) && !this.isUnderWay(part);
   }
 
-  private staysInStrand({ sentence, things, equipment }: Direction): boolean {
-    if (equipment?.resource === OVEN || !carriesOn(sentence)) return false;
-    return this.waiting.length === 0 || !things.some((thing) => this.otherThings.has(thing));
+  /** "For the chicken", when the chicken is already in its marinade. */
+  private isUnderWay(part: string): boolean {
+    const things = thingsIn(`the ${part}`);
+    return things.some((thing) => this.ownThings.has(thing) || this.otherThings.has(thing));
+  }
+
+  private staysInStrand({ sentence, things, equipment }: Direction, last: Direction): boolean {
+    if (equipment?.resource === OVEN || things.some((thing) => this.isOutside(thing))) return false;
+    const [object = ''] = things;
+    return carriesOn(sentence, last.sentence, this.ownThings.has(object));
+  }
+
+  /** Whether a thing may come from outside the current strand. */
+  private isOutside(thing: string): boolean {
+    return this.otherThings.has(thing) || (GENERAL_NAMES.has(thing) && !this.ownThings.has(thing));
   }
 
   private partJustHeaded(): string | undefined {

@@ -19,6 +19,11 @@ const STAPLES = wordList(`
   teaspoon temperature tsp water
 `);
 
+/** What things get called later on: the spaghetti is "the pasta", the batter becomes "the cake". */
+export const GENERAL_NAMES = wordList(`
+  batter bird bread cake cookie crust dough fish loaf meat noodle pasta pastry sample veg vegetable
+`);
+
 /** What a sentence works on, in the singular: "potato" and "garlic", but not "salt" or "pan". */
 export function thingsIn(sentence: string): string[] {
   return wordsOf(sentence)

@@ -1,5 +1,6 @@
 import { LIMITS } from '../../schedule';
 import type { Length } from '../duration/read-length';
+import { hasWords } from './lines';
 import type { Passage } from './passages';
 import { nameFor } from './step-name';
 
@@ -31,7 +32,11 @@ export function gatherSteps(passages: Iterable<Passage>): ReadStep[] {
   }
 
   // With no instruction to be found, the writer's own lines are the best guess at steps.
-  if (steps.length === 0) return waiting.map(({ text, length }) => stepOf(text, length));
+  if (steps.length === 0) {
+    return waiting
+      .filter(({ text }) => hasWords(text))
+      .map(({ text, length }) => stepOf(text, length));
+  }
   for (const passage of waiting) addNote(steps, passage);
   return steps;
 }

@@ -9,7 +9,7 @@ const MEASURED =
 /** "Cream cheese" and "Wash buffer, ice cold" start like actions, but are shorter than this. */
 const FEWEST_INSTRUCTION_WORDS = 5;
 const NAMES_NO_THING =
-  /^(?:add|bake|beat|boil|chop|combine|cook|drain|fry|knead|melt|mix|pour|preheat|serve|simmer)\b/i;
+  /^(?:add|bake|beat|boil|chop|combine|cook(?! time|:)|drain|fry|knead|melt|mix|pour|preheat|serve|simmer)\b/i;
 
 /** Takes lists of ingredients or materials out of a text, as lines for the schedule's notes. */
 export function separateMaterials(lines: Line[]): { materials: string[]; method: Line[] } {

@@ -37,6 +37,13 @@ describe('where steps end', () => {
     expect(namesIn('1) mix 2) bake 20 min')).toEqual(['Mix', 'Bake 20 min']);
   });
 
+  test('a text of remarks alone makes a step of each that has words', () => {
+    expect(namesIn('The hall is open. ... Lunch is late.')).toEqual([
+      'The hall is open',
+      'Lunch is late',
+    ]);
+  });
+
   test('a line break ends a step', () => {
     expect(namesIn('chop onions', 'fry them')).toEqual(['Chop onions', 'Fry them']);
   });
@@ -144,6 +151,12 @@ describe('ingredients', () => {
 
   test('a curt instruction is not taken for one more ingredient', () => {
     expect(namesIn('200 g flour', '100 ml milk', 'butter', 'mix well')).toEqual(['Mix well']);
+  });
+
+  test("a web page's title and times stay with the ingredients", () => {
+    expect(
+      namesIn('Best omelette', 'Cook time: 5 min', 'Ingredients', '2 eggs', 'Fry the eggs.')
+    ).toEqual(['Fry the eggs']);
   });
 
   test('amounts above the first instruction need no title', () => {

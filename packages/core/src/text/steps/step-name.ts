@@ -2,7 +2,7 @@ import { LIMITS } from '../../schedule';
 
 /** A sentence as a step's name, and whether it had to be cut to fit. */
 export function nameFor(sentence: string): { name: string; isCut: boolean } {
-  const whole = capitalised(sentence.replace(/ ?[.:;,]{1,3}$/, ''));
+  const whole = capitalised(sentence.replace(/(?<=\S) ?[.:;,]{1,3}$/, ''));
   const name = cutAtWord(whole, LIMITS.stepNameChars);
   return { name, isCut: name !== whole };
 }
