@@ -1,4 +1,3 @@
-import { LIMITS } from '@meanwhile/core';
 import express, { type Express, type RequestHandler } from 'express';
 import helmet from 'helmet';
 import { accountRoutes } from './account/routes';
@@ -6,6 +5,7 @@ import { authRoutes } from './auth/routes';
 import { catalogRoutes } from './catalog/routes';
 import { healthRoutes } from './http/health-routes';
 import { logRequests } from './http/log-requests';
+import { readBody } from './http/read-body';
 import { Refusal } from './http/refusal';
 import { replyToErrors } from './http/reply-to-errors';
 import { pageRoutes } from './pages/routes';
@@ -14,9 +14,6 @@ import { scheduleRoutes } from './schedules/routes';
 import type { Services } from './services';
 import { associationRoutes } from './sharing/association-routes';
 import { sharingRoutes } from './sharing/routes';
-
-/** Room for the largest schedule, and for a run of it. */
-const MAX_BODY_BYTES = 2 * LIMITS.bytes;
 
 const forbidCaching: RequestHandler = (_request, response, next) => {
   response.set('Cache-Control', 'no-store');
@@ -34,7 +31,7 @@ export function createApp(services: Services): Express {
   app.use(logRequests(services.log));
   app.use(helmet({ contentSecurityPolicy: { directives: { scriptSrc: "'none'" } } }));
   app.use(forbidCaching);
-  app.use(express.json({ limit: MAX_BODY_BYTES }));
+  app.use(readBody());
 
   app.use(healthRoutes(services));
   app.use(authRoutes(services));
