@@ -5,6 +5,7 @@ export type Times = { least: number; most: number };
 
 const NUMBER = String.raw`(?:\d\d?|two|three|four|five|six|seven|eight|nine|ten|twelve)`;
 const COUNT = String.raw`(?<!\S)(${NUMBER}(?: (?:-|to|or) ${NUMBER})?)`;
+const COMPARES = /\b(?:twice|times) (?:as|its|their|in size|the (?:\w+ )?(?:size|volume|height))\b/;
 
 /** A pattern in which COUNT stands for a small number or a range of them. */
 export function counting(pattern: RegExp): RegExp {
@@ -13,7 +14,10 @@ export function counting(pattern: RegExp): RegExp {
 
 /** The count that the first of these patterns finds. */
 export function countIn(words: string, patterns: RegExp[]): Times | undefined {
-  const spelledOut = words.replace('twice', '2 times').replace('thrice', '3 times');
+  const spelledOut = words
+    .replace(COMPARES, '')
+    .replace('twice', '2 times')
+    .replace('thrice', '3 times');
   const count = patterns.map((pattern) => pattern.exec(spelledOut)?.[1]).find(Boolean);
   if (!count) return undefined;
   const values = findNumbers(count).map((number) => number.value);

@@ -42,11 +42,17 @@ export function multiplied(mentions: Mention[]): Mention[] {
   return mentions.map((mention) => {
     if (rounds && CLOSES_ROUNDS.test(mention.before)) rounds = undefined;
     rounds = countIn(mention.before, [OPENS_ROUNDS]) ?? rounds;
+    if (mentions.length === 1 && isAloneInBrackets(mention)) rounds = undefined;
     const times = sidesOf(mention) ?? countOf(mention) ?? bathsOf(mention) ?? rounds ?? repeats;
     if (!times) return mention;
     const { minSec, maxSec } = mention;
     return { ...mention, minSec: minSec * times.least, maxSec: maxSec * times.most };
   });
+}
+
+/** "Run 30 cycles (90 min)" gives the length of them all. */
+function isAloneInBrackets({ before, after }: Mention): boolean {
+  return /\((?: about| ~)?$/.test(before) && after.startsWith(')');
 }
 
 /** The words on either side of a length that belong to its own action. */

@@ -105,6 +105,9 @@ test.each([
 test.each([
   'Brown on both sides for 10 minutes',
   'Bake 10 minutes, turning twice',
+  'Leave until twice the size (10 min)',
+  'Give it twice as long (10 min)',
+  'Run all 30 cycles in the machine (10 min)',
   'Wash in 2X SSC for 10 min',
   'Spin 10 min at 12,000 x g',
 ])('nothing in "%s" multiplies its length', (text) => {

@@ -132,6 +132,10 @@ describe('lengths', () => {
     expect(minutesIn('Reduce by half. This takes about 12 minutes.')).toEqual([12]);
   });
 
+  test('a wait that is worded as a caution is still a step', () => {
+    expect(minutesIn('Bake 9 min. Do not move them until firm (30 min).')).toEqual([9, 30]);
+  });
+
   test('a length that echoes the step before is not spent twice', () => {
     expect(minutesIn('Stew 2 hours. After 2 hours, add peas and cook 3 min.')).toEqual([120, 3]);
   });

@@ -22,7 +22,14 @@ const GIVES_LENGTH =
 
 /** A sentence that is a remark whatever length it mentions: "Note: …", "Total time: 1 hour". */
 export function isLabelledRemark(sentence: string): boolean {
-  return LABELLED.test(sentence) || SUMMARY.test(sentence) || CAUTION.test(sentence);
+  return LABELLED.test(sentence) || SUMMARY.test(sentence) || isCaution(sentence);
+}
+
+/** "Do not overmix", but not "Do not move them until firm (30 min)", which is a wait. */
+function isCaution(sentence: string): boolean {
+  return (
+    CAUTION.test(sentence) && !findLengths(sentence).some(({ before }) => /\buntil\b/.test(before))
+  );
 }
 
 /** A sentence that tells the reader something but gives them nothing to do. */
