@@ -1,0 +1,42 @@
+import type { Run, Schedule } from '@meanwhile/core';
+import ChartGantt from 'lucide-react-native/icons/chart-no-axes-gantt';
+import Unlink from 'lucide-react-native/icons/unlink';
+import type { ComponentType, ReactNode } from 'react';
+import { EmptyState } from '../../components/EmptyState';
+import { t } from '../../i18n';
+import { Timeline } from './timeline/Timeline';
+import type { ViewProps } from './timetable';
+import { useTimetable } from './use-timetable';
+
+export const VIEW_NAMES = ['timeline'] as const;
+export type ViewName = (typeof VIEW_NAMES)[number];
+
+const VIEWS: Record<ViewName, ComponentType<ViewProps>> = {
+  timeline: Timeline,
+};
+
+type Props = { view: ViewName; schedule: Schedule; run?: Run; onOpenStep: ViewProps['onOpenStep'] };
+
+export function ScheduleView({ view, schedule, run, onOpenStep }: Props): ReactNode {
+  const timetable = useTimetable(schedule, run);
+  if (!timetable) {
+    return (
+      <EmptyState
+        icon={Unlink}
+        title={t('views.unplannable.title')}
+        message={t('views.unplannable.message')}
+      />
+    );
+  }
+  if (timetable.slots.length === 0) {
+    return (
+      <EmptyState
+        icon={ChartGantt}
+        title={t('views.empty.title')}
+        message={t('views.empty.message')}
+      />
+    );
+  }
+  const ChosenView = VIEWS[view];
+  return <ChosenView timetable={timetable} onOpenStep={onOpenStep} />;
+}

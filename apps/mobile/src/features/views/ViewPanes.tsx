@@ -1,0 +1,79 @@
+import type { Run, Schedule } from '@meanwhile/core';
+import { cx } from 'class-variance-authority';
+import { type ReactNode, useState } from 'react';
+import { Keyboard, useWindowDimensions, View } from 'react-native';
+import { SegmentedControl } from '../../components/SegmentedControl';
+import { t } from '../../i18n';
+import { useIsTablet } from '../../theme/use-is-tablet';
+import { ScheduleView, VIEW_NAMES, type ViewName } from './ScheduleView';
+
+/** Below this, two panes side by side would each be narrower than a phone. */
+const SIDE_BY_SIDE_WIDTH = 740;
+
+const VIEW_OPTIONS = VIEW_NAMES.map((value) => ({ value, label: t(`views.name.${value}`) }));
+
+const LAYOUTS = {
+  phone: { both: '', own: 'flex-1', view: 'absolute inset-0' },
+  stacked: { both: 'flex-col-reverse', own: 'flex-1', view: 'flex-1' },
+  sideBySide: { both: 'flex-row', own: 'w-[45%] max-w-[440px]', view: '-ml-md flex-1' },
+};
+
+type Props = {
+  /** What the segmented control calls the screen's own content. */
+  label: string;
+  schedule: Schedule;
+  run?: Run;
+  onOpenStep: (stepId: string) => void;
+  children: ReactNode;
+};
+
+/** A screen's own content and the four views: one at a time on a phone, together on a tablet. */
+export function ViewPanes({ label, schedule, run, onOpenStep, children }: Props): ReactNode {
+  const isTablet = useIsTablet();
+  const { width } = useWindowDimensions();
+  const [chosen, setChosen] = useState<ViewName | 'own'>('own');
+
+  const view = chosen === 'own' ? 'timeline' : chosen;
+  const coversOwn = !isTablet && chosen !== 'own';
+  const tabletLayout = width < SIDE_BY_SIDE_WIDTH ? LAYOUTS.stacked : LAYOUTS.sideBySide;
+  const layout = isTablet ? tabletLayout : LAYOUTS.phone;
+
+  function choose(choice: typeof chosen): void {
+    Keyboard.dismiss();
+    setChosen(choice);
+  }
+
+  return (
+    <View className="flex-1">
+      {!isTablet && (
+        <View className="px-md pb-sm">
+          <SegmentedControl
+            options={[{ value: 'own', label }, ...VIEW_OPTIONS]}
+            value={chosen}
+            onChange={choose}
+          />
+        </View>
+      )}
+      <View className={cx('flex-1', layout.both)}>
+        {/* It stays mounted under a view, so that it keeps its place in a long list. */}
+        <View
+          aria-hidden={coversOwn}
+          collapsable={false}
+          className={cx(layout.own, coversOwn && 'pointer-events-none opacity-0')}
+        >
+          {children}
+        </View>
+        {(isTablet || coversOwn) && (
+          <View className={layout.view}>
+            {isTablet && (
+              <View className="px-md pb-sm">
+                <SegmentedControl options={VIEW_OPTIONS} value={view} onChange={choose} />
+              </View>
+            )}
+            <ScheduleView view={view} schedule={schedule} run={run} onOpenStep={onOpenStep} />
+          </View>
+        )}
+      </View>
+    </View>
+  );
+}

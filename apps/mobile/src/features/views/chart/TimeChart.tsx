@@ -1,0 +1,112 @@
+import { cx } from 'class-variance-authority';
+import LocateFixed from 'lucide-react-native/icons/locate-fixed';
+import { type ReactNode, useEffect, useMemo, useState } from 'react';
+import { View } from 'react-native';
+import { Chip } from '../../../components/Chip';
+import { t } from '../../../i18n';
+import { useMinute } from '../../../runtime/clock';
+import type { Stage } from '../canvas/camera';
+import { Canvas } from '../canvas/Canvas';
+import { CanvasText, useTextScale } from '../canvas/CanvasText';
+import { Drawing } from '../canvas/Drawing';
+import { useViewport, type Viewport } from '../canvas/use-viewport';
+import type { Timetable } from '../timetable';
+import { axisMarks } from './axis-marks';
+import { Cursor } from './Cursor';
+import type { Lane } from './lane';
+import { LaneName } from './LaneName';
+import { Upright } from './Upright';
+import type { TimeScale } from './use-time-scale';
+
+type Props = {
+  summary: string;
+  timetable: Timetable;
+  scale: TimeScale;
+  lanes: Lane[];
+  /** How far down to look while following a run. */
+  followY?: number;
+  footer: ReactNode;
+  /** Draws what lies in the viewport's area. */
+  children: (viewport: Viewport) => ReactNode;
+};
+
+/** Lanes under a time axis. In a run it has a cursor, which it follows until the user pans. */
+export function TimeChart(props: Props): ReactNode {
+  const { summary, timetable, scale, lanes, followY, footer, children } = props;
+  const { frame, fitWidth, pointsPerSec, zoom, maxZoom, setZoom } = scale;
+  const { live } = timetable;
+  const [hasMoved, setHasMoved] = useState(false);
+
+  const height = lanes.reduce((sum, lane) => sum + lane.height, 0);
+  const stage = useMemo((): Stage => {
+    const drawing = { width: fitWidth, height };
+    return { frame: frame.size, drawing, zooms: 'width', minZoom: 1, maxZoom };
+  }, [frame.size, fitWidth, height, maxZoom]);
+  const viewport = useViewport({ stage, zoom, onZoom: setZoom, onMove: () => setHasMoved(true) });
+  const { area, camera, moveTo } = viewport;
+
+  useEffect(() => {
+    if (!hasMoved) moveTo({ y: followY });
+  }, [hasMoved, moveTo, followY]);
+
+  const textScale = useTextScale();
+  const marks = axisMarks(timetable, { area, pointsPerSec, textScale, now: useMinute() });
+  const lanesInArea = lanes.filter(
+    (lane) => lane.y < area.y + area.height && area.y < lane.y + lane.height
+  );
+
+  const axis = (
+    <View className="h-8 overflow-hidden border-b border-line">
+      {marks.map(({ atSec, x, label, startsDay }) => (
+        <Upright key={atSec} viewport={viewport} x={x}>
+          <View
+            className={cx(
+              'mt-2.5 flex-1 border-l pl-xs',
+              startsDay ? 'border-muted' : 'border-line'
+            )}
+          >
+            <CanvasText tone={startsDay ? 'ink' : 'muted'}>{label}</CanvasText>
+          </View>
+        </Upright>
+      ))}
+    </View>
+  );
+  const backToNow = (
+    <View className="flex-row">
+      <Chip
+        selected
+        icon={LocateFixed}
+        label={t('views.chart.now')}
+        onPress={() => setHasMoved(false)}
+      />
+    </View>
+  );
+
+  return (
+    <Canvas
+      summary={summary}
+      frame={frame}
+      viewport={viewport}
+      header={axis}
+      footer={live && hasMoved ? backToNow : footer}
+    >
+      {marks.map(({ atSec, x, startsDay }) => (
+        <Upright key={atSec} viewport={viewport} x={x}>
+          <View className={cx('w-px flex-1 opacity-50', startsDay ? 'bg-muted' : 'bg-line')} />
+        </Upright>
+      ))}
+      <Drawing viewport={viewport}>{children(viewport)}</Drawing>
+      {live && (
+        <Cursor
+          live={live}
+          viewport={viewport}
+          pointsPerSec={pointsPerSec}
+          isFollowed={!hasMoved}
+        />
+      )}
+      {lanesInArea.map((lane) => (
+        <LaneName key={lane.id} lane={lane} camera={camera} />
+      ))}
+    </Canvas>
+  );
+}

@@ -1,0 +1,49 @@
+import { formatLength, SECOND_MS } from '@meanwhile/core';
+import { t } from '../../i18n';
+import { formatMoment } from '../../i18n/time';
+import { isOver, type Slot } from './timetable';
+
+type Span = { startSec: number; endSec: number };
+
+/** A draft's step, track or resource may not have been named yet. */
+export function nameOf({ name }: { name: string }): string {
+  return name.trim() || t('common.untitled');
+}
+
+export function formatOffset(offsetSec: number): string {
+  return offsetSec === 0 ? t('views.chart.zero') : formatLength(offsetSec);
+}
+
+/** "18:00 to 18:20", or "0 min to 20 min" where the start has no clock time. */
+export function formatSpan({ startSec, endSec }: Span, originAt: number | undefined): string {
+  const format = (offsetSec: number): string =>
+    originAt === undefined
+      ? formatOffset(offsetSec)
+      : formatMoment(originAt + offsetSec * SECOND_MS, Date.now());
+  return startSec === endSec
+    ? t('views.step.moment', { time: format(startSec) })
+    : t('views.step.span', { start: format(startSec), end: format(endSec) });
+}
+
+/** How long the step took or will take. One that never ran keeps its planned length. */
+export function formatSlotLength(slot: Slot): string {
+  const lengthSec = slot.endSec - slot.startSec || slot.step.durationSec;
+  if (lengthSec === 0) return t('views.step.milestone');
+  const length = formatLength(lengthSec);
+  return slot.step.variable && !isOver(slot) ? t('views.step.about', { length }) : length;
+}
+
+/** All that a step's bar shows, for screen readers: "Roast, 10 min to 30 min, Main, Running". */
+export function describeSlot(slot: Slot, originAt: number | undefined): string {
+  const { step, track, phase } = slot;
+  return [
+    nameOf(step),
+    formatSpan(slot, originAt),
+    nameOf(track),
+    step.manualStart && t('views.step.manual'),
+    step.variable && t('views.step.variable'),
+    phase && t(`views.phase.${phase}`),
+  ]
+    .filter(Boolean)
+    .join(', ');
+}

@@ -1,0 +1,112 @@
+import {
+  anchorTarget,
+  byId,
+  hasEnded,
+  lookUp,
+  offerStart,
+  planSchedule,
+  type RunStatus,
+  type Schedule,
+  SECOND_MS,
+  type Step,
+  type StepStatus,
+  type TimedStep,
+  type Track,
+} from '@meanwhile/core';
+
+/** Where a step stands in a run, as the views tell it. */
+export type Phase =
+  | 'waiting'
+  | 'ready'
+  | 'running'
+  | 'paused'
+  | 'overdue'
+  | 'done'
+  | 'skipped'
+  | 'unfinished';
+
+/** A step at its time. In a plan it has no phase. */
+export type Slot = TimedStep & { step: Step; track: Track; phase?: Phase };
+
+/** What every view draws: a plan or a run, in seconds from its start. */
+export type Timetable = {
+  schedule: Schedule;
+  /** In time order. */
+  slots: Slot[];
+  totalSec: number;
+  /** The instant of second 0. A plan has one only if its schedule has a usual time. */
+  originAt?: number;
+  /** Set for as long as a run hasn't ended. */
+  live?: RunStatus;
+};
+
+export type ViewProps = { timetable: Timetable; onOpenStep: (stepId: string) => void };
+
+export function planTimetable(schedule: Schedule): Timetable {
+  const plan = planSchedule(schedule);
+  const steps = byId(schedule.steps);
+  const tracks = byId(schedule.tracks);
+  const slots = plan.steps.map(({ stepId, startSec, endSec }) => {
+    const step = lookUp(steps, stepId);
+    return { stepId, startSec, endSec, step, track: lookUp(tracks, step.trackId) };
+  });
+  return { schedule, slots: slots.sort(byStart), totalSec: plan.totalSec };
+}
+
+/** When a plan next starts, going by its schedule's usual start or finish time. */
+export function usualStartAt({ schedule, totalSec }: Timetable, now: number): number | undefined {
+  if (!schedule.anchor) return undefined;
+  const { dueAt } = offerStart(anchorTarget(schedule.anchor, totalSec, now), totalSec, now);
+  return dueAt - totalSec * SECOND_MS;
+}
+
+export function runTimetable(schedule: Schedule, status: RunStatus): Timetable {
+  const tracks = byId(schedule.tracks);
+  const secondOf = (at: number): number => Math.max(0, at - status.startedAt) / SECOND_MS;
+  const slots = status.steps.map((current) => ({
+    stepId: current.stepId,
+    startSec: secondOf(current.startAt),
+    endSec: secondOf(current.endAt),
+    step: current.step,
+    track: lookUp(tracks, current.step.trackId),
+    phase: phaseOf(current, status),
+  }));
+  return {
+    schedule,
+    slots: slots.sort(byStart),
+    totalSec: secondOf(status.endAt),
+    originAt: status.startedAt,
+    live: hasEnded(status) ? undefined : status,
+  };
+}
+
+/** Where the cursor stands. It waits at the start through a countdown. */
+export function cursorSec({ state, at, startedAt, endAt }: RunStatus, now: number): number {
+  const cursorAt = state === 'running' ? Math.min(Math.max(at, now), endAt) : at;
+  return Math.max(0, cursorAt - startedAt) / SECOND_MS;
+}
+
+export function isUnderWay({ phase }: Slot): boolean {
+  return phase === 'running' || phase === 'paused' || phase === 'overdue';
+}
+
+/** Whether the step is under way, or lacks only its tap. */
+export function isCurrent(slot: Slot): boolean {
+  return isUnderWay(slot) || slot.phase === 'ready';
+}
+
+export function isOver({ phase }: Slot): boolean {
+  return phase === 'done' || phase === 'skipped' || phase === 'unfinished';
+}
+
+function phaseOf({ state, overdue, mayStart }: StepStatus, run: RunStatus): Phase {
+  if (state === 'done' || state === 'skipped') return state;
+  if (hasEnded(run)) return 'unfinished';
+  if (state !== 'running') return mayStart ? 'ready' : 'waiting';
+  if (run.state === 'paused') return 'paused';
+  return overdue ? 'overdue' : 'running';
+}
+
+function byStart(a: Slot, b: Slot): number {
+  return a.startSec - b.startSec || a.step.order - b.step.order;
+}
