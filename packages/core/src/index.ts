@@ -1,5 +1,6 @@
 export * from './alerts';
 export * from './compose';
+export * from './editing';
 export * from './merge';
 export * from './outline';
 export * from './planning';
