@@ -1,5 +1,5 @@
 import { roleSchema } from '@meanwhile/contracts';
-import { type Outline, type Run, type Schedule, scheduleSchema } from '@meanwhile/core';
+import { type ConvertedEntry, type Run, type Schedule, scheduleSchema } from '@meanwhile/core';
 import { z } from 'zod';
 import type { RecordKind } from './disk';
 
@@ -37,8 +37,12 @@ const draftShape = z.object({
   generated: z
     .object({ assumptions: z.array(z.string()), unrecognised: z.array(z.string()) })
     .optional(),
-  /** Set while a converted draft can be split into tracks. A catalogue entry brings its outline. */
-  converted: z.object({ outline: outerShape<Outline>({ steps: list }).optional() }).optional(),
+  /** Set while a converted draft can be split into tracks. Pasted text has no catalogue entry. */
+  converted: z
+    .object({
+      entry: outerShape<ConvertedEntry>({ outline: z.object({ steps: list }) }).optional(),
+    })
+    .optional(),
 });
 
 const savedRunShape = z.object({

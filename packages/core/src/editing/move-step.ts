@@ -38,9 +38,13 @@ function tradeLinks(schedule: Schedule, a: Step, b: Step): Schedule {
     if (!idsInTrack.has(step.id)) return step;
     const withinTrack = (partners.get(step.id) ?? step).dependencies
       .filter(isInTrack)
-      .map((link) => ({ ...link, fromStepId: partners.get(link.fromStepId)?.id ?? link.fromStepId }));
+      .map((link) => ({
+        ...link,
+        fromStepId: partners.get(link.fromStepId)?.id ?? link.fromStepId,
+      }));
     const toOtherTracks = step.dependencies.filter((link) => !isInTrack(link));
-    const isAffected = partners.has(step.id) || withinTrack.some((link) => partners.has(link.fromStepId));
+    const isAffected =
+      partners.has(step.id) || withinTrack.some((link) => partners.has(link.fromStepId));
     return isAffected ? { ...step, dependencies: [...withinTrack, ...toOtherTracks] } : step;
   });
   return { ...schedule, steps };

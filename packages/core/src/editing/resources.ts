@@ -28,7 +28,11 @@ export function setResourceUse(schedule: Schedule, stepId: string, use: Resource
   return { ...schedule, steps };
 }
 
-export function removeResourceUse(schedule: Schedule, stepId: string, resourceId: string): Schedule {
+export function removeResourceUse(
+  schedule: Schedule,
+  stepId: string,
+  resourceId: string
+): Schedule {
   const steps = withChanged(schedule.steps, stepId, (step) => withoutUse(step, resourceId));
   return { ...schedule, steps };
 }

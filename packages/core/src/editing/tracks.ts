@@ -1,4 +1,11 @@
-import { inOrder, renumber, type Schedule, type Track, TRACK_COLORS, trackColor } from '../schedule';
+import {
+  inOrder,
+  renumber,
+  type Schedule,
+  type Track,
+  TRACK_COLORS,
+  trackColor,
+} from '../schedule';
 import { type Direction, pairToSwap, withChanged, withSwapped } from './lists';
 import { deleteStep, stepsOfTrack } from './steps';
 

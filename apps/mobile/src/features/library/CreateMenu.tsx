@@ -1,15 +1,12 @@
-import { createSchedule } from '@meanwhile/core';
-import { randomUUID } from 'expo-crypto';
 import { router } from 'expo-router';
 import ListPlus from 'lucide-react-native/icons/list-plus';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import type { ReactNode } from 'react';
 import { type MenuItem, MenuSheet } from '../../components/MenuSheet';
 import { t } from '../../i18n';
-import { useOpenDraft } from '../editor/use-open-draft';
+import { openBlankSchedule } from '../editor/open-blank-schedule';
 
 export function CreateMenu({ onClose }: { onClose: () => void }): ReactNode {
-  const openDraft = useOpenDraft();
   const items: MenuItem[] = [
     {
       icon: Sparkles,
@@ -21,7 +18,7 @@ export function CreateMenu({ onClose }: { onClose: () => void }): ReactNode {
       icon: ListPlus,
       title: t('library.createMenu.blank'),
       detail: t('library.createMenu.blankDetail'),
-      onPress: () => openDraft({ schedule: createSchedule({ id: randomUUID() }) }),
+      onPress: openBlankSchedule,
     },
   ];
   return <MenuSheet title={t('library.createMenu.title')} items={items} onClose={onClose} />;

@@ -1,0 +1,72 @@
+import { router } from 'expo-router';
+import Play from 'lucide-react-native/icons/play';
+import type { ReactNode } from 'react';
+import { useStore } from 'zustand';
+import { ActionBar } from '../../components/ActionBar';
+import { Button } from '../../components/Button';
+import { useBackButton } from '../../components/use-back-button';
+import { t } from '../../i18n';
+import { useRuntime } from '../../runtime/use-runtime';
+import { useContent, useEditor, useEditorState } from './state/use-editor';
+import { useSave } from './state/use-save';
+import { useSaveCopy } from './state/use-save-copy';
+
+export function EditorActions({ hasChanges }: { hasChanges: boolean }): ReactNode {
+  const editor = useEditor();
+  const { local, runs, overlays } = useRuntime();
+  const { schedule, canEdit } = useContent();
+  const save = useSave();
+  const saveCopy = useSaveCopy();
+  const liveRunId = useStore(
+    local.runs,
+    () => runs.live().find((run) => run.schedule.id === schedule.id)?.id
+  );
+
+  const isReordering = useEditorState((state) => state.isReordering);
+  const stopReordering = (): void => editor.setState({ isReordering: false });
+  useBackButton(stopReordering, isReordering);
+
+  async function saveAndReport(): Promise<void> {
+    await save();
+    if (!editor.content()?.draft) overlays.showToast({ message: t('editor.saved') });
+  }
+
+  async function saveAndRun(): Promise<void> {
+    const saved = await save();
+    if (!saved) return;
+    router.push(`/run/${liveRunId ?? runs.start(saved, { at: Date.now() })}`);
+  }
+
+  if (isReordering) {
+    return (
+      <ActionBar>
+        <Button size="large" className="flex-1" label={t('common.done')} onPress={stopReordering} />
+      </ActionBar>
+    );
+  }
+
+  const isEmpty = schedule.steps.length === 0 && liveRunId === undefined;
+  return (
+    <ActionBar>
+      {(hasChanges || !canEdit) && (
+        <Button
+          variant="secondary"
+          size="large"
+          className="flex-1"
+          label={t(canEdit ? 'editor.save' : 'editor.saveCopy')}
+          onPress={() => void (canEdit ? saveAndReport() : saveCopy())}
+        />
+      )}
+      {(canEdit || !hasChanges) && (
+        <Button
+          size="large"
+          className="flex-1"
+          icon={Play}
+          label={t(liveRunId ? 'editor.openRun' : 'editor.run')}
+          disabled={isEmpty}
+          onPress={() => void saveAndRun()}
+        />
+      )}
+    </ActionBar>
+  );
+}

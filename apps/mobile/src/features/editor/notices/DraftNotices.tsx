@@ -1,0 +1,51 @@
+import { canSplitIntoTracks, splitIntoTracks } from '@meanwhile/core';
+import { randomUUID } from 'expo-crypto';
+import Eye from 'lucide-react-native/icons/eye';
+import Sparkles from 'lucide-react-native/icons/sparkles';
+import Split from 'lucide-react-native/icons/split';
+import type { ReactNode } from 'react';
+import { Button } from '../../../components/Button';
+import { Notice } from '../../../components/Notice';
+import { t } from '../../../i18n';
+import { formatList } from '../../../i18n/list';
+import { useContent, useEditor } from '../state/use-editor';
+
+/** What to know about where this schedule came from, and what the user may do with it. */
+export function DraftNotices(): ReactNode {
+  const editor = useEditor();
+  const { schedule, draft, saved, canEdit } = useContent();
+  const { assumptions = [], unrecognised = [] } = draft?.generated ?? {};
+  const words = formatList(unrecognised.map((text) => t('common.quoted', { text })));
+
+  function split(): void {
+    const parallel = splitIntoTracks(schedule, randomUUID, draft?.converted?.entry);
+    editor.edit(() => parallel);
+    editor.offerUndo(t('editor.split.done', { count: parallel.tracks.length }));
+  }
+
+  return (
+    <>
+      {!canEdit && saved && <Notice icon={Eye} message={t('editor.readOnly.viewer')} />}
+      {!canEdit && !saved && <Notice tone="attention" message={t('editor.readOnly.gone')} />}
+      {assumptions.length > 0 && (
+        <Notice
+          icon={Sparkles}
+          title={t('editor.generated.assumed')}
+          message={assumptions.map((assumption) => `• ${assumption}`).join('\n')}
+        />
+      )}
+      {unrecognised.length > 0 && (
+        <Notice
+          tone="attention"
+          title={t('editor.generated.unrecognisedTitle')}
+          message={t('editor.generated.unrecognised', { words })}
+        />
+      )}
+      {draft?.converted && canSplitIntoTracks(schedule) && (
+        <Notice icon={Split} message={t('editor.split.offer')}>
+          <Button label={t('editor.split.action')} onPress={split} />
+        </Notice>
+      )}
+    </>
+  );
+}

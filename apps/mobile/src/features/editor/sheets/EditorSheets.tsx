@@ -1,0 +1,47 @@
+import type { Review } from '@meanwhile/core';
+import type { ReactNode } from 'react';
+import { RepeatStepsSheet } from '../repeat/RepeatStepsSheet';
+import { RepeatTrackSheet } from '../repeat/RepeatTrackSheet';
+import { useContent, useEditorState } from '../state/use-editor';
+import { StepDetailsSheet } from '../step/StepDetailsSheet';
+import { StepSheet } from '../step/StepSheet';
+import { OptimizeSheet } from '../timing/OptimizeSheet';
+import { TimingSheet } from '../timing/TimingSheet';
+import { EditorMenu } from './EditorMenu';
+import { NotesSheet } from './NotesSheet';
+import { ResourcesSheet } from './ResourcesSheet';
+import { TrackSheet } from './TrackSheet';
+
+/** The open sheet. One whose step or track was deleted elsewhere goes with it. */
+export function EditorSheets({ review }: { review: Review }): ReactNode {
+  const sheet = useEditorState((state) => state.sheet);
+  const { schedule, canEdit } = useContent();
+  if (!sheet) return null;
+
+  switch (sheet.kind) {
+    case 'menu':
+      return <EditorMenu />;
+    case 'timing':
+      return <TimingSheet totalSec={review.plan?.totalSec} />;
+    case 'resources':
+      return <ResourcesSheet problems={review.problems} />;
+    case 'notes':
+      return <NotesSheet />;
+    case 'optimize':
+      return <OptimizeSheet />;
+    case 'repeatSteps':
+      return <RepeatStepsSheet />;
+    case 'step': {
+      const step = schedule.steps.find(({ id }) => id === sheet.stepId);
+      const SheetOfStep = canEdit ? StepSheet : StepDetailsSheet;
+      return step && <SheetOfStep step={step} review={review} />;
+    }
+    case 'track':
+    case 'repeatTrack': {
+      const track = schedule.tracks.find(({ id }) => id === sheet.trackId);
+      if (!track) return null;
+      if (sheet.kind === 'repeatTrack') return <RepeatTrackSheet track={track} />;
+      return <TrackSheet track={track} isNew={sheet.isNew} problems={review.problems} />;
+    }
+  }
+}

@@ -1,0 +1,15 @@
+import { hasRight } from '@meanwhile/contracts';
+import type { Schedule } from '@meanwhile/core';
+import type { Draft, SavedSchedule } from '../../../storage/records';
+
+type Sources = { draft?: Draft; saved?: SavedSchedule; blank?: Schedule };
+
+/** What the Editor shows: the draft if there is one, so that no change from elsewhere replaces it. */
+export type Content = Omit<Sources, 'blank'> & { schedule: Schedule; canEdit: boolean };
+
+export function contentOf({ draft, saved, blank }: Sources): Content | undefined {
+  const schedule = draft?.schedule ?? saved?.schedule ?? blank;
+  // Saving a draft whose schedule was deleted or unshared would bring that schedule back.
+  const canEdit = saved ? hasRight(saved.role, 'edit') : !draft?.base;
+  return schedule && { schedule, draft, saved, canEdit };
+}

@@ -1,0 +1,98 @@
+import type { Schedule } from '@meanwhile/core';
+import { Keyboard } from 'react-native';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import { t } from '../../../i18n';
+import type { Runtime } from '../../../runtime/create-runtime';
+import type { Draft } from '../../../storage/records';
+import { type Content, contentOf } from './content';
+import type { OpenSheet } from './open-sheet';
+
+const MOST_UNDOS = 100;
+
+export type EditorState = {
+  /** The draft before each edit, or nothing where there was no draft yet. */
+  history: (Draft | undefined)[];
+  /** What stands in each track's "Add step" field, by the track's id. */
+  typedSteps: Record<string, string>;
+  sheet?: OpenSheet;
+  isReordering: boolean;
+  /** A new schedule's empty title is no error until a save has been refused. */
+  wasRefused: boolean;
+};
+
+export type Change = (schedule: Schedule) => Schedule;
+
+/** One visit to the Editor. Every edit goes straight into the stored draft. */
+export type Editor = StoreApi<EditorState> & {
+  content: () => Content | undefined;
+  /** Edits in a row to one `field`, such as the letters of a name, are undone together. */
+  edit: (change: Change, field?: string) => void;
+  undo: () => void;
+  /** Reports the latest edit in a toast that can undo it. */
+  offerUndo: (message: string) => void;
+  dropDraft: () => void;
+  openSheet: (sheet: OpenSheet) => void;
+  closeSheet: () => void;
+};
+
+export function createEditor({ local, overlays }: Runtime, id: string, blank?: Schedule): Editor {
+  const store = createStore<EditorState>(() => ({
+    history: [],
+    typedSteps: {},
+    isReordering: false,
+    wasRefused: false,
+  }));
+  let lastField: string | undefined;
+
+  const content: Editor['content'] = () =>
+    contentOf({ draft: local.drafts.get(id), saved: local.schedules.get(id), blank });
+
+  function setDraft(draft: Draft | undefined, field?: string): void {
+    lastField = field;
+    // Its Undo would now take back some other edit.
+    overlays.hideToast();
+    void (draft ? local.drafts.put(id, draft) : local.drafts.remove(id));
+  }
+
+  const edit: Editor['edit'] = (change, field) => {
+    const before = content();
+    if (!before?.canEdit) return;
+    const schedule = change(before.schedule);
+    if (schedule === before.schedule) return;
+
+    const { draft, saved } = before;
+    if (field === undefined || field !== lastField) {
+      store.setState(({ history }) => ({ history: [...history, draft].slice(-MOST_UNDOS) }));
+    }
+    setDraft(draft ? { ...draft, schedule } : { schedule, base: saved?.schedule }, field);
+  };
+
+  function undo(): void {
+    const { history } = store.getState();
+    if (history.length === 0) return;
+    store.setState({ history: history.slice(0, -1) });
+    setDraft(history.at(-1));
+  }
+
+  return {
+    ...store,
+    content,
+    edit,
+    undo,
+    offerUndo: (message) =>
+      overlays.showToast({ message, action: { label: t('common.undo'), onPress: undo } }),
+    dropDraft() {
+      store.setState({ history: [], typedSteps: {} });
+      setDraft(undefined);
+    },
+    openSheet(sheet) {
+      Keyboard.dismiss();
+      overlays.hideToast();
+      store.setState({ sheet });
+    },
+    closeSheet() {
+      lastField = undefined;
+      store.setState({ sheet: undefined });
+    },
+  };
+}

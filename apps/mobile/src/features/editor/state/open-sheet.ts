@@ -1,0 +1,5 @@
+export type OpenSheet =
+  | { kind: 'menu' | 'timing' | 'resources' | 'notes' | 'optimize' | 'repeatSteps' }
+  | { kind: 'step'; stepId: string }
+  | { kind: 'track'; trackId: string; isNew?: boolean }
+  | { kind: 'repeatTrack'; trackId: string };

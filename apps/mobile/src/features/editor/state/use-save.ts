@@ -1,0 +1,46 @@
+import { findProblems, parseSchedule, type Schedule } from '@meanwhile/core';
+import { Keyboard } from 'react-native';
+import { t } from '../../../i18n';
+import { locateProblem } from '../../../i18n/problems';
+import { useRuntime } from '../../../runtime/use-runtime';
+import { firstFew } from '../wording';
+import { addTypedStep } from './typed-steps';
+import { useEditor } from './use-editor';
+
+/** Gives all that has been entered as a valid schedule, or else tells the user what to fix. */
+export function useValidSchedule(): () => Schedule | undefined {
+  const editor = useEditor();
+  const { overlays } = useRuntime();
+
+  return () => {
+    for (const trackId of Object.keys(editor.getState().typedSteps)) addTypedStep(editor, trackId);
+    const content = editor.content();
+    if (!content) return undefined;
+    const parsed = parseSchedule(content.schedule);
+    if (parsed.ok) return parsed.schedule;
+
+    editor.setState({ wasRefused: true });
+    const message = firstFew(findProblems(content.schedule), locateProblem);
+    void overlays.inform({ title: t('editor.problems.refused'), message });
+    return undefined;
+  };
+}
+
+/** Saves the draft, if there is one. Resolves to nothing if the schedule isn't valid. */
+export function useSave(): () => Promise<Schedule | undefined> {
+  const editor = useEditor();
+  const { library } = useRuntime();
+  const validSchedule = useValidSchedule();
+
+  return async () => {
+    const schedule = validSchedule();
+    const draft = editor.content()?.draft;
+    if (!schedule || !draft) return schedule;
+
+    Keyboard.dismiss();
+    const isStored = await library.save(schedule);
+    // The draft stays if it is the device's only copy, or was edited during the write.
+    if (isStored && editor.content()?.draft === draft) editor.dropDraft();
+    return schedule;
+  };
+}

@@ -1,0 +1,35 @@
+import { dependencyOn, removeDependency, setDependency, type Step } from '@meanwhile/core';
+import type { ReactNode } from 'react';
+import { Button } from '../../../components/Button';
+import { Sheet } from '../../../components/Sheet';
+import { t } from '../../../i18n';
+import { StepChecklist } from '../fields/StepChecklist';
+import { useContent, useEditor } from '../state/use-editor';
+
+export function DependencySheet({ step, onClose }: { step: Step; onClose: () => void }): ReactNode {
+  const editor = useEditor();
+  const { schedule } = useContent();
+
+  function choose(fromStepId: string, isChosen: boolean): void {
+    editor.edit((current) =>
+      isChosen
+        ? setDependency(current, step.id, dependencyOn(fromStepId))
+        : removeDependency(current, step.id, fromStepId)
+    );
+  }
+
+  return (
+    <Sheet
+      fill
+      title={t('editor.dependencies.title')}
+      onClose={onClose}
+      footer={<Button className="flex-1" label={t('common.done')} onPress={onClose} />}
+    >
+      <StepChecklist
+        schedule={{ ...schedule, steps: schedule.steps.filter((other) => other !== step) }}
+        chosenIds={step.dependencies.map((link) => link.fromStepId)}
+        onChoose={choose}
+      />
+    </Sheet>
+  );
+}

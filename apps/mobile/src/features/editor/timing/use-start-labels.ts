@@ -1,0 +1,21 @@
+import { formatLength, type Review, SECOND_MS, timesByStepId } from '@meanwhile/core';
+import { useMemo } from 'react';
+import { t } from '../../../i18n';
+import { formatMoment } from '../../../i18n/time';
+import { useMinute } from '../../../runtime/clock';
+import { usualStartAt } from './usual-time';
+
+/** Says when a step starts: by the clock if there is a usual time, otherwise from the start. */
+export function useStartLabels({ schedule, plan }: Review): (stepId: string) => string | undefined {
+  const now = useMinute();
+  const times = useMemo(() => timesByStepId(plan?.steps ?? []), [plan]);
+  const startAt = plan && schedule.anchor && usualStartAt(schedule.anchor, plan.totalSec, now);
+
+  return (stepId) => {
+    const startSec = times.get(stepId)?.startSec;
+    if (startSec === undefined) return undefined;
+    if (startAt !== undefined) return formatMoment(startAt + startSec * SECOND_MS, now);
+    if (startSec === 0) return t('timing.atStart');
+    return t('timing.atOffset', { length: formatLength(startSec) });
+  };
+}

@@ -1,0 +1,53 @@
+import {
+  anchorTarget,
+  formatLength,
+  type MissedWait,
+  type Schedule,
+  type StartReason,
+} from '@meanwhile/core';
+import { t } from '../../../i18n';
+import { formatList } from '../../../i18n/list';
+import { formatClock } from '../../../i18n/time';
+import { nameById } from '../wording';
+
+/** "Ready by 19:00" and "Finish together", a line each, or else "Any time". */
+export function describeTiming({ anchor, timing }: Schedule): string {
+  const lines: string[] = [];
+  if (anchor) {
+    const time = formatClock(anchorTarget(anchor, 0, Date.now()).at);
+    lines.push(t('timing.anchor.withTime', { kind: t(`timing.anchor.${anchor.kind}`), time }));
+  }
+  if (timing === 'together') lines.push(t('timing.together'));
+  return lines.join('\n') || t('timing.anchor.none');
+}
+
+export function describeMissedWait(wait: MissedWait, { steps }: Schedule): string {
+  return t(wait.maxWaitSec === 0 ? 'timing.missed.straightAway' : 'timing.missed.within', {
+    name: nameById(steps, wait.stepId),
+    earlier: nameById(steps, wait.fromStepId),
+    limit: formatLength(wait.maxWaitSec),
+    wait: formatLength(wait.waitSec),
+  });
+}
+
+export function describeReason(reason: StartReason, { steps, resources }: Schedule): string {
+  switch (reason.kind) {
+    case 'scheduleStart':
+    case 'finishTogether':
+      return t(`timing.why.${reason.kind}`);
+    case 'longestWait':
+      return t('timing.why.longestWait', { name: nameById(steps, reason.forStepId) });
+    case 'dependency':
+      return t(reason.lagSec > 0 ? 'timing.why.laggedDependency' : 'timing.why.dependency', {
+        name: nameById(steps, reason.fromStepId),
+        length: formatLength(reason.lagSec),
+      });
+    case 'resource':
+      return t(reason.otherSetting ? 'timing.why.otherSetting' : 'timing.why.resource', {
+        resource: nameById(resources, reason.resourceId),
+        names: formatList(
+          reason.holderIds.map((id) => t('common.quoted', { text: nameById(steps, id) }))
+        ),
+      });
+  }
+}

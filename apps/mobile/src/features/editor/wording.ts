@@ -1,0 +1,78 @@
+import {
+  type Dependency,
+  formatLength,
+  LIMITS,
+  type Problem,
+  type Resource,
+  type ResourceUse,
+  type Step,
+} from '@meanwhile/core';
+import { t } from '../../i18n';
+import { describeProblem } from '../../i18n/problems';
+
+const MOST_LINES = 3;
+
+/** A draft's step, track or resource may have no name for the moment. */
+export function nameOf(item: { name: string } | undefined): string {
+  return item?.name.trim() || t('common.untitled');
+}
+
+export function nameById(items: { id: string; name: string }[], id: string): string {
+  return nameOf(items.find((item) => item.id === id));
+}
+
+/** Short facts in a line, without those that don't apply. */
+export function joinFacts(facts: (string | false | undefined)[]): string {
+  return facts.filter(Boolean).join(' · ');
+}
+
+/** A line for each of the first few, then how many more there are. */
+export function firstFew<Item>(items: Item[], describe: (item: Item) => string): string {
+  const lines = items.slice(0, MOST_LINES).map(describe);
+  const count = items.length - lines.length;
+  if (count > 0) lines.push(t('editor.problems.others', { count }));
+  return lines.join('\n');
+}
+
+/** The error to show under a field, out of the problems of its step, track or resource. */
+export function errorAt(problems: Problem[], ...fields: string[]): string | undefined {
+  const problem = problems.find(({ field }) => fields.includes(field));
+  return problem && describeProblem(problem);
+}
+
+export function describeLimit(field: 'steps' | 'tracks' | 'resources'): string {
+  return describeProblem({ code: 'tooMany', field, items: [], limit: LIMITS[field] });
+}
+
+export function describeLength({
+  durationSec,
+  variable,
+}: Pick<Step, 'durationSec' | 'variable'>): string {
+  const length = formatLength(durationSec);
+  if (variable) return t('editor.step.estimate', { length });
+  return durationSec === 0 ? t('editor.step.milestone') : length;
+}
+
+/** "Oven", "2 × Burner" or "Oven 180 °C". */
+export function describeUse(
+  { resourceId, amount, setting }: ResourceUse,
+  resources: Resource[]
+): string {
+  const name = nameById(resources, resourceId);
+  const counted = amount === 1 ? name : t('editor.resources.several', { amount, name });
+  return setting ? `${counted} ${setting}` : counted;
+}
+
+export function describeLongestWait(maxWaitSec: number): string {
+  if (maxWaitSec === 0) return t('timing.longestWait.straightAway');
+  return t('timing.longestWait.within', { length: formatLength(maxWaitSec) });
+}
+
+/** A dependency's lag and longest wait, or nothing if it has neither. */
+export function describeWaits({ lagSec, maxWaitSec }: Dependency): string | undefined {
+  const waits = joinFacts([
+    lagSec > 0 && t('editor.dependencies.lagged', { length: formatLength(lagSec) }),
+    maxWaitSec !== undefined && describeLongestWait(maxWaitSec),
+  ]);
+  return waits || undefined;
+}
