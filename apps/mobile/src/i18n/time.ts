@@ -31,10 +31,13 @@ export function formatDay(at: number, now: number): string {
   return (isSameYear(at, now) ? dayFormat : dayAndYearFormat).format(at);
 }
 
+export function formatDayAndClock(at: number, now: number): string {
+  return t('common.dayAndTime', { day: formatDay(at, now), time: formatClock(at) });
+}
+
 /** A clock time, with its day unless that is today. */
 export function formatMoment(at: number, now: number): string {
-  if (isSameDay(at, now)) return formatClock(at);
-  return t('common.dayAndTime', { day: formatDay(at, now), time: formatClock(at) });
+  return isSameDay(at, now) ? formatClock(at) : formatDayAndClock(at, now);
 }
 
 /** A timer's face: "4:05" or "1:04:05". It is never negative. */

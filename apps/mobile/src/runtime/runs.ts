@@ -21,12 +21,15 @@ import { msToNextSecond } from './clock';
  */
 export type Runs = {
   live: () => Run[];
+  liveOf: (scheduleId: string) => Run | undefined;
   /** Takes a valid schedule, and returns the run's id. A schedule that is running keeps its run. */
   start: (schedule: Schedule, start: Omit<RunStart, 'id'>) => string;
   /** Returns whether the action was legal at its time. */
   act: (runId: string, action: RunAction) => boolean;
   /** For what isn't an action, such as Undo. Returns whether anything changed. */
-  change: (runId: string, alter: (run: Run) => Run) => boolean;
+  change: (runId: string, alter: (run: Run, now: number) => Run) => boolean;
+  /** Leaves no trace of a run, such as one that is called off before it starts. */
+  discard: (runId: string) => void;
   /** Brings live runs up to the present. It repeats by itself for as long as there are any. */
   catchUp: () => void;
 };
@@ -43,6 +46,8 @@ export function statusOf(run: Run): RunStatus {
 export function createRuns(saved: Collection<SavedRun>): Runs {
   let timer: ReturnType<typeof setTimeout> | undefined;
   const live = (): Run[] => saved.all().flatMap(({ run, outcome }) => (outcome ? [] : run));
+  const liveOf: Runs['liveOf'] = (scheduleId) =>
+    live().find((run) => run.schedule.id === scheduleId);
 
   function store(run: Run): void {
     void saved.put(run.id, { run, outcome: outcomeOf(statusOf(run)) });
@@ -65,14 +70,15 @@ export function createRuns(saved: Collection<SavedRun>): Runs {
   const change: Runs['change'] = (runId, alter) => {
     const stored = saved.get(runId);
     if (!stored) return false;
-    const run = observeClock(stored.run, Date.now());
-    const altered = alter(run);
+    const now = Date.now();
+    const run = observeClock(stored.run, now);
+    const altered = alter(run, now);
     if (altered !== run) store(altered);
     return altered !== run;
   };
 
   const start: Runs['start'] = (schedule, times) => {
-    const running = live().find((run) => run.schedule.id === schedule.id);
+    const running = liveOf(schedule.id);
     if (running) return running.id;
     const id = randomUUID();
     store(observeClock(startRun(schedule, { id, ...times }), Date.now()));
@@ -82,9 +88,11 @@ export function createRuns(saved: Collection<SavedRun>): Runs {
   saved.subscribe(catchUpSoon);
   return {
     live,
+    liveOf,
     start,
     act: (runId, action) => change(runId, (run) => applyAction(run, action)),
     change,
+    discard: (runId) => void saved.remove(runId),
     catchUp,
   };
 }

@@ -1,0 +1,31 @@
+import { type RunStatus, SECOND_MS } from '@meanwhile/core';
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import Coffee from 'lucide-react-native/icons/coffee';
+import type { ReactNode } from 'react';
+import { Card } from '../../../components/Card';
+import { Icon } from '../../../components/Icon';
+import { Text } from '../../../components/Text';
+import { t } from '../../../i18n';
+import { formatMoment, formatTimer } from '../../../i18n/time';
+import { useSecond } from '../../../runtime/clock';
+
+/** Stands in for the top card before the run starts, and whenever every step is waiting. */
+export function LullCard({ status, untilAt }: { status: RunStatus; untilAt: number }): ReactNode {
+  const now = useSecond();
+  const isScheduled = status.state === 'scheduled';
+  const isPaused = status.state === 'paused';
+  const fromAt = isPaused ? status.at : Math.max(status.at, now);
+  const time = formatMoment(untilAt, now);
+  const until = t(isScheduled ? 'run.lull.scheduled' : 'run.lull.free', { time });
+  return (
+    <Card className="items-center gap-xs p-lg">
+      <Icon icon={isScheduled ? CalendarClock : Coffee} tone="primary" size={28} />
+      <Text variant="heading" className="pt-xs text-center">
+        {isPaused ? t('run.state.paused') : until}
+      </Text>
+      <Text role="timer" variant="countdown" tabular numberOfLines={1} adjustsFontSizeToFit>
+        {formatTimer(Math.ceil((untilAt - fromAt) / SECOND_MS))}
+      </Text>
+    </Card>
+  );
+}

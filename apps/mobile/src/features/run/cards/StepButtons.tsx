@@ -1,0 +1,38 @@
+import { type StepAction, stepButtons, type StepStatus } from '@meanwhile/core';
+import Check from 'lucide-react-native/icons/check';
+import Play from 'lucide-react-native/icons/play';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { Button, type ButtonVariant } from '../../../components/Button';
+import { t } from '../../../i18n';
+import { describeAction } from '../wording';
+
+const MAIN_ICONS = { start: Play, done: Check, extend: undefined, skip: undefined };
+
+type Props = {
+  stepStatus: StepStatus;
+  /** How Start or Done looks while nothing waits for it. */
+  calmVariant: ButtonVariant;
+  onTap: (kind: StepAction['kind'], stepStatus: StepStatus) => void;
+};
+
+export function StepButtons({ stepStatus, calmVariant, onTap }: Props): ReactNode {
+  const { step, overdue, mayStart } = stepStatus;
+  const mainVariant = overdue || mayStart ? 'attention' : calmVariant;
+  return (
+    <View className="w-full flex-row flex-wrap gap-sm">
+      {stepButtons(stepStatus).map((kind) => (
+        <Button
+          key={kind}
+          size="large"
+          variant={MAIN_ICONS[kind] ? mainVariant : 'secondary'}
+          icon={MAIN_ICONS[kind]}
+          label={t(`run.action.${kind}`)}
+          spokenLabel={describeAction(kind, step)}
+          onPress={() => onTap(kind, stepStatus)}
+          className={MAIN_ICONS[kind] ? 'grow-[12]' : 'grow'}
+        />
+      ))}
+    </View>
+  );
+}

@@ -1,0 +1,26 @@
+import { runCards, type RunStatus, type StepStatus } from '@meanwhile/core';
+
+type Section = 'ready' | 'running' | 'upNext';
+
+export type CardRow =
+  | { kind: 'top' | 'active' | 'upNext'; key: string; stepStatus: StepStatus }
+  | { kind: 'lull'; key: 'lull'; untilAt: number }
+  | { kind: 'heading'; key: Section };
+
+/** The top card, or a countdown while there is none, and then the other cards by section. */
+export function cardRows(status: RunStatus): CardRow[] {
+  const { top, ...sections } = runCards(status);
+
+  function section(name: Section): CardRow[] {
+    const kind = name === 'upNext' ? name : 'active';
+    const cards = sections[name]
+      .filter((stepStatus) => stepStatus !== top)
+      .map((stepStatus): CardRow => ({ kind, key: stepStatus.stepId, stepStatus }));
+    return cards.length === 0 ? [] : [{ kind: 'heading', key: name }, ...cards];
+  }
+
+  const first: CardRow = top
+    ? { kind: 'top', key: 'top', stepStatus: top }
+    : { kind: 'lull', key: 'lull', untilAt: sections.upNext[0]?.startAt ?? status.endAt };
+  return [first, ...section('ready'), ...section('running'), ...section('upNext')];
+}

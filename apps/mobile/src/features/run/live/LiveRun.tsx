@@ -1,0 +1,76 @@
+import type { Run } from '@meanwhile/core';
+import { useKeepAwake } from 'expo-keep-awake';
+import { type ReactNode, useState } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+import { Button } from '../../../components/Button';
+import { Header } from '../../../components/Header';
+import { Screen } from '../../../components/Screen';
+import { Sheet } from '../../../components/Sheet';
+import { Text } from '../../../components/Text';
+import { t } from '../../../i18n';
+import { statusOf } from '../../../runtime/runs';
+import { ViewPanes } from '../../views/ViewPanes';
+import { CardList } from '../cards/CardList';
+import { StepSheet } from '../cards/StepSheet';
+import type { RunControls } from '../use-run-controls';
+import { RunBar } from './RunBar';
+import { RunClocks } from './RunClocks';
+
+/** On a shorter screen, or with larger text, the clocks scroll away to leave room for the cards. */
+const HEIGHT_TO_PIN_CLOCKS = 600;
+
+export function LiveRun({ run, controls }: { run: Run; controls: RunControls }): ReactNode {
+  const [openStepId, setOpenStepId] = useState<string>();
+  const [showsNotes, setShowsNotes] = useState(false);
+  const { height, fontScale } = useWindowDimensions();
+
+  const status = statusOf(run);
+  const hasBegun = status.state !== 'scheduled';
+  const openStep = status.steps.find(({ stepId }) => stepId === openStepId);
+  const pinsClocks = height / fontScale >= HEIGHT_TO_PIN_CLOCKS;
+  const clocks = <RunClocks status={status} />;
+
+  const sheets = (
+    <>
+      {openStep && (
+        <StepSheet
+          run={run}
+          stepStatus={openStep}
+          controls={controls}
+          onClose={() => setOpenStepId(undefined)}
+        />
+      )}
+      {showsNotes && (
+        <Sheet title={t('run.notes')} onClose={() => setShowsNotes(false)}>
+          <Text>{run.schedule.notes}</Text>
+        </Sheet>
+      )}
+    </>
+  );
+
+  return (
+    <Screen sheets={sheets}>
+      {hasBegun && <StayAwake />}
+      <Header title={run.schedule.title}>
+        <Button
+          variant="secondary"
+          label={t(hasBegun ? 'run.action.end' : 'run.cancel.label')}
+          onPress={hasBegun ? controls.end : controls.callOff}
+        />
+      </Header>
+      {pinsClocks && <View className="px-md">{clocks}</View>}
+      <ViewPanes label={t('run.tab')} schedule={run.schedule} run={run} onOpenStep={setOpenStepId}>
+        <CardList run={run} controls={controls} onOpenStep={setOpenStepId}>
+          {!pinsClocks && clocks}
+        </CardList>
+      </ViewPanes>
+      <RunBar run={run} controls={controls} onOpenNotes={() => setShowsNotes(true)} />
+    </Screen>
+  );
+}
+
+function StayAwake(): ReactNode {
+  // Android refuses to release the screen once the activity is gone, by when it needs no releasing.
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
+  return null;
+}

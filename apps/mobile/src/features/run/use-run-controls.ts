@@ -1,0 +1,93 @@
+import {
+  type Run,
+  startEarly,
+  type StepAction,
+  type StepStatus,
+  undoLastAction,
+} from '@meanwhile/core';
+import { impactAsync } from 'expo-haptics';
+import { useMemo } from 'react';
+import { goBack } from '../../components/go-back';
+import { t } from '../../i18n';
+import type { Runtime } from '../../runtime/create-runtime';
+import { useRuntime } from '../../runtime/use-runtime';
+import { createTapGuard } from './tap-guard';
+import { describeConflict, describeLastAction } from './wording';
+
+/** What the buttons of a run do. They share one guard against double taps. */
+export type RunControls = {
+  tapStep: (kind: StepAction['kind'], stepStatus: StepStatus) => void;
+  pause: () => void;
+  resume: () => void;
+  startNow: () => void;
+  undo: (run: Run) => void;
+  end: () => void;
+  callOff: () => void;
+  /** Guards any other button that a tap may bring under the finger. */
+  guarded: (onPress: () => unknown) => () => void;
+};
+
+export function useRunControls(runId: string): RunControls {
+  const runtime = useRuntime();
+  return useMemo(() => createRunControls(runtime, runId), [runtime, runId]);
+}
+
+function createRunControls({ runs, overlays }: Runtime, runId: string): RunControls {
+  const counts = createTapGuard();
+  const guarded: RunControls['guarded'] = (onPress) => () => {
+    if (counts()) onPress();
+  };
+
+  async function tapStep(kind: StepAction['kind'], { step, conflicts }: StepStatus): Promise<void> {
+    if (!counts(kind === 'extend' ? step.id : undefined)) return;
+    void impactAsync();
+    if (kind !== 'start' || conflicts.length === 0) {
+      runs.act(runId, { kind, stepId: step.id, at: Date.now() });
+      return;
+    }
+    const force = await overlays.confirm({
+      title: t('run.force.title', { step: step.name }),
+      message: conflicts.map((conflict) => describeConflict(conflict, Date.now())).join('\n'),
+      confirmLabel: t('run.force.confirm'),
+    });
+    if (force) runs.act(runId, { kind, stepId: step.id, at: Date.now(), force });
+  }
+
+  function undo(run: Run): void {
+    if (!counts() || !runs.change(runId, undoLastAction)) return;
+    overlays.showToast({ message: t('run.undone', { action: describeLastAction(run) }) });
+  }
+
+  async function end(): Promise<void> {
+    const confirmed = await overlays.confirm({
+      title: t('run.end.title'),
+      message: t('run.end.message'),
+      confirmLabel: t('run.action.end'),
+      destructive: true,
+    });
+    if (confirmed) runs.act(runId, { kind: 'end', at: Date.now() });
+  }
+
+  async function callOff(): Promise<void> {
+    const confirmed = await overlays.confirm({
+      title: t('run.cancel.title'),
+      message: t('run.cancel.message'),
+      confirmLabel: t('run.cancel.label'),
+      destructive: true,
+    });
+    if (!confirmed) return;
+    goBack();
+    runs.discard(runId);
+  }
+
+  return {
+    tapStep: (kind, stepStatus) => void tapStep(kind, stepStatus),
+    pause: guarded(() => runs.act(runId, { kind: 'pause', at: Date.now() })),
+    resume: guarded(() => runs.act(runId, { kind: 'resume', at: Date.now() })),
+    startNow: guarded(() => runs.change(runId, startEarly)),
+    undo,
+    end: () => void end(),
+    callOff: () => void callOff(),
+    guarded,
+  };
+}
