@@ -1,7 +1,7 @@
 import { LIMITS, problemsOf, type Review } from '@meanwhile/core';
 import { spacing } from '@meanwhile/design-tokens';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { type ReactNode, useEffect, useMemo, useRef, useState } from 'react';
+import { type ReactNode, useCallback, useEffect, useMemo, useRef, useState } from 'react';
 import { View } from 'react-native';
 import { describeProblem } from '../../../i18n/problems';
 import { useEditorState } from '../state/use-editor';
@@ -9,13 +9,11 @@ import { useStartLabels } from '../timing/use-start-labels';
 import { ListFooter } from './ListFooter';
 import { Overview } from './Overview';
 import { QuickAdd } from './QuickAdd';
+import { revealRow } from './reveal-row';
 import { type ListRow, listRows } from './rows';
 import { stepFacts } from './step-facts';
 import { StepLine } from './StepLine';
 import { TrackHeading } from './TrackHeading';
-
-/** How far down the list the field in use is kept, from 0 to 1. */
-const TYPING_POSITION = 0.85;
 
 export function StepList({ review, canEdit }: { review: Review; canEdit: boolean }): ReactNode {
   const { schedule, problems } = review;
@@ -28,10 +26,10 @@ export function StepList({ review, canEdit }: { review: Review; canEdit: boolean
   const [typingKey, setTypingKey] = useState<string>();
   const [height, setHeight] = useState(0);
   const index = rows.findIndex((row) => row.key === typingKey);
-  useEffect(() => {
-    if (index === -1 || height === 0) return;
-    void list.current?.scrollToIndex({ index, viewPosition: TYPING_POSITION, animated: true });
+  const revealField = useCallback(() => {
+    if (list.current && index !== -1) revealRow(list.current, index, height);
   }, [index, height]);
+  useEffect(revealField, [revealField]);
 
   function renderRow(row: ListRow): ReactNode {
     switch (row.kind) {
@@ -79,6 +77,7 @@ export function StepList({ review, canEdit }: { review: Review; canEdit: boolean
         ListHeaderComponent={<Overview review={review} canEdit={canEdit} />}
         ListFooterComponent={<ListFooter schedule={schedule} canEdit={canEdit} />}
         maintainVisibleContentPosition={{ disabled: true }}
+        onContentSizeChange={revealField}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={{ paddingHorizontal: spacing.md }}
       />
