@@ -1,6 +1,6 @@
 import type { Services } from '../src/services';
 import { FakeTimePicker } from './FakeTimePicker';
-import { createMemoryStorage } from './memory-storage';
+import { createMemoryStorage, createMemoryTokenStore } from './memory-storage';
 
 export type FakeServices = ReturnType<typeof createFakeServices>;
 
@@ -8,6 +8,7 @@ export function createFakeServices() {
   return {
     apiUrl: 'http://api.invalid',
     storage: createMemoryStorage(),
+    tokenStore: createMemoryTokenStore(),
     files: {
       shareText: jest.fn(async () => {}),
       shareJsonFile: jest.fn(async () => {}),

@@ -1,12 +1,15 @@
 import { join } from 'node:path';
 import type { Schedule } from '@meanwhile/core';
+import NetInfo from '@react-native-community/netinfo';
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
+import axios from 'axios';
 import { renderRouter } from 'expo-router/testing-library';
 import type { PropsWithChildren } from 'react';
 import { Dimensions } from 'react-native';
 import { createStore, useStore } from 'zustand';
 import { createRuntime, type Runtime } from '../src/runtime/create-runtime';
-import { RuntimeContext } from '../src/runtime/use-runtime';
+import { RuntimeProvider } from '../src/runtime/RuntimeProvider';
+import { createFakeServer, type FakeServer, SIGN_IN_REPLY } from './fake-server';
 import { createFakeServices, type FakeServices } from './fake-services';
 
 export const PHONE = { width: 390, height: 844 };
@@ -18,17 +21,24 @@ type Options = {
   schedules?: Schedule[];
   /** Hand in an earlier launch's services to start again with what it stored. */
   services?: FakeServices;
+  server?: FakeServer;
+  /** As the fake server's `USER`. */
+  signedIn?: boolean;
+  online?: boolean;
   window?: { width: number; height: number };
   now?: number;
   /** Runs before the first screen is drawn. */
   prepare?: (runtime: Runtime) => unknown;
 };
 
-/** The whole app on fake services and a fake clock. */
+/** The whole app on fake services, a fake server and a fake clock. */
 export async function launchApp({
   url = '/',
   schedules = [],
   services = createFakeServices(),
+  server = createFakeServer(),
+  signedIn = false,
+  online = true,
   window = PHONE,
   now = LAUNCH_AT,
   prepare,
@@ -40,12 +50,20 @@ export async function launchApp({
   const started = createStore<{ runtime?: Runtime }>(() => ({}));
   function WithRuntime({ children }: PropsWithChildren) {
     const value = useStore(started).runtime;
-    return value ? <RuntimeContext value={value}>{children}</RuntimeContext> : null;
+    return value ? <RuntimeProvider runtime={value}>{children}</RuntimeProvider> : null;
   }
   const app = renderRouter(join(__dirname, '../app'), { initialUrl: url, wrapper: WithRuntime });
 
+  function connect(isConnected: boolean) {
+    server.reachable = isConnected;
+    jest.mocked(NetInfo.addEventListener).mock.lastCall?.[0]({ isConnected });
+  }
+
+  axios.defaults.adapter = server.adapter;
   const runtime = createRuntime(services);
+  connect(online);
   await runtime.loaded;
+  if (signedIn) await runtime.account.signIn(SIGN_IN_REPLY);
   await Promise.all(schedules.map((schedule) => runtime.library.save(schedule)));
   await prepare?.(runtime);
   act(() => started.setState({ runtime }));
@@ -56,7 +74,12 @@ export async function launchApp({
     jest.clearAllTimers();
   }
 
-  return { runtime, services, pathname: () => app.getPathname(), kill };
+  async function setOnline(isConnected: boolean) {
+    act(() => connect(isConnected));
+    await settle();
+  }
+
+  return { runtime, services, server, pathname: () => app.getPathname(), setOnline, kill };
 }
 
 /** Lets promises and due timers run, and the screen catch up with them. */

@@ -15,3 +15,12 @@ export function createMemoryStorage(contents: Record<string, string> = {}) {
   };
   return storage;
 }
+
+export function createMemoryTokenStore() {
+  const storage = createMemoryStorage();
+  return {
+    read: () => storage.getItem('token'),
+    write: (secret: string) => storage.setItem('token', secret),
+    clear: () => storage.removeItem('token'),
+  };
+}

@@ -2,6 +2,7 @@ export * from './account';
 export * from './auth';
 export * from './catalog';
 export * from './error';
+export * from './generation';
 export * from './rights';
 export * from './runs';
 export * from './schedules';

@@ -2,11 +2,13 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { Services } from '../../src/services';
 import { browserFiles } from './files';
 import { BrowserTimePicker } from './TimePicker';
+import { browserTokenStore } from './token-store';
 
 export function createBrowserServices(apiUrl: string): Services {
   return {
     apiUrl,
     storage: AsyncStorage,
+    tokenStore: browserTokenStore,
     files: browserFiles,
     TimePicker: BrowserTimePicker,
   };

@@ -1,20 +1,16 @@
+import type { QueryClient } from '@tanstack/react-query';
+import { followDevice } from '../api/online';
+import { createQueryClient } from '../api/query-client';
 import { createOverlays, type Overlays } from '../components/overlays/overlay-store';
 import type { Services } from '../services';
-import { createDisk, type Disk } from '../storage/disk';
-import { createLibrary, type Library } from '../storage/library';
-import { createLocalData, GUEST_FOLDER, type LocalData } from '../storage/local-data';
-import { createPreferences, type Preferences } from '../storage/preferences';
-import type { SingleRecord } from '../storage/single-record';
+import { createDataLayer, type DataLayer } from './data-layer';
 import { createRuns, type Runs } from './runs';
 
 /** The app's state and background work. It lives outside React, so it works with no screen up. */
-export type Runtime = {
+export type Runtime = DataLayer & {
   services: Services;
   overlays: Overlays;
-  disk: Disk;
-  preferences: SingleRecord<Preferences>;
-  local: LocalData;
-  library: Library;
+  queries: QueryClient;
   runs: Runs;
   /** Resolves once what the device has stored is in memory. */
   loaded: Promise<void>;
@@ -22,24 +18,25 @@ export type Runtime = {
 
 export function createRuntime(services: Services): Runtime {
   const overlays = createOverlays();
-  const disk = createDisk(services.storage);
-  const preferences = createPreferences(disk);
-  const local = createLocalData(disk);
-  const library = createLibrary(local);
+  const data = createDataLayer(services);
+  const { preferences, local, account } = data;
+  const queries = createQueryClient();
   const runs = createRuns(local.runs);
 
+  followDevice();
+  account.subscribe(() => void queries.resetQueries());
+
   async function load(): Promise<void> {
-    await Promise.all([preferences.load(), local.open(GUEST_FOLDER)]);
+    await preferences.load();
+    await account.load();
     runs.catchUp();
   }
 
   return {
+    ...data,
     services,
     overlays,
-    disk,
-    preferences,
-    local,
-    library,
+    queries,
     runs,
     loaded: load(),
   };

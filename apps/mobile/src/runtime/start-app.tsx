@@ -4,14 +4,14 @@ import { preventAutoHideAsync } from 'expo-splash-screen';
 import type { Services } from '../services';
 import { createRuntime } from './create-runtime';
 import { Routes } from './Routes';
-import { RuntimeContext } from './use-runtime';
+import { RuntimeProvider } from './RuntimeProvider';
 
 export function startApp(services: Services): void {
   void preventAutoHideAsync();
   const runtime = createRuntime(services);
   registerRootComponent(() => (
-    <RuntimeContext value={runtime}>
+    <RuntimeProvider runtime={runtime}>
       <Routes />
-    </RuntimeContext>
+    </RuntimeProvider>
   ));
 }

@@ -2,11 +2,13 @@ import type { ComponentType } from 'react';
 import type { Files } from './files';
 import type { KeyValueStorage } from './key-value-storage';
 import type { TimePickerProps } from './time-picker';
+import type { TokenStore } from './token-store';
 
 /** All that the app needs from the device. An entry point hands it in. */
 export type Services = {
   apiUrl: string;
   storage: KeyValueStorage;
+  tokenStore: TokenStore;
   files: Files;
   TimePicker: ComponentType<TimePickerProps>;
 };

@@ -7,6 +7,8 @@ type Contents<Value> = { items: ReadonlyMap<string, Value> };
 export type Collection<Value> = StoreApi<Contents<Value>> & {
   /** Shows one folder's records, and no other's. */
   open: (folder: string) => Promise<void>;
+  /** Opens another folder, and takes the open one's records along. */
+  moveTo: (folder: string) => Promise<void>;
   get: (id: string) => Value | undefined;
   all: () => Value[];
   put: (id: string, value: Value) => Promise<boolean>;
@@ -17,19 +19,40 @@ export function createCollection<Value>(disk: Disk, kind: RecordKind<Value>): Co
   const store = createStore<Contents<Value>>(() => ({ items: new Map() }));
   let prefix = '';
 
+  const prefixOf = (folder: string): string => `${folder}/${kind.name}/`;
+
+  async function readAll(folder: string): Promise<Map<string, Value>> {
+    const items = new Map<string, Value>();
+    const reads = (await disk.keys(prefixOf(folder))).map(async (key) => {
+      const value = await disk.read(key, kind);
+      if (value !== undefined) items.set(key.slice(prefixOf(folder).length), value);
+    });
+    await Promise.all(reads);
+    return items;
+  }
+
+  function show(folder: string, items: Map<string, Value>): void {
+    prefix = prefixOf(folder);
+    store.setState({ items });
+  }
+
+  async function moveTo(folder: string): Promise<void> {
+    const there = await readAll(folder);
+    const moving = store.getState().items;
+    // A record leaves only once it has arrived, so a move that is cut short can be repeated.
+    const moves = [...moving].map(async ([id, value]) => {
+      const oldKey = prefix + id;
+      const arrived = there.has(id) || (await disk.write(prefixOf(folder) + id, kind, value));
+      if (arrived) await disk.remove(oldKey);
+    });
+    show(folder, new Map([...moving, ...there]));
+    await Promise.all(moves);
+  }
+
   return {
     ...store,
-    async open(folder) {
-      const folderPrefix = `${folder}/${kind.name}/`;
-      const items = new Map<string, Value>();
-      const reads = (await disk.keys(folderPrefix)).map(async (key) => {
-        const value = await disk.read(key, kind);
-        if (value !== undefined) items.set(key.slice(folderPrefix.length), value);
-      });
-      await Promise.all(reads);
-      prefix = folderPrefix;
-      store.setState({ items });
-    },
+    open: async (folder) => show(folder, await readAll(folder)),
+    moveTo,
     get: (id) => store.getState().items.get(id),
     all: () => [...store.getState().items.values()],
     put(id, value) {

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { KeyValueStorage } from '../services/key-value-storage';
+import { takeTurns } from './take-turns';
 
 /** One sort of stored record. Raise `format`, and migrate, whenever a released shape changes. */
 export type RecordKind<Value> = { name: string; format: number; shape: z.ZodType<Value> };
@@ -29,7 +30,7 @@ export function createDisk(storage: KeyValueStorage): Disk {
   const faults = createStore<Faults>(() => ({ writeFailed: false, unreadableKeys: [] }));
   const unwritten = new Map<string, Envelope | 'removed'>();
   const failedKeys = new Set<string>();
-  let lastFlush = Promise.resolve();
+  const inTurn = takeTurns();
 
   async function writeAll(): Promise<void> {
     for (const [key, content] of new Map(unwritten)) {
@@ -45,10 +46,7 @@ export function createDisk(storage: KeyValueStorage): Disk {
     faults.setState({ writeFailed: failedKeys.size > 0 });
   }
 
-  function flush(): Promise<void> {
-    lastFlush = lastFlush.then(writeAll);
-    return lastFlush;
-  }
+  const flush = (): Promise<void> => inTurn(writeAll);
 
   async function change(key: string, content: Envelope | 'removed'): Promise<boolean> {
     unwritten.set(key, content);

@@ -3,8 +3,8 @@ import type { LocalData } from './local-data';
 
 /** Every change to the saved schedules. Each resolves to whether the device has stored it. */
 export type Library = {
-  /** Takes a valid schedule. */
-  save: (schedule: Schedule) => Promise<boolean>;
+  /** Takes a valid schedule, and the saved one that the edits began from. */
+  save: (schedule: Schedule, base?: Schedule) => Promise<boolean>;
   remove: (scheduleId: string) => Promise<boolean>;
 };
 

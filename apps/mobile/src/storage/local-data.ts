@@ -9,7 +9,8 @@ import {
   SCHEDULE_RECORD,
 } from './records';
 
-export const GUEST_FOLDER = 'guest';
+const GUEST_FOLDER = 'guest';
+const folderOf = (userId: string): string => `account/${userId}`;
 
 /** What the device holds for the person using it. A guest has a folder, and so has each account. */
 export type LocalData = {
@@ -17,17 +18,32 @@ export type LocalData = {
   /** Unsaved edits, by the id of their schedule. */
   drafts: Collection<Draft>;
   runs: Collection<SavedRun>;
-  open: (folder: string) => Promise<void>;
+  openGuest: () => Promise<void>;
+  /** Goes from the guest's folder to an account's, and takes what the guest made along. */
+  openAccount: (userId: string) => Promise<void>;
+  /** Resolves to whether all of it went. */
+  wipeAccount: (userId: string) => Promise<boolean>;
 };
 
 export function createLocalData(disk: Disk): LocalData {
   const schedules = createCollection(disk, SCHEDULE_RECORD);
   const drafts = createCollection(disk, DRAFT_RECORD);
   const runs = createCollection(disk, RUN_RECORD);
+  const collections = [schedules, drafts, runs];
 
-  async function open(folder: string): Promise<void> {
-    await Promise.all([schedules, drafts, runs].map((collection) => collection.open(folder)));
-  }
-
-  return { schedules, drafts, runs, open };
+  return {
+    schedules,
+    drafts,
+    runs,
+    async openGuest() {
+      await Promise.all(collections.map((collection) => collection.open(GUEST_FOLDER)));
+    },
+    async openAccount(userId) {
+      await Promise.all(collections.map((collection) => collection.moveTo(folderOf(userId))));
+    },
+    async wipeAccount(userId) {
+      const keys = await disk.keys(`${folderOf(userId)}/`);
+      return (await Promise.all(keys.map(disk.remove))).every(Boolean);
+    },
+  };
 }

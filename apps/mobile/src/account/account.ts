@@ -1,0 +1,122 @@
+import { type SignInReply, type User, userSchema } from '@meanwhile/contracts';
+import { z } from 'zod';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import type { Api } from '../api/api';
+import type { Connection } from '../api/connection';
+import type { TokenStore } from '../services/token-store';
+import type { Disk } from '../storage/disk';
+import type { LocalData } from '../storage/local-data';
+import { createSingleRecord } from '../storage/single-record';
+import { takeTurns } from '../storage/take-turns';
+import { createStoredToken } from './stored-token';
+
+const shape = z.object({
+  /** None for a guest. */
+  user: userSchema.optional(),
+  /** Whose sign-in ended without their word. Their data waits on the device, hidden. */
+  expired: userSchema.optional(),
+  /** Whose data is being wiped, so that a wipe that was cut short is finished at the next start. */
+  wipingId: z.string().optional(),
+});
+
+type AccountState = Pick<z.infer<typeof shape>, 'user' | 'expired'>;
+
+/** Who is signed in. A change resolves once that person's data is what the screens see. */
+export type Account = StoreApi<AccountState> & {
+  load: () => Promise<void>;
+  /** Takes the reply to any way of signing in. What the guest made moves to the account. */
+  signIn: (reply: SignInReply) => Promise<void>;
+  /** Wipes the account's data from the device, unasked. It works offline. */
+  signOut: () => Promise<void>;
+  /** Fails with an `ApiError`, and then changes nothing. */
+  deleteAccount: () => Promise<void>;
+};
+
+type Parts = {
+  api: Api;
+  connection: Connection;
+  disk: Disk;
+  local: LocalData;
+  tokenStore: TokenStore;
+};
+
+type Session = SignInReply & { requests: AbortController };
+
+export function createAccount({ api, connection, disk, local, tokenStore }: Parts): Account {
+  const store = createStore<AccountState>(() => ({}));
+  const record = createSingleRecord(disk, { name: 'account', format: 1, shape }, {});
+  const storedToken = createStoredToken(tokenStore);
+  const inTurn = takeTurns();
+  let current: Session | undefined;
+
+  async function enter({ token, user }: SignInReply): Promise<void> {
+    await local.openAccount(user.id);
+    const session = { token, user, requests: new AbortController() };
+    const onExpired = (): void => void inTurn(() => expire(session));
+    current = session;
+    connection.authorize({ token, signal: session.requests.signal, onExpired });
+    store.setState({ user, expired: undefined });
+  }
+
+  async function leave({ requests }: Session, expired?: User): Promise<void> {
+    requests.abort();
+    await local.openGuest();
+    current = undefined;
+    connection.authorize(undefined);
+    store.setState({ user: undefined, expired });
+    await storedToken.clear();
+  }
+
+  async function expire(session: Session): Promise<void> {
+    if (session !== current) return;
+    await record.change({ user: undefined, expired: session.user });
+    await leave(session, session.user);
+  }
+
+  async function finishWiping(): Promise<void> {
+    const { wipingId } = record.getState();
+    if (wipingId && (await local.wipeAccount(wipingId)))
+      await record.change({ wipingId: undefined });
+  }
+
+  async function load(): Promise<void> {
+    await Promise.all([record.load(), local.openGuest()]);
+    await finishWiping();
+    const { user, expired } = record.getState();
+    // The keychain can outlive a reinstall, so a token alone signs nobody in.
+    if (!user) await storedToken.clear();
+    const token = user && (await storedToken.read(user.id));
+    if (user && token) await enter({ token, user });
+    else store.setState({ expired: user ?? expired });
+  }
+
+  async function signIn({ token, user }: SignInReply): Promise<void> {
+    if (current) await leave(current);
+    await storedToken.write(user.id, token);
+    await record.change({ user, expired: undefined });
+    await enter({ token, user });
+  }
+
+  async function signOut(): Promise<void> {
+    if (!current) return;
+    const { token, user } = current;
+    await record.change({ user: undefined, wipingId: user.id });
+    await leave(current);
+    await finishWiping();
+    // Offline, the token is forgotten here and lapses on the server.
+    api.endToken(token).catch(() => {});
+  }
+
+  async function deleteAccount(): Promise<void> {
+    await api.deleteAccount();
+    await signOut();
+  }
+
+  return {
+    ...store,
+    load: () => inTurn(load),
+    signIn: (reply) => inTurn(() => signIn(reply)),
+    signOut: () => inTurn(signOut),
+    deleteAccount: () => inTurn(deleteAccount),
+  };
+}
