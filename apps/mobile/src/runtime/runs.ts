@@ -45,6 +45,7 @@ export function statusOf(run: Run): RunStatus {
 
 export function createRuns(saved: Collection<SavedRun>): Runs {
   let timer: ReturnType<typeof setTimeout> | undefined;
+  let caughtUpAt = 0;
   const live = (): Run[] => saved.all().flatMap(({ run, outcome }) => (outcome ? [] : run));
   const liveOf: Runs['liveOf'] = (scheduleId) =>
     live().find((run) => run.schedule.id === scheduleId);
@@ -57,8 +58,12 @@ export function createRuns(saved: Collection<SavedRun>): Runs {
     const now = Date.now();
     for (const run of live()) {
       const { at, nextChangeAt = now } = statusOf(run);
-      if (now >= nextChangeAt || now < at) store(observeClock(run, now));
+      const lastSeenAt = Math.max(at, caughtUpAt);
+      // If the clock was set back, timers carry on from the last tick, not the last stored change.
+      if (now < lastSeenAt) store(observeClock(observeClock(run, lastSeenAt), now));
+      else if (now >= nextChangeAt) store(observeClock(run, now));
     }
+    caughtUpAt = now;
     catchUpSoon();
   }
 

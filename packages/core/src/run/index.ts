@@ -3,6 +3,7 @@ export * from './cards';
 export * from './clocks';
 export * from './coming-events';
 export * from './free-stretches';
+export * from './missed-waits';
 export * from './observe-clock';
 export * from './schema';
 export * from './start-run';

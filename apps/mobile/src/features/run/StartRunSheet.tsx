@@ -4,12 +4,12 @@ import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import Play from 'lucide-react-native/icons/play';
 import { type ReactNode, useMemo, useState } from 'react';
 import { Button } from '../../components/Button';
-import { Notice } from '../../components/Notice';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { Sheet } from '../../components/Sheet';
 import { t } from '../../i18n';
 import { useMinute } from '../../runtime/clock';
 import { useRuntime } from '../../runtime/use-runtime';
+import { MissedWaits } from './MissedWaits';
 import { startLabel, suggestTarget } from './start/start-choice';
 import { StartOutlook } from './start/StartOutlook';
 
@@ -24,30 +24,17 @@ type Props = { schedule: Schedule; onClose: () => void };
 export function StartRunSheet({ schedule, onClose }: Props): ReactNode {
   const { runs, services } = useRuntime();
   const now = useMinute();
-  const { totalSec } = useMemo(() => planSchedule(schedule), [schedule]);
+  const { totalSec, missedWaits } = useMemo(() => planSchedule(schedule), [schedule]);
   const { anchor } = schedule;
   const suggest = (kind: TargetTime['kind']): TargetTime =>
     suggestTarget({ kind, anchor, totalSec, now });
   const [target, setTarget] = useState(() => anchor && suggest(anchor.kind));
-  const [liveRun] = useState(() => runs.liveOf(schedule.id));
-
-  function open(runId: string): void {
-    onClose();
-    router.navigate(`/run/${runId}`);
-  }
 
   function start(): void {
     const at = Date.now();
-    open(runs.start(schedule, target ? offerStart(target, totalSec, at) : { at }));
-  }
-
-  if (liveRun) {
-    return (
-      <Sheet title={t('run.start.title')} onClose={onClose}>
-        <Notice message={t('run.start.alreadyLive')} />
-        <Button size="large" label={t('run.start.open')} onPress={() => open(liveRun.id)} />
-      </Sheet>
-    );
+    const runId = runs.start(schedule, target ? offerStart(target, totalSec, at) : { at });
+    onClose();
+    router.navigate(`/run/${runId}`);
   }
 
   const offer = offerStart(target ?? { kind: 'start', at: now }, totalSec, now);
@@ -76,6 +63,7 @@ export function StartRunSheet({ schedule, onClose }: Props): ReactNode {
         />
       )}
       <StartOutlook offer={offer} target={target} totalSec={totalSec} now={now} />
+      {missedWaits.length > 0 && <MissedWaits schedule={schedule} waits={missedWaits} />}
     </Sheet>
   );
 }

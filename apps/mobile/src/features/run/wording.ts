@@ -1,11 +1,8 @@
 import {
-  byId,
   formatLength,
   lastAction,
-  lookUp,
   type Run,
   type RunAction,
-  type Schedule,
   type StartConflict,
   type Step,
   type WaitReason,
@@ -13,6 +10,7 @@ import {
 import { t } from '../../i18n';
 import { formatList } from '../../i18n/list';
 import { formatMoment } from '../../i18n/time';
+import { describeLength } from '../editor/wording';
 
 /** "Pause all", or "Done: Roast". */
 export function describeAction(kind: RunAction['kind'], step?: Step): string {
@@ -26,22 +24,12 @@ export function describeLastAction(run: Run): string | undefined {
 }
 
 /** "20 min", or "About 10 min, at most 12 min". */
-export function describeLength({ durationSec, variable, minSec, maxSec }: Step): string {
-  if (!variable) return durationSec === 0 ? t('run.step.milestone') : formatLength(durationSec);
-  const parts: string[] = [t('run.step.about', { length: formatLength(durationSec) })];
-  if (minSec) parts.push(t('run.step.atLeast', { length: formatLength(minSec) }));
-  if (maxSec) parts.push(t('run.step.atMost', { length: formatLength(maxSec) }));
+export function describeRange(step: Step): string {
+  const { variable, minSec, maxSec } = step;
+  const parts = [describeLength(step)];
+  if (variable && minSec) parts.push(t('run.step.atLeast', { length: formatLength(minSec) }));
+  if (variable && maxSec) parts.push(t('run.step.atMost', { length: formatLength(maxSec) }));
   return parts.join(', ');
-}
-
-/** "Oven at 180 °C" and "Burner × 2". */
-export function describeResources(step: Step, schedule: Schedule): string[] {
-  const resources = byId(schedule.resources);
-  return step.resources.map(({ resourceId, amount, setting }) => {
-    const { name } = lookUp(resources, resourceId);
-    const resource = amount > 1 ? t('run.step.amount', { resource: name, amount }) : name;
-    return setting === undefined ? resource : t('run.step.setting', { resource, setting });
-  });
 }
 
 export function describeWait(reason: WaitReason, now: number): string {

@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import { SectionTitle } from '../../../components/SectionTitle';
 import { t } from '../../../i18n';
 import { statusOf } from '../../../runtime/runs';
+import { MissedWaits } from '../MissedWaits';
 import type { RunControls } from '../use-run-controls';
 import { ActiveCard } from './ActiveCard';
 import { type CardRow, cardRows } from './card-rows';
@@ -24,10 +25,9 @@ type Props = {
 };
 
 export function CardList({ run, controls, onOpenStep, children }: Props): ReactNode {
-  const status = statusOf(run);
-
   function draw(row: CardRow): ReactNode {
-    if (row.kind === 'lull') return <LullCard status={status} untilAt={row.untilAt} />;
+    if (row.kind === 'lull') return <LullCard status={statusOf(run)} untilAt={row.untilAt} />;
+    if (row.kind === 'missed') return <MissedWaits schedule={run.schedule} waits={row.waits} />;
     if (row.kind === 'heading') {
       return (
         <View className="pt-sm">
@@ -42,7 +42,7 @@ export function CardList({ run, controls, onOpenStep, children }: Props): ReactN
 
   return (
     <FlashList
-      data={cardRows(status)}
+      data={cardRows(run)}
       keyExtractor={({ key }) => key}
       getItemType={({ kind }) => kind}
       renderItem={({ item }) => <View className="pb-sm">{draw(item)}</View>}

@@ -7,8 +7,9 @@ import { t } from '../../../i18n';
 import { formatMoment } from '../../../i18n/time';
 import { useMinute } from '../../../runtime/clock';
 import { statusOf } from '../../../runtime/runs';
+import { describeUse } from '../../editor/wording';
 import { trackOf } from '../track-of';
-import { describeLength, describeResources, describeWait } from '../wording';
+import { describeRange, describeWait } from '../wording';
 import type { StepProps } from './card-props';
 
 /** The step's track, with whatever stands at the end of that line. */
@@ -32,10 +33,10 @@ export function TrackLine({
 /** The step's length, and what it uses. */
 export function FactsLine({ run, stepStatus }: StepProps): ReactNode {
   const { step } = stepStatus;
-  const resources = describeResources(step, run.schedule);
+  const resources = step.resources.map((use) => describeUse(use, run.schedule.resources));
   return (
     <Text variant="detail" tone="muted">
-      {describeLength(step)}
+      {describeRange(step)}
       {resources.length > 0 && <Text variant="label">{` · ${resources.join(' · ')}`}</Text>}
     </Text>
   );

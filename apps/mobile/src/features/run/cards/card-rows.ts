@@ -1,14 +1,23 @@
-import { runCards, type RunStatus, type StepStatus } from '@meanwhile/core';
+import {
+  type MissedWait,
+  type Run,
+  runCards,
+  runMissedWaits,
+  type StepStatus,
+} from '@meanwhile/core';
+import { statusOf } from '../../../runtime/runs';
 
 type Section = 'ready' | 'running' | 'upNext';
 
 export type CardRow =
   | { kind: 'top' | 'active' | 'upNext'; key: string; stepStatus: StepStatus }
   | { kind: 'lull'; key: 'lull'; untilAt: number }
+  | { kind: 'missed'; key: 'missed'; waits: MissedWait[] }
   | { kind: 'heading'; key: Section };
 
 /** The top card, or a countdown while there is none, and then the other cards by section. */
-export function cardRows(status: RunStatus): CardRow[] {
+export function cardRows(run: Run): CardRow[] {
+  const status = statusOf(run);
   const { top, ...sections } = runCards(status);
 
   function section(name: Section): CardRow[] {
@@ -22,5 +31,7 @@ export function cardRows(status: RunStatus): CardRow[] {
   const first: CardRow = top
     ? { kind: 'top', key: 'top', stepStatus: top }
     : { kind: 'lull', key: 'lull', untilAt: sections.upNext[0]?.startAt ?? status.endAt };
-  return [first, ...section('ready'), ...section('running'), ...section('upNext')];
+  const waits = runMissedWaits(run.schedule, status);
+  const missed: CardRow[] = waits.length > 0 ? [{ kind: 'missed', key: 'missed', waits }] : [];
+  return [first, ...missed, ...section('ready'), ...section('running'), ...section('upNext')];
 }
