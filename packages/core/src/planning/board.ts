@@ -1,6 +1,6 @@
 import type { Resource } from '../schedule';
 import { Bookings } from './bookings';
-import { readySec, type Task } from './task';
+import { moveTo, readySec, type Task } from './task';
 
 /** The time before which a task that is held back may not start. */
 export type Holds = Map<Task, number>;
@@ -19,8 +19,7 @@ export class Board {
   /** Puts the task at the earliest time that its dependencies, its hold and its resources allow. */
   place(task: Task): void {
     const fromSec = Math.max(readySec(task), this.holds.get(task) ?? 0);
-    task.startSec = this.bookings.earliestFit(task, fromSec);
-    task.endSec = task.startSec + task.durationSec;
+    moveTo(task, this.bookings.earliestFit(task, fromSec));
     this.bookings.book(task);
     this.placed.push(task);
   }

@@ -1,7 +1,12 @@
 import type { Resource } from '../schedule';
 import { Board, type Holds } from './board';
-import { type Task, waitSec } from './task';
+import { groupedByWaits } from './grouped-by-waits';
+import { moveTo, type Task, waitSec } from './task';
 import { WaitKeeper } from './wait-keeper';
+
+// Enough to stagger 300 steps of timed samples, and few enough that a hopeless tangle ends soon.
+const MOST_MOVES_IN_ORDER = 600;
+const MOST_MOVES_GROUPED = 8000;
 
 /**
  * Gives each task in turn the earliest time at which it fits, gaps included. Every task must come
@@ -12,8 +17,20 @@ export function placeTasks(
   resources: readonly Resource[],
   holds: Holds = new Map()
 ): void {
-  const board = new Board(resources, holds);
-  const waitKeeper = new WaitKeeper(board);
+  const newBoard = (): Board => new Board(resources, new Map(holds));
+  fillBoard(newBoard(), order, MOST_MOVES_IN_ORDER);
+  const missedInOrder = countMissedWaits(order);
+  if (missedInOrder === 0) return;
+
+  // The order gives way only if that meets more waits.
+  const startsInOrder = new Map(order.map((task) => [task, task.startSec]));
+  fillBoard(newBoard(), groupedByWaits(order), MOST_MOVES_GROUPED);
+  if (countMissedWaits(order) < missedInOrder) return;
+  for (const [task, startSec] of startsInOrder) moveTo(task, startSec);
+}
+
+function fillBoard(board: Board, order: readonly Task[], mostMoves: number): void {
+  const waitKeeper = new WaitKeeper(board, mostMoves);
   for (const task of order) {
     board.place(task);
     if (countMissedWaitsOf(task) > 0) waitKeeper.meetWaitsOf(task);
@@ -37,8 +54,5 @@ function countMissedWaitsOf(task: Task): number {
 /** Holding back can leave the first minutes empty. */
 function startAtZero(tasks: readonly Task[]): void {
   const idleSec = Math.min(...tasks.map((task) => task.startSec));
-  for (const task of tasks) {
-    task.startSec -= idleSec;
-    task.endSec -= idleSec;
-  }
+  for (const task of tasks) moveTo(task, task.startSec - idleSec);
 }

@@ -70,6 +70,11 @@ export function usersOf(resource: number, tasks: readonly Task[]): Task[] {
     .map((task) => ({ ...task, demands: task.demands.filter(isOnIt) }));
 }
 
+export function moveTo(task: Task, startSec: number): void {
+  task.startSec = startSec;
+  task.endSec = startSec + task.durationSec;
+}
+
 /** When the task's dependencies and their lags are over. */
 export function readySec(task: Task): number {
   let latestSec = 0;

@@ -3,17 +3,21 @@ import { type Link, type Task, waitSec } from './task';
 
 /** How often holding back may fail to help one task before its wait counts as impossible. */
 const MOST_SETBACKS = 3;
-/** How many tasks one pass may place again. It bounds the time that any tangle of waits takes. */
-const MOST_MOVES = 40_000;
+/** Keeps a hopeless wait from using up the moves that the others need. */
+const MOST_MOVES_PER_WAIT = 200;
 
 /** Rearranges a board so that tasks wait no longer than they may, where that can be done. */
 export class WaitKeeper {
   private readonly board: Board;
   private readonly givenUp = new Set<Link>();
+  private readonly mostMoves: number;
   private moves = 0;
+  private giveUpAfterMoves = 0;
 
-  constructor(board: Board) {
+  /** `mostMoves` bounds the time that any tangle of waits takes. A move places one task again. */
+  constructor(board: Board, mostMoves: number) {
     this.board = board;
+    this.mostMoves = mostMoves;
   }
 
   /** Meets the waits of the task placed last, without breaking any that are met already. */
@@ -22,7 +26,8 @@ export class WaitKeeper {
     const missed = this.missedWaitsOf(task);
     for (const link of missed) this.givenUp.add(link);
     for (const link of missed) {
-      if (this.moves > MOST_MOVES) return;
+      if (this.moves > this.mostMoves) return;
+      this.giveUpAfterMoves = this.moves + MOST_MOVES_PER_WAIT;
       this.givenUp.delete(link);
       if (!this.rearrangeFor(task)) this.givenUp.add(link);
     }
@@ -32,7 +37,7 @@ export class WaitKeeper {
   private rearrangeFor(task: Task): boolean {
     const { board } = this;
     const before = { order: [...board.placed], holds: new Map(board.holds) };
-    if (this.holdBackFor(task)) return true;
+    if (this.placeAgain(board.liftFrom(board.placed.lastIndexOf(task)))) return true;
     if (this.placeAgain(withPriorityFor(task, this.liftChangesSince(before)))) return true;
     for (const lifted of this.liftChangesSince(before)) board.place(lifted);
     return false;
@@ -62,7 +67,7 @@ export class WaitKeeper {
     for (const task of tasks) {
       this.moves += 1;
       this.board.place(task);
-      if (this.moves > MOST_MOVES || !this.holdBackFor(task)) return false;
+      if (this.moves > this.giveUpAfterMoves || !this.holdBackFor(task)) return false;
     }
     return true;
   }

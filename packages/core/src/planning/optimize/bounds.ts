@@ -1,5 +1,5 @@
 import { lookUp, type Resource } from '../../schedule';
-import { lastEndSec, readySec, type Task, turnAround } from '../task';
+import { lastEndSec, moveTo, readySec, type Task, turnAround } from '../task';
 
 /** What the dependencies and capacities say about any plan, whatever its order. */
 export type Bounds = {
@@ -34,9 +34,6 @@ export function boundsOf(order: readonly Task[], resources: readonly Resource[])
 }
 
 function startsWithoutResources(order: readonly Task[]): Map<Task, number> {
-  for (const task of order) {
-    task.startSec = readySec(task);
-    task.endSec = task.startSec + task.durationSec;
-  }
+  for (const task of order) moveTo(task, readySec(task));
   return new Map(order.map((task) => [task, task.startSec]));
 }

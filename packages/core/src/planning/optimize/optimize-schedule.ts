@@ -4,13 +4,13 @@ import type { Plan } from '../plan';
 import { planSchedule } from '../plan-schedule';
 import { type Task, toTasks } from '../task';
 import { seededRandom } from './random';
-import { Search, TRIES_PER_CANDIDATE } from './search';
+import { Search } from './search';
 
 export type OptimizeOptions = {
   /** The most passes to make, forward or backward. */
   tries: number;
   seed: number;
-  /** Asked before every two tries, so the caller can yield and show progress. `false` stops. */
+  /** Asked before every try, so the caller can yield and show progress. `false` stops. */
   keepGoing?: (triesDone: number) => boolean | Promise<boolean>;
 };
 
@@ -25,13 +25,11 @@ export async function optimizeSchedule(
   const plan = planSchedule(schedule);
   const search = new Search(placingOrder(toTasks(schedule)), {
     resources: schedule.resources,
-    candidates: Math.floor(tries / TRIES_PER_CANDIDATE),
+    tries,
     allowedMisses: plan.missedWaits.length,
     random: seededRandom(seed),
   });
-  while (!search.isOver && (await keepGoing(search.candidatesTried * TRIES_PER_CANDIDATE))) {
-    search.tryCandidate();
-  }
+  while (!search.isOver && (await keepGoing(search.triesDone))) search.tryOnce();
 
   if (!search.best) return schedule;
   const optimized = withOrder(schedule, search.best.order);

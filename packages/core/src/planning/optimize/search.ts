@@ -5,8 +5,6 @@ import { type Bounds, boundsOf } from './bounds';
 import { crossed, moveOneTask, urgentFirst } from './orders';
 import { pickFrom, type Random } from './random';
 
-export const TRIES_PER_CANDIDATE = 2;
-
 /** The population shrinks from the first size to the last: it explores, and then it refines. */
 const FIRST_POPULATION = 40;
 const LAST_POPULATION = 4;
@@ -16,8 +14,7 @@ const FIRST_BLUR = 0.8;
 
 type Terms = {
   resources: Resource[];
-  /** How many candidates there is time for. */
-  candidates: number;
+  tries: number;
   /** How many waits the schedule misses as it is. */
   allowedMisses: number;
   random: Random;
@@ -43,7 +40,10 @@ export class Search {
   private readonly bounds: Bounds;
   /** Best first. */
   private population: Candidate[] = [];
-  candidatesTried = 0;
+  private foundersLeft = FIRST_POPULATION;
+  /** The order that the last backward pass gave, until its forward pass. */
+  private packed: Task[] | undefined;
+  triesDone = 0;
 
   constructor(order: Task[], terms: Terms) {
     this.terms = terms;
@@ -57,16 +57,24 @@ export class Search {
   get isOver(): boolean {
     const { best } = this;
     const isUnbeatable = best?.missedWaits === 0 && best.totalSec <= this.bounds.shortestSec;
-    return isUnbeatable || this.candidatesTried >= this.terms.candidates;
+    return isUnbeatable || this.triesDone >= this.terms.tries;
   }
 
-  tryCandidate(): void {
-    const backward = this.candidatesTried < FIRST_POPULATION ? this.founder() : this.child();
-    this.admit(this.evaluate(backward));
-    this.candidatesTried += 1;
+  /** Makes one pass: backward and forward take turns. */
+  tryOnce(): void {
+    if (this.packed) {
+      this.admit(this.evaluate(this.packed));
+      this.packed = undefined;
+    } else {
+      const backward = this.foundersLeft > 0 ? this.founder() : this.child();
+      placeTasks(backward, this.terms.resources);
+      this.packed = turnAround(backward);
+    }
+    this.triesDone += 1;
   }
 
   private founder(): Task[] {
+    this.foundersLeft -= 1;
     const { tailsSec, shortestSec } = this.bounds;
     return urgentFirst(tailsSec, FIRST_BLUR * shortestSec, this.terms.random);
   }
@@ -80,9 +88,7 @@ export class Search {
     return child;
   }
 
-  private evaluate(backward: Task[]): Candidate {
-    placeTasks(backward, this.terms.resources);
-    const order = turnAround(backward);
+  private evaluate(order: Task[]): Candidate {
     placeTasks(order, this.terms.resources);
     const totalSec = lastEndSec(order);
     const missedWaits = countMissedWaits(order);
@@ -93,7 +99,7 @@ export class Search {
   /** Keeps the best, with no plan twice. A newcomer wins a tie, so that the search keeps moving. */
   private admit(candidate: Candidate): void {
     if (this.population.some((other) => isSamePlan(other, candidate))) return;
-    const shareLeft = 1 - this.candidatesTried / this.terms.candidates;
+    const shareLeft = 1 - this.triesDone / this.terms.tries;
     const size = Math.max(LAST_POPULATION, Math.ceil(FIRST_POPULATION * shareLeft));
     this.population = [candidate, ...this.population]
       .sort((a, b) => this.compare(a, b))
