@@ -23,6 +23,11 @@ export function formatClock(at: number): string {
   return clockFormat.format(at);
 }
 
+/** "Mon, 1 Mar 2027", for text that may be read on another day. */
+export function formatDate(at: number): string {
+  return dayAndYearFormat.format(at);
+}
+
 export function formatDay(at: number, now: number): string {
   const daysAhead = differenceInCalendarDays(at, now);
   if (daysAhead === 0) return t('common.today');

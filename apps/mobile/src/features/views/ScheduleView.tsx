@@ -4,15 +4,21 @@ import Unlink from 'lucide-react-native/icons/unlink';
 import type { ComponentType, ReactNode } from 'react';
 import { EmptyState } from '../../components/EmptyState';
 import { t } from '../../i18n';
+import { GraphView } from './graph/GraphView';
+import { Itinerary } from './itinerary/Itinerary';
+import { ResourceView } from './resources/ResourceView';
 import { Timeline } from './timeline/Timeline';
 import type { ViewProps } from './timetable';
 import { useTimetable } from './use-timetable';
 
-export const VIEW_NAMES = ['timeline'] as const;
+export const VIEW_NAMES = ['timeline', 'itinerary', 'graph', 'resources'] as const;
 export type ViewName = (typeof VIEW_NAMES)[number];
 
 const VIEWS: Record<ViewName, ComponentType<ViewProps>> = {
   timeline: Timeline,
+  itinerary: Itinerary,
+  graph: GraphView,
+  resources: ResourceView,
 };
 
 type Props = { view: ViewName; schedule: Schedule; run?: Run; onOpenStep: ViewProps['onOpenStep'] };

@@ -86,6 +86,10 @@ export function cursorSec({ state, at, startedAt, endAt }: RunStatus, now: numbe
   return Math.max(0, cursorAt - startedAt) / SECOND_MS;
 }
 
+export function byStepId(slots: Slot[]): Map<string, Slot> {
+  return new Map(slots.map((slot) => [slot.stepId, slot]));
+}
+
 export function isUnderWay({ phase }: Slot): boolean {
   return phase === 'running' || phase === 'paused' || phase === 'overdue';
 }

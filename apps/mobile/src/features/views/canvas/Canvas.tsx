@@ -7,6 +7,7 @@ import { type AccessibilityActionEvent, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { IconButton } from '../../../components/IconButton';
 import { t } from '../../../i18n';
+import { ViewCard } from '../ViewCard';
 import type { Frame } from './use-frame';
 import type { Viewport } from './use-viewport';
 
@@ -43,7 +44,7 @@ export function Canvas({ summary, frame, viewport, header, footer, children }: P
   }
 
   return (
-    <View className="mx-md mb-sm flex-1 overflow-hidden rounded-card border border-line bg-panel">
+    <ViewCard>
       <View
         accessible
         role="img"
@@ -87,6 +88,6 @@ export function Canvas({ summary, frame, viewport, header, footer, children }: P
           onPress={() => zoomBy(0)}
         />
       </View>
-    </View>
+    </ViewCard>
   );
 }

@@ -2,12 +2,10 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { CanvasText } from './CanvasText';
 
-/** Says what a drawing's marks mean. Screen readers skip it, as they get the meanings in words. */
+/** Says what a drawing's marks mean. */
 export function Key({ children }: { children: ReactNode }): ReactNode {
   return (
-    <View aria-hidden className="flex-row flex-wrap items-center gap-x-3 gap-y-0.5 py-xs">
-      {children}
-    </View>
+    <View className="flex-row flex-wrap items-center gap-x-3 gap-y-0.5 py-xs">{children}</View>
   );
 }
 

@@ -1,4 +1,5 @@
 export const LINE_HEIGHT = 14;
+export const LABEL_PADDING = 6;
 
 // Layout needs a label's width before it is drawn, so widths are reckoned: caption-sized Inter,
 // rounded up.

@@ -13,7 +13,7 @@ import { useViewport, type Viewport } from '../canvas/use-viewport';
 import type { Timetable } from '../timetable';
 import { axisMarks } from './axis-marks';
 import { Cursor } from './Cursor';
-import type { Lane } from './lane';
+import { type Lane, lanesIn } from './lane';
 import { LaneName } from './LaneName';
 import { Upright } from './Upright';
 import type { TimeScale } from './use-time-scale';
@@ -51,9 +51,6 @@ export function TimeChart(props: Props): ReactNode {
 
   const textScale = useTextScale();
   const marks = axisMarks(timetable, { area, pointsPerSec, textScale, now: useMinute() });
-  const lanesInArea = lanes.filter(
-    (lane) => lane.y < area.y + area.height && area.y < lane.y + lane.height
-  );
 
   const axis = (
     <View className="h-8 overflow-hidden border-b border-line">
@@ -104,7 +101,7 @@ export function TimeChart(props: Props): ReactNode {
           isFollowed={!hasMoved}
         />
       )}
-      {lanesInArea.map((lane) => (
+      {lanesIn(area, lanes).map((lane) => (
         <LaneName key={lane.id} lane={lane} camera={camera} />
       ))}
     </Canvas>

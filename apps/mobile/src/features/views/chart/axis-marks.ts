@@ -2,7 +2,7 @@ import { DAY_SEC, SECOND_MS } from '@meanwhile/core';
 import { t } from '../../../i18n';
 import { formatClock, formatDay } from '../../../i18n/time';
 import { type Box, MARGIN } from '../canvas/camera';
-import { textWidth } from '../canvas/text-fit';
+import { LABEL_PADDING, textWidth } from '../canvas/text-fit';
 import { formatOffset } from '../slot-words';
 import type { Timetable } from '../timetable';
 import { type Tick, ticksFor } from './ticks';
@@ -13,7 +13,6 @@ export type AxisMark = Tick & { x: number; label?: string };
 type View = { area: Box; pointsPerSec: number; textScale: number; now: number };
 
 const LEAST_GAP = 48;
-const LABEL_PADDING = 10;
 
 /** The closest round ticks in the area whose labels stay clear of each other. */
 export function axisMarks(timetable: Timetable, view: View, leastGap = LEAST_GAP): AxisMark[] {
@@ -26,7 +25,7 @@ export function axisMarks(timetable: Timetable, view: View, leastGap = LEAST_GAP
     originAt,
   }).map((tick) => {
     const label = labelOf(tick, originAt, now);
-    return { tick, label, width: textWidth(label) * textScale + LABEL_PADDING };
+    return { tick, label, width: textWidth(label) * textScale + 2 * LABEL_PADDING };
   });
 
   const widest = Math.max(...marks.map((mark) => mark.width));

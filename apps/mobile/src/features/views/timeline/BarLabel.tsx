@@ -6,13 +6,12 @@ import { useTheme } from '../../../theme/use-theme';
 import { clamp } from '../canvas/camera';
 import { CanvasText } from '../canvas/CanvasText';
 import { inkOn } from '../canvas/ink-on';
-import { textWidth } from '../canvas/text-fit';
+import { LABEL_PADDING, textWidth } from '../canvas/text-fit';
 import type { Viewport } from '../canvas/use-viewport';
 import { markOf } from '../slot-mark';
 import { formatSlotLength, nameOf } from '../slot-words';
 import { isOver } from '../timetable';
 import { isSolid } from './BarShape';
-import { LABEL_PADDING } from './place-label';
 import type { Bar } from './timeline-layout';
 
 type Props = Pick<Viewport, 'camera' | 'zoom'> & { bar: Bar };

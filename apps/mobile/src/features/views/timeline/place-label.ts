@@ -1,7 +1,5 @@
-import { labelWidths } from '../canvas/text-fit';
+import { LABEL_PADDING, labelWidths } from '../canvas/text-fit';
 import type { Slot } from '../timetable';
-
-export const LABEL_PADDING = 6;
 
 const MARK_WIDTH = 18;
 
