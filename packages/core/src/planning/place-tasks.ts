@@ -35,7 +35,7 @@ function fillBoard(board: Board, order: readonly Task[], mostMoves: number): voi
     board.place(task);
     if (countMissedWaitsOf(task) > 0) waitKeeper.meetWaitsOf(task);
   }
-  if (board.holds.size > 0) startAtZero(order);
+  if (board.holds.size > 0) cutIdleTime(order);
 }
 
 export function countMissedWaits(tasks: readonly Task[]): number {
@@ -51,8 +51,14 @@ function countMissedWaitsOf(task: Task): number {
   return count;
 }
 
-/** Holding back can leave the first minutes empty. */
-function startAtZero(tasks: readonly Task[]): void {
-  const idleSec = Math.min(...tasks.map((task) => task.startSec));
-  for (const task of tasks) moveTo(task, task.startSec - idleSec);
+/** Holding back can leave spans in which no task runs and no lag passes. */
+function cutIdleTime(tasks: readonly Task[]): void {
+  let busyUntilSec = 0;
+  let cutSec = 0;
+  for (const task of [...tasks].sort((a, b) => a.startSec - b.startSec)) {
+    cutSec = Math.max(cutSec, task.startSec - busyUntilSec);
+    moveTo(task, task.startSec - cutSec);
+    const lagSec = Math.max(0, ...task.dependents.map((link) => link.lagSec));
+    busyUntilSec = Math.max(busyUntilSec, task.endSec + lagSec);
+  }
 }
