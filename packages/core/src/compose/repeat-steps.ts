@@ -1,21 +1,14 @@
+import { deleteStep } from '../editing/steps';
 import {
   dependencyOn,
   inOrder,
   type NewId,
   type ParsedSchedule,
   parseSchedule,
-  renumber,
   type Schedule,
   type Step,
 } from '../schedule';
-import {
-  type CopyIds,
-  copySteps,
-  idsForCopies,
-  onCopy,
-  withCopies,
-  withoutRepeats,
-} from './copy-steps';
+import { type CopyIds, copySteps, idsForCopies, onCopy, withCopies } from './copy-steps';
 import { repeatCountProblems } from './repeat-count';
 import { type Round, roundOf } from './round';
 
@@ -54,9 +47,9 @@ export function repeatSteps(
     .filter((step) => !chosenIds.has(step.id))
     // A step that the first round waits for can't also wait for the last.
     .map((step) => (round.awaitedIds.has(step.id) ? step : waitingFor(latestIds, step)));
-  const steps = withCopies(others, rounds);
-  const lastRest = rest && steps.find((step) => step.id === latestIds.get(rest.id));
-  return parseSchedule({ ...schedule, steps: lastRest ? without(lastRest, steps) : steps });
+  const repeated = { ...schedule, steps: withCopies(others, rounds) };
+  const lastRestId = rest && latestIds.get(rest.id);
+  return parseSchedule(lastRestId ? deleteStep(repeated, lastRestId) : repeated);
 }
 
 /** Makes the first steps of a copied round wait for the whole of the round before. */
@@ -67,18 +60,4 @@ function following(round: Round, previousIds: CopyIds, copies: Step[]): Step[] {
 
 function waitingFor(ids: CopyIds, step: Step): Step {
   return { ...step, dependencies: step.dependencies.map((link) => onCopy(link, ids)) };
-}
-
-/** What waited for the dropped step waits, in the same way, for what that one waited for. */
-function without(dropped: Step, steps: Step[]): Step[] {
-  const relinked = steps
-    .filter((step) => step !== dropped)
-    .map((step) => {
-      const lost = step.dependencies.find((link) => link.fromStepId === dropped.id);
-      if (!lost) return step;
-      const kept = step.dependencies.filter((link) => link !== lost);
-      const inherited = dropped.dependencies.map(({ fromStepId }) => ({ ...lost, fromStepId }));
-      return { ...step, dependencies: withoutRepeats([...kept, ...inherited]) };
-    });
-  return renumber(relinked);
 }
