@@ -7,6 +7,7 @@ const [first, second] = run.turns;
 test.each([
   ['a step that has no turn', { turns: [first] }],
   ['a step that has two turns', { turns: [first, first] }],
+  ['a turn later than any plan reaches', { turns: [first, { ...second, startSec: 9e15 }] }],
   ['a hold by an unknown step', { turns: [first, { ...second, heldBy: [newId()] }] }],
   ['a tap on an unknown step', { actions: [{ kind: 'done', at: atMinute(1), stepId: newId() }] }],
   ['an invalid schedule', { schedule: { ...run.schedule, tracks: [] } }],

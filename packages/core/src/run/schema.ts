@@ -9,7 +9,7 @@ const id = z.guid().toLowerCase();
 const turnSchema = z.object({
   stepId: id,
   /** The planned start, counted from the run's start. */
-  startSec: z.int().min(0),
+  startSec: z.int32().min(0),
   /** Set on a step that is held back: it keeps its planned distance from these steps' starts. */
   heldBy: z.array(id).optional(),
 });
