@@ -1,17 +1,16 @@
 import { formatLength, type Schedule, type Track } from '@meanwhile/core';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { type DimensionValue, View } from 'react-native';
 import { Card } from '../../components/Card';
 import { Text } from '../../components/Text';
 import { t } from '../../i18n';
 import { formatList } from '../../i18n/list';
 import { useTheme } from '../../theme/use-theme';
 import { formatOffset } from './slot-words';
-import { slotsByTrack, takeRow } from './timeline/timeline-layout';
+import { packByTime } from './timeline/pack-rows';
+import { slotsByTrack } from './timeline/timeline-layout';
 import type { Slot } from './timetable';
 import { useTimetable } from './use-timetable';
-
-const ROW_HEIGHT = 16;
 
 /** The whole plan as a small, still picture that can sit in a scrolling page. */
 export function TimelinePreview({ schedule }: { schedule: Schedule }): ReactNode {
@@ -38,35 +37,32 @@ export function TimelinePreview({ schedule }: { schedule: Schedule }): ReactNode
 type LaneProps = { track: Track; slots: Slot[]; totalSec: number };
 
 function PreviewLane({ track, slots, totalSec }: LaneProps): ReactNode {
-  const { trackColor } = useTheme();
-  const rowEnds: number[] = [];
-  const bars = slots.map(({ stepId, startSec, endSec }) => (
-    <View
-      key={stepId}
-      className="absolute min-w-xs pb-0.5 pr-px"
-      style={{
-        left: `${(100 * startSec) / totalSec}%`,
-        width: `${(100 * (endSec - startSec)) / totalSec}%`,
-        top: takeRow(rowEnds, startSec, endSec) * ROW_HEIGHT,
-        height: ROW_HEIGHT,
-      }}
-    >
-      <View className="flex-1 rounded" style={{ backgroundColor: trackColor(track.color) }} />
-    </View>
-  ));
+  const backgroundColor = useTheme().trackColor(track.color);
   const steps = formatList(slots.map((slot) => slot.step.name));
-
+  const shareOf = (lengthSec: number): DimensionValue => `${(100 * lengthSec) / totalSec}%`;
   return (
     <View
       accessible
       role="img"
       aria-label={t('views.timeline.lane', { track: track.name, steps })}
-      className="gap-xs"
+      className="gap-0.5"
     >
       <Text variant="caption" tone="muted">
         {track.name}
       </Text>
-      <View style={{ height: rowEnds.length * ROW_HEIGHT }}>{bars}</View>
+      {packByTime(slots).map((row) => (
+        <View key={row[0]?.stepId} className="h-3.5 rounded bg-well">
+          {row.map(({ stepId, startSec, endSec }) => (
+            <View
+              key={stepId}
+              className="absolute h-full min-w-xs pr-px"
+              style={{ left: shareOf(startSec), width: shareOf(endSec - startSec) }}
+            >
+              <View className="flex-1 rounded" style={{ backgroundColor }} />
+            </View>
+          ))}
+        </View>
+      ))}
     </View>
   );
 }

@@ -54,7 +54,10 @@ export function planTimetable(schedule: Schedule): Timetable {
 }
 
 /** When a plan next starts, going by its schedule's usual start or finish time. */
-export function usualStartAt({ schedule, totalSec }: Pick<Timetable, 'schedule' | 'totalSec'>, now: number): number | undefined {
+export function usualStartAt(
+  { schedule, totalSec }: Pick<Timetable, 'schedule' | 'totalSec'>,
+  now: number
+): number | undefined {
   if (!schedule.anchor) return undefined;
   const { dueAt } = offerStart(anchorTarget(schedule.anchor, totalSec, now), totalSec, now);
   return dueAt - totalSec * SECOND_MS;

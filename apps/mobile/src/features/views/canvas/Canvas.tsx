@@ -8,10 +8,9 @@ import { GestureDetector } from 'react-native-gesture-handler';
 import { IconButton } from '../../../components/IconButton';
 import { t } from '../../../i18n';
 import { ViewCard } from '../ViewCard';
+import { nextZoom } from './camera';
 import type { Frame } from './use-frame';
 import type { Viewport } from './use-viewport';
-
-const ZOOM_STEPS = { width: 2, both: 1.4 };
 
 const PAGE_TURNS = [
   { name: 'down', x: 0, y: 1 },
@@ -35,8 +34,7 @@ type Props = {
 
 /** The card round a drawing. Buttons and screen-reader actions do all that its gestures do. */
 export function Canvas({ summary, frame, viewport, header, footer, children }: Props): ReactNode {
-  const { stage, zoom, zoomBy } = viewport;
-  const zoomStep = ZOOM_STEPS[stage.zooms];
+  const { stage, zoom, zoomTo } = viewport;
 
   function turnPage({ nativeEvent }: AccessibilityActionEvent): void {
     const turn = PAGE_TURNS.find(({ name }) => name === nativeEvent.actionName);
@@ -71,21 +69,21 @@ export function Canvas({ summary, frame, viewport, header, footer, children }: P
           icon={ZoomOut}
           label={t('views.canvas.zoomOut')}
           disabled={zoom <= stage.minZoom}
-          onPress={() => zoomBy(1 / zoomStep)}
+          onPress={() => zoomTo(nextZoom(stage, zoom, 'out'))}
         />
         <IconButton
           variant="plain"
           icon={ZoomIn}
           label={t('views.canvas.zoomIn')}
           disabled={zoom >= stage.maxZoom}
-          onPress={() => zoomBy(zoomStep)}
+          onPress={() => zoomTo(nextZoom(stage, zoom, 'in'))}
         />
         <IconButton
           variant="plain"
           icon={Scan}
           label={t('views.canvas.fit')}
           disabled={zoom <= stage.minZoom}
-          onPress={() => zoomBy(0)}
+          onPress={() => zoomTo(stage.minZoom)}
         />
       </View>
     </ViewCard>

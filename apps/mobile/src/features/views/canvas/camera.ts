@@ -64,6 +64,13 @@ export function zoomAbout(stage: Stage, camera: Camera, factor: number, focus: P
   });
 }
 
+/** Where a zoom button leads. Its notches are powers of one ratio, so they always include 1. */
+export function nextZoom({ zooms }: Stage, zoom: number, way: 'in' | 'out'): number {
+  const ratio = zooms === 'width' ? 2 : Math.SQRT2;
+  const notch = Number((Math.log(zoom) / Math.log(ratio)).toFixed(6));
+  return ratio ** (way === 'in' ? Math.floor(notch) + 1 : Math.ceil(notch) - 1);
+}
+
 /** A position to the nearest half frame. What is drawn changes only when this does. */
 export function nearestStop(position: number, frameLength: number): number {
   'worklet';

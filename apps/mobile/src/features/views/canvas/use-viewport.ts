@@ -33,7 +33,7 @@ export type Viewport = {
   moveTo: (corner: Partial<Point>) => void;
   /** Moves by whole frames, on the user's behalf. */
   turnPage: (pages: Point) => void;
-  zoomBy: (factor: number) => void;
+  zoomTo: (zoom: number) => void;
 };
 
 type Options = {
@@ -131,8 +131,9 @@ export function useViewport({ stage, zoom, onZoom, onMove }: Options): Viewport 
       onMove?.();
       moveTo({ x: from.x + pages.x * frame.width, y: from.y + pages.y * frame.height });
     },
-    zoomBy(factor) {
-      const next = zoomAbout(stage, latest(), factor, { x: frame.width / 2, y: frame.height / 2 });
+    zoomTo(wanted) {
+      const centre = { x: frame.width / 2, y: frame.height / 2 };
+      const next = zoomAbout(stage, latest(), wanted / zoom, centre);
       aim(next);
       redrawFor(next);
     },

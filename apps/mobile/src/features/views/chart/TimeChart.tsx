@@ -33,15 +33,15 @@ type Props = {
 /** Lanes under a time axis. In a run it has a cursor, which it follows until the user pans. */
 export function TimeChart(props: Props): ReactNode {
   const { summary, timetable, scale, lanes, followY, footer, children } = props;
-  const { frame, fitWidth, pointsPerSec, zoom, maxZoom, setZoom } = scale;
+  const { frame, fitWidth, pointsPerSec, zoom, minZoom, maxZoom, setZoom } = scale;
   const { live } = timetable;
   const [hasMoved, setHasMoved] = useState(false);
 
   const height = lanes.reduce((sum, lane) => sum + lane.height, 0);
   const stage = useMemo((): Stage => {
     const drawing = { width: fitWidth, height };
-    return { frame: frame.size, drawing, zooms: 'width', minZoom: 1, maxZoom };
-  }, [frame.size, fitWidth, height, maxZoom]);
+    return { frame: frame.size, drawing, zooms: 'width', minZoom, maxZoom };
+  }, [frame.size, fitWidth, height, minZoom, maxZoom]);
   const viewport = useViewport({ stage, zoom, onZoom: setZoom, onMove: () => setHasMoved(true) });
   const { area, camera, moveTo } = viewport;
 
@@ -89,10 +89,9 @@ export function TimeChart(props: Props): ReactNode {
     >
       {marks.map(({ atSec, x, startsDay }) => (
         <Upright key={atSec} viewport={viewport} x={x}>
-          <View className={cx('w-px flex-1 opacity-50', startsDay ? 'bg-muted' : 'bg-line')} />
+          <View className={cx('flex-1 bg-line', startsDay ? 'w-0.5' : 'w-px opacity-50')} />
         </Upright>
       ))}
-      <Drawing viewport={viewport}>{children(viewport)}</Drawing>
       {live && (
         <Cursor
           live={live}
@@ -101,6 +100,7 @@ export function TimeChart(props: Props): ReactNode {
           isFollowed={!hasMoved}
         />
       )}
+      <Drawing viewport={viewport}>{children(viewport)}</Drawing>
       {lanesIn(area, lanes).map((lane) => (
         <LaneName key={lane.id} lane={lane} camera={camera} />
       ))}

@@ -7,7 +7,7 @@ import { formatOffset } from '../slot-words';
 import type { Timetable } from '../timetable';
 import { type Tick, ticksFor } from './ticks';
 
-/** The label is left out where the chart's end would cut it. */
+/** The label is left out where it has no room. */
 export type AxisMark = Tick & { x: number; label?: string };
 
 type View = { area: Box; pointsPerSec: number; textScale: number; now: number };
@@ -25,15 +25,20 @@ export function axisMarks(timetable: Timetable, view: View, leastGap = LEAST_GAP
     originAt,
   }).map((tick) => {
     const label = labelOf(tick, originAt, now);
-    return { tick, label, width: textWidth(label) * textScale + 2 * LABEL_PADDING };
+    const width = textWidth(label) * textScale + 2 * LABEL_PADDING;
+    return { tick, label, x: tick.atSec * pointsPerSec, width };
   });
 
-  const widest = Math.max(...marks.map((mark) => mark.width));
+  // A day's long name among clock times takes the next label's room, and doesn't thin them all out.
+  const times = marks.filter((mark) => !mark.tick.startsDay);
+  const widest = Math.max(...(times.length > 0 ? times : marks).map((mark) => mark.width));
   if (widest > leastGap) return axisMarks(timetable, view, widest);
 
-  return marks.map(({ tick, label, width }) => {
-    const x = tick.atSec * pointsPerSec;
-    return { ...tick, x, label: x + width <= totalSec * pointsPerSec + MARGIN ? label : undefined };
+  const chartEnd = totalSec * pointsPerSec + MARGIN;
+  return marks.map(({ tick, label, x, width }, index) => {
+    const before = marks[index - 1];
+    const isClear = x + width <= chartEnd && (!before || before.x + before.width <= x);
+    return { ...tick, x, label: isClear ? label : undefined };
   });
 }
 

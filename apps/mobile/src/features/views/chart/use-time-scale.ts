@@ -17,11 +17,15 @@ export type TimeScale = {
   fitWidth: number;
   pointsPerSec: number;
   zoom: number;
+  minZoom: number;
   maxZoom: number;
   setZoom: (zoom: number) => void;
 };
 
-export function useTimeScale({ schedule, totalSec, live }: Timetable): TimeScale {
+export function useTimeScale(
+  { schedule, totalSec, live }: Timetable,
+  { minZoom = 1 } = {}
+): TimeScale {
   const frame = useFrame();
   const [chosenZoom, setZoom] = useState<number>();
 
@@ -31,7 +35,7 @@ export function useTimeScale({ schedule, totalSec, live }: Timetable): TimeScale
 
   const { steps } = schedule;
   const averageSec = steps.reduce((sum, step) => sum + step.durationSec, 0) / steps.length;
-  const openingZoom = live ? LIVE_STEP_WIDTH / (averageSec * fitPointsPerSec) : 1;
-  const zoom = clamp(chosenZoom ?? openingZoom, 1, maxZoom);
-  return { frame, fitWidth, pointsPerSec: fitPointsPerSec * zoom, zoom, maxZoom, setZoom };
+  const openingZoom = live ? Math.max(1, LIVE_STEP_WIDTH / (averageSec * fitPointsPerSec)) : 1;
+  const zoom = clamp(chosenZoom ?? openingZoom, minZoom, maxZoom);
+  return { frame, fitWidth, pointsPerSec: fitPointsPerSec * zoom, zoom, minZoom, maxZoom, setZoom };
 }

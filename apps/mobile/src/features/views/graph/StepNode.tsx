@@ -27,6 +27,7 @@ export const StepNode = memo(function StepNode(props: Props): ReactNode {
   const { node, slot, description, emphasis, hasText, onPress } = props;
   const { colors, trackColor } = useTheme();
   const color = trackColor(slot.track.color);
+  const tint = `${color}${isCurrent(slot) ? '33' : '1a'}`;
   const look = EMPHASIS_LOOKS[emphasis];
   return (
     <Pressable
@@ -46,7 +47,7 @@ export const StepNode = memo(function StepNode(props: Props): ReactNode {
         paddingHorizontal: 10 - look.width,
         borderWidth: look.width,
         borderColor: look.tone === 'muted' ? `${color}80` : colors[look.tone],
-        backgroundColor: isOver(slot) ? colors.panel : `${color}24`,
+        backgroundColor: isOver(slot) ? colors.panel : tint,
       }}
     >
       {hasText && <NodeText slot={slot} />}

@@ -1,8 +1,8 @@
-import { Fragment, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { Line, Rect } from 'react-native-svg';
 import { useTheme } from '../../../theme/use-theme';
 import type { Box } from '../canvas/camera';
-import type { UsageBar, UsageLane } from './usage-layout';
+import { type UsageBar, usageBlocks, type UsageLane } from './usage-layout';
 
 export const CAPACITY_DASHES = [4, 4];
 
@@ -15,27 +15,23 @@ export function UsagePlot({ lane, bars, area }: Props): ReactNode {
   const { colors, trackColor } = useTheme();
   const { capacity } = lane.usage.resource;
   const capacityY = lane.floorY - capacity * lane.unitHeight;
+  const overbooked = bars.filter((bar) => bar.segment.amount > capacity);
   return (
     <>
-      {bars.map(({ x, y, width, segment, layers }) => {
-        const column = { x, width: Math.max(THINNEST, width - 1), rx: Math.min(4, width / 4) };
-        return (
-          <Fragment key={segment.startSec}>
-            {layers.map((layer) => (
-              <Rect
-                key={layer.color}
-                {...column}
-                y={layer.y + 1}
-                height={Math.max(THINNEST, layer.height - 1)}
-                fill={trackColor(layer.color)}
-              />
-            ))}
-            {segment.amount > capacity && (
-              <Rect {...column} y={y} height={capacityY - y} fill={colors.danger} />
-            )}
-          </Fragment>
-        );
-      })}
+      {usageBlocks(lane, bars).map(({ x, y, width, height, color }) => (
+        <Rect
+          key={`${x} ${y}`}
+          x={x}
+          y={y + 1}
+          width={Math.max(THINNEST, width - 1)}
+          height={Math.max(THINNEST, height - 1)}
+          rx={Math.min(4, width / 4)}
+          fill={trackColor(color)}
+        />
+      ))}
+      {overbooked.map(({ x, y, width }) => (
+        <Rect key={x} x={x} y={y} width={width} height={capacityY - y} fill={colors.danger} />
+      ))}
       <Line
         x1={area.x}
         x2={area.x + area.width}

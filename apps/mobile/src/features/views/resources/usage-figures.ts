@@ -23,6 +23,7 @@ export function usageFigures(usage: Usage): { peak: string; busy: string; wait: 
 
 /** "Peak 1 of 2, busy 80%, steps wait 20 min" */
 export function describeUsage(usage: Usage): string {
+  if (usage.peak === 0) return t('views.resources.unused');
   const key = usage.waitSec > 0 ? 'views.resources.figuresWithWait' : 'views.resources.figures';
   return t(key, usageFigures(usage));
 }

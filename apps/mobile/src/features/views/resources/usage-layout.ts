@@ -28,42 +28,43 @@ export type UsageLane = {
   unitHeight: number;
 };
 
-export type UsageBar = Box & {
-  segment: UsageSegment;
-  holders: Slot[];
-  /** One for each track colour among the holders, from the floor up. */
-  layers: { color: string; y: number; height: number }[];
-};
+export type UsageBar = Box & { segment: UsageSegment; holders: Slot[] };
 
+/** A track's part of one bar, or of several in a row. */
+export type UsageBlock = Box & { color: string };
+
+/** Resources that no step uses come last. */
 export function usagesOf({ schedule, slots }: Timetable): Usage[] {
   const resources = byId(schedule.resources);
-  return resourceUsage(schedule, slots).map((usage) => ({
-    ...usage,
-    resource: lookUp(resources, usage.resourceId),
-  }));
+  return resourceUsage(schedule, slots)
+    .map((usage) => ({ ...usage, resource: lookUp(resources, usage.resourceId) }))
+    .sort((a, b) => Math.sign(b.peak) - Math.sign(a.peak));
 }
 
-/** Lanes of one height, which share the frame if they can. */
+/** Lanes that share the frame if they can, and are no taller than their capacities call for. */
 export function layOutUsageLanes(
   usages: Usage[],
   frameHeight: number,
   textScale: number
 ): UsageLane[] {
   const trim = Math.round(LANE_NAME_HEIGHT * textScale) + GAP_ABOVE_PLOT + GAP_BELOW_PLOT;
-  const plotHeight = clamp(
-    Math.floor(frameHeight / usages.length) - trim,
-    LOWEST_PLOT,
-    TALLEST_PLOT
-  );
-  const height = plotHeight + trim;
-  return usages.map((usage, index) => ({
-    usage,
-    y: index * height,
-    height,
-    floorY: (index + 1) * height - GAP_BELOW_PLOT,
-    plotHeight,
-    unitHeight: plotHeight / Math.max(usage.resource.capacity, usage.peak),
-  }));
+  const evenShare = Math.floor(frameHeight / usages.length) - trim;
+  let bottom = 0;
+  return usages.map((usage) => {
+    const units = Math.max(usage.resource.capacity, usage.peak);
+    const plotHeight = clamp(Math.min(evenShare, units * LOWEST_PLOT), LOWEST_PLOT, TALLEST_PLOT);
+    const height = plotHeight + trim;
+    bottom += height;
+    const floorY = bottom - GAP_BELOW_PLOT;
+    return {
+      usage,
+      y: bottom - height,
+      height,
+      floorY,
+      plotHeight,
+      unitHeight: plotHeight / units,
+    };
+  });
 }
 
 type Extent = { area: Box; pointsPerSec: number };
@@ -71,35 +72,45 @@ type Extent = { area: Box; pointsPerSec: number };
 /** The bars of a lane that lie in an area. `slots` are by step id. */
 export function usageBars(lane: UsageLane, slots: Map<string, Slot>, extent: Extent): UsageBar[] {
   const { area, pointsPerSec } = extent;
-  return lane.usage.segments
-    .filter(
-      ({ startSec, endSec }) =>
-        startSec * pointsPerSec < area.x + area.width && area.x < endSec * pointsPerSec
-    )
-    .map((segment) => {
-      const holders = segment.stepIds.map((stepId) => lookUp(slots, stepId));
-      const height = segment.amount * lane.unitHeight;
-      return {
-        x: segment.startSec * pointsPerSec,
-        y: lane.floorY - height,
-        width: (segment.endSec - segment.startSec) * pointsPerSec,
-        height,
-        segment,
-        holders,
-        layers: layersOf(holders, lane),
-      };
-    });
+  return lane.usage.segments.flatMap((segment) => {
+    const x = segment.startSec * pointsPerSec;
+    const width = segment.endSec * pointsPerSec - x;
+    if (x + width < area.x || area.x + area.width < x) return [];
+    const height = segment.amount * lane.unitHeight;
+    const holders = segment.stepIds.map((stepId) => lookUp(slots, stepId));
+    return { x, y: lane.floorY - height, width, height, segment, holders };
+  });
 }
 
-function layersOf(holders: Slot[], { usage, floorY, unitHeight }: UsageLane): UsageBar['layers'] {
-  const heights = new Map<string, number>();
-  for (const { step, track } of holders) {
-    const amount = step.resources.find((use) => use.resourceId === usage.resourceId)?.amount ?? 0;
-    heights.set(track.color, (heights.get(track.color) ?? 0) + amount * unitHeight);
+/** Splits bars by track, from the floor up. What doesn't change from bar to bar stays one block. */
+export function usageBlocks(lane: UsageLane, bars: UsageBar[]): UsageBlock[] {
+  const blocks: UsageBlock[] = [];
+  let open = new Map<string, UsageBlock>();
+  for (const { x, width, holders } of bars) {
+    const stillOpen = new Map<string, UsageBlock>();
+    let level = 0;
+    for (const [color, { amount, firstId }] of sharesByColor(holders, lane.usage.resourceId)) {
+      level += amount;
+      const key = `${firstId} ${amount} ${level}`;
+      const y = lane.floorY - level * lane.unitHeight;
+      const block = open.get(key) ?? { x, y, width, height: amount * lane.unitHeight, color };
+      block.width = x + width - block.x;
+      if (!open.has(key)) blocks.push(block);
+      stillOpen.set(key, block);
+    }
+    open = stillOpen;
   }
-  let y = floorY;
-  return Array.from(heights, ([color, height]) => {
-    y -= height;
-    return { color, y, height };
-  });
+  return blocks;
+}
+
+type Share = { amount: number; firstId: string };
+
+function sharesByColor(holders: Slot[], resourceId: string): Map<string, Share> {
+  const shares = new Map<string, Share>();
+  for (const { step, track } of holders) {
+    const share = shares.get(track.color) ?? { amount: 0, firstId: step.id };
+    share.amount += step.resources.find((use) => use.resourceId === resourceId)?.amount ?? 0;
+    shares.set(track.color, share);
+  }
+  return shares;
 }

@@ -6,7 +6,7 @@ import { useTheme } from '../../../theme/use-theme';
 import { clamp } from '../canvas/camera';
 import { CanvasText } from '../canvas/CanvasText';
 import { inkOn } from '../canvas/ink-on';
-import { LABEL_PADDING, textWidth } from '../canvas/text-fit';
+import { LABEL_PADDING } from '../canvas/text-fit';
 import type { Viewport } from '../canvas/use-viewport';
 import { markOf } from '../slot-mark';
 import { formatSlotLength, nameOf } from '../slot-words';
@@ -44,22 +44,26 @@ export function BarLabel({ bar, camera, zoom }: Props): ReactNode {
   const onBar = isInside && isSolid(slot) ? inkOn(trackColor(slot.track.color)) : undefined;
   const textAlign = isBefore ? 'right' : 'left';
   const mark = markOf(slot);
-  const length = formatSlotLength(slot);
-  const showsLength = textWidth(length) <= label.spareWidth;
 
   return (
     <Animated.View style={[place, stayReadable]}>
       <View className={cx('max-w-full flex-row items-center gap-xs', !isInside && 'bg-panel')}>
-        {mark && <mark.icon size={14} color={onBar ?? colors[mark.tone]} />}
+        {mark && (
+          <View>
+            <mark.icon size={14} color={onBar ?? colors[mark.tone]} />
+          </View>
+        )}
         <View className="shrink">
           <CanvasText
-            numberOfLines={showsLength ? 1 : 2}
+            numberOfLines={label.nameLines}
             style={{ textAlign, color: onBar ?? (isOver(slot) ? colors.muted : colors.ink) }}
           >
             {nameOf(slot.step)}
           </CanvasText>
-          {showsLength && (
-            <CanvasText style={{ textAlign, color: onBar ?? colors.muted }}>{length}</CanvasText>
+          {label.hasLength && (
+            <CanvasText style={{ textAlign, color: onBar ?? colors.muted }}>
+              {formatSlotLength(slot)}
+            </CanvasText>
           )}
         </View>
       </View>

@@ -4,7 +4,6 @@ import { View } from 'react-native';
 import { useSecond } from '../../../runtime/clock';
 import { useTheme } from '../../../theme/use-theme';
 import { clamp } from '../canvas/camera';
-import { inkOn } from '../canvas/ink-on';
 import { cursorSec, isOver, isUnderWay, type Slot } from '../timetable';
 import type { Bar } from './timeline-layout';
 
@@ -41,7 +40,7 @@ export function BarShape({ bar, live }: { bar: Bar; live: RunStatus | undefined 
       }}
     >
       <View
-        className="flex-1 justify-end overflow-hidden"
+        className="flex-1 overflow-hidden"
         style={{
           borderRadius,
           backgroundColor: isSolid(slot) ? color : tint,
@@ -49,27 +48,14 @@ export function BarShape({ bar, live }: { bar: Bar; live: RunStatus | undefined 
           borderWidth: needsTap ? 2 : 1,
         }}
       >
-        {live && isUnderWay(slot) && <Progress slot={slot} live={live} color={inkOn(color)} />}
+        {live && isUnderWay(slot) && <Progress slot={slot} live={live} />}
       </View>
     </View>
   );
 }
 
-function Progress({
-  slot,
-  live,
-  color,
-}: {
-  slot: Slot;
-  live: RunStatus;
-  color: string;
-}): ReactNode {
+function Progress({ slot, live }: { slot: Slot; live: RunStatus }): ReactNode {
   const elapsedSec = cursorSec(live, useSecond()) - slot.startSec;
   const share = clamp(elapsedSec / Math.max(1, slot.endSec - slot.startSec), 0, 1);
-  return (
-    <View
-      className="h-0.5 opacity-60"
-      style={{ width: `${100 * share}%`, backgroundColor: color }}
-    />
-  );
+  return <View className="h-full bg-ink opacity-40" style={{ width: `${100 * share}%` }} />;
 }

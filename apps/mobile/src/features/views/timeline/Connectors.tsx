@@ -24,8 +24,8 @@ export function Connectors({ bars, area, pointsPerSec }: Props): ReactNode {
 
   return (
     <AreaSvg area={area}>
-      <Path d={slack.join('')} {...stroke} strokeOpacity={0.3} />
-      <Path d={tight.join('')} {...stroke} strokeOpacity={0.8} strokeWidth={1.25} />
+      <Path d={slack.join('')} {...stroke} strokeOpacity={0.25} />
+      <Path d={tight.join('')} {...stroke} strokeOpacity={0.6} strokeWidth={1.25} />
       {bars.map((bar) => {
         const range = rangeOf(bar, pointsPerSec);
         if (!range || !overlaps(range, area)) return null;

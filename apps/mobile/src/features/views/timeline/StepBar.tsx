@@ -21,7 +21,7 @@ export const StepBar = memo(function StepBar(props: Props): ReactNode {
       style={{ left: cell.x, top: cell.y, width: cell.width, height: cell.height }}
     >
       <BarShape bar={bar} live={timetable.live} />
-      <BarLabel bar={bar} camera={camera} zoom={zoom} />
+      {bar.label.nameLines > 0 && <BarLabel bar={bar} camera={camera} zoom={zoom} />}
     </Pressable>
   );
 });

@@ -8,16 +8,24 @@ import { useTimeScale } from '../chart/use-time-scale';
 import type { ViewProps } from '../timetable';
 import { Connectors } from './Connectors';
 import { StepBar } from './StepBar';
-import { currentStepsY, layOutTimeline } from './timeline-layout';
+import { followedY, layOutOverview, layOutTimeline } from './timeline-layout';
 import { TimelineKey } from './TimelineKey';
 
+/** Zoom 1 fits the whole time across. A notch further out, the lanes shrink to fit as well. */
+const OVERVIEW_ZOOM = 0.99;
+
 export function Timeline({ timetable, onOpenStep }: ViewProps): ReactNode {
-  const scale = useTimeScale(timetable);
+  const scale = useTimeScale(timetable, { minZoom: OVERVIEW_ZOOM });
   const { pointsPerSec } = scale;
+  const frameHeight = scale.frame.size.height;
+  const isOverview = scale.zoom < 1;
   const textScale = useTextScale();
   const layout = useMemo(
-    () => layOutTimeline(timetable, { pointsPerSec, textScale }),
-    [timetable, pointsPerSec, textScale]
+    () =>
+      isOverview
+        ? layOutOverview(timetable, { pointsPerSec, textScale }, frameHeight)
+        : layOutTimeline(timetable, { pointsPerSec, textScale }),
+    [timetable, isOverview, pointsPerSec, textScale, frameHeight]
   );
   const { lanes, bars } = layout;
 
@@ -31,7 +39,7 @@ export function Timeline({ timetable, onOpenStep }: ViewProps): ReactNode {
       timetable={timetable}
       scale={scale}
       lanes={lanes}
-      followY={currentStepsY(layout, scale.frame.size.height)}
+      followY={followedY(layout, frameHeight)}
       footer={<TimelineKey steps={timetable.schedule.steps} />}
     >
       {({ area, camera, zoom }) => (

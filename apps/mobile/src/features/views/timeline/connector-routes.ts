@@ -1,5 +1,5 @@
 import { lookUp } from '@meanwhile/core';
-import { type Box, overlaps } from '../canvas/camera';
+import { type Box, overlaps, type Point } from '../canvas/camera';
 import { isOver } from '../timetable';
 import { type Bar, ROW_GAP } from './timeline-layout';
 
@@ -7,19 +7,16 @@ import { type Bar, ROW_GAP } from './timeline-layout';
 const INSET = 3;
 const CORNER = 4;
 const HEAD = 3;
+const SHORTEST_RANGE = 10;
 
-/** A dependency: down or up from one bar's end, along the gap beside the other, and into its start. */
 export type Arrow = {
-  fromX: number;
-  fromY: number;
-  gapY: number;
-  toX: number;
-  toY: number;
+  /** Its start, its corners and its tip. */
+  points: Point[];
   /** The step starts as soon as this dependency lets it, so a delay there is a delay here. */
   isTight: boolean;
 };
 
-/** The arrows to and from the bars in an area. Bars that touch in one row need none. */
+/** The dependencies to and from the bars in an area. Bars that touch in one row need no arrow. */
 export function arrowsIn(area: Box, bars: Bar[]): Arrow[] {
   const barsByStep = new Map(bars.map((bar) => [bar.slot.stepId, bar]));
   const inArea = new Set(bars.filter((bar) => overlaps(bar.cell, area)));
@@ -28,23 +25,28 @@ export function arrowsIn(area: Box, bars: Bar[]): Arrow[] {
     for (const { fromStepId, lagSec } of to.slot.step.dependencies) {
       const from = lookUp(barsByStep, fromStepId);
       const touches = from.y === to.y && to.x - from.x - from.width < 1;
-      if (!touches && (inArea.has(from) || inArea.has(to))) arrows.push(route(from, to, lagSec));
+      if (touches || !(inArea.has(from) || inArea.has(to))) continue;
+      const isTight = to.slot.startSec - from.slot.endSec - lagSec < 1;
+      // A slack arrow to or from somewhere out of sight is only one more line to look past.
+      if (isTight || (inArea.has(from) && inArea.has(to)))
+        arrows.push({ points: route(from, to), isTight });
     }
   }
   return arrows;
 }
 
-function route(from: Bar, to: Bar, lagSec: number): Arrow {
+/** Down or up from one bar's end, along the gap beside the other, and into its start. */
+function route(from: Bar, to: Bar): Point[] {
   const entersBelow = to.y < from.y;
-  const toX = to.x + (to.isMilestone ? to.width / 2 : INSET);
-  return {
-    fromX: from.x + from.width - (from.isMilestone ? from.width / 2 : INSET),
-    fromY: edgeY(from, to.y > from.y),
-    gapY: entersBelow ? to.y + to.height + ROW_GAP - HEAD : to.y - ROW_GAP + HEAD,
-    toX,
-    toY: edgeY(to, entersBelow),
-    isTight: to.slot.startSec - from.slot.endSec - lagSec < 1,
-  };
+  const tip = { x: to.x + (to.isMilestone ? to.width / 2 : INSET), y: edgeY(to, entersBelow) };
+
+  const end = { x: from.x + from.width - INSET, y: from.y + from.height / 2 };
+  const followsAtOnce = from.y !== to.y && Math.abs(tip.x - end.x) <= 2 * CORNER;
+  if (followsAtOnce) return [end, { x: tip.x, y: end.y }, tip];
+
+  const x = from.isMilestone ? from.x + from.width / 2 : end.x - CORNER / 2;
+  const gapY = entersBelow ? to.y + to.height + ROW_GAP - HEAD : to.y - ROW_GAP + HEAD;
+  return [{ x, y: end.y }, { x, y: gapY }, { x: tip.x, y: gapY }, tip];
 }
 
 function edgeY(bar: Bar, isBottom: boolean): number {
@@ -52,15 +54,22 @@ function edgeY(bar: Bar, isBottom: boolean): number {
   return bar.y + bar.height / 2 + (isBottom ? reach : -reach);
 }
 
-export function arrowPath({ fromX, fromY, gapY, toX, toY }: Arrow): string {
-  const across = Math.sign(toX - fromX) * Math.min(CORNER, Math.abs(toX - fromX) / 2);
-  const leaving = Math.sign(gapY - fromY) * HEAD;
-  const arriving = Math.sign(toY - gapY) * HEAD;
-  return (
-    `M${fromX} ${fromY}V${gapY - leaving}Q${fromX} ${gapY} ${fromX + across} ${gapY}` +
-    `H${toX - across}Q${toX} ${gapY} ${toX} ${gapY + arriving}V${toY}` +
-    `m${-HEAD} ${-arriving}l${HEAD} ${arriving}l${HEAD} ${-arriving}`
-  );
+export function arrowPath({ points }: Arrow): string {
+  const legs = points.map((point, index) => {
+    const before = points[index - 1];
+    const after = points[index + 1];
+    if (!before) return `M${point.x} ${point.y}`;
+    if (after) return `L${towards(point, before)}Q${point.x} ${point.y} ${towards(point, after)}`;
+    const barb = Math.sign(point.y - before.y) * HEAD;
+    return `V${point.y}m${-HEAD} ${-barb}l${HEAD} ${barb}l${HEAD} ${-barb}`;
+  });
+  return legs.join('');
+}
+
+/** Where the rounding of a corner meets the leg that leads to `other`. */
+function towards(corner: Point, other: Point): string {
+  const reach = (gap: number): number => Math.sign(gap) * Math.min(CORNER, Math.abs(gap) / 2);
+  return `${corner.x + reach(other.x - corner.x)} ${corner.y + reach(other.y - corner.y)}`;
 }
 
 /** The line under a variable step, from its earliest end to its latest. */
@@ -68,6 +77,6 @@ export function rangeOf({ slot, x, y, width, height }: Bar, pointsPerSec: number
   const { variable, minSec = 0, maxSec = 0 } = slot.step;
   if (!variable || isOver(slot)) return undefined;
   const earliest = minSec * pointsPerSec;
-  const latest = Math.max(width, maxSec * pointsPerSec);
+  const latest = Math.max(width, maxSec * pointsPerSec, earliest + SHORTEST_RANGE);
   return { x: x + earliest, y: y + height + INSET, width: latest - earliest, height: 0 };
 }

@@ -1,0 +1,32 @@
+import { LABEL_PADDING, labelWidths } from '../canvas/text-fit';
+import type { Slot } from '../timetable';
+
+const MARK_WIDTH = 18;
+
+/** Makes the thinnest bar, with its label, wide enough to tap. */
+const NARROWEST_TEXT = 44;
+
+/** A name that needs more than two lines of this width is cut short. */
+const WIDEST_TEXT = 220;
+
+/** Room for the longest lengths: "45 min 30 s", and "about 45 min 30 s". */
+const LENGTH_WIDTH = { fixed: 72, variable: 108 };
+
+/** The widths that a step's label may take, with its padding and mark. */
+export type LabelSize = {
+  /** The name on two lines. */
+  least: number;
+  /** The name on one line, and the step's length below it. */
+  full: number;
+};
+
+export function labelSize({ step, phase }: Slot, textScale: number): LabelSize {
+  // In a run every step keeps room for a mark, so that rows don't reshuffle as steps start and end.
+  const hasMark = step.manualStart || phase !== undefined;
+  const trim = 2 * LABEL_PADDING + (hasMark ? MARK_WIDTH : 0);
+  const { oneLine, twoLines } = labelWidths(step.name);
+  return {
+    least: trim + Math.max(NARROWEST_TEXT, Math.min(twoLines, WIDEST_TEXT)) * textScale,
+    full: trim + Math.max(oneLine, LENGTH_WIDTH[step.variable ? 'variable' : 'fixed']) * textScale,
+  };
+}
