@@ -20,3 +20,9 @@ jest.mock('expo-localization', () => ({
   getLocales: () => [{ languageTag: 'en-GB' }],
   getCalendars: () => [{ uses24hourClock: true }],
 }));
+
+// The dropdown's library names this component for a modal that the app never shows.
+const { warn } = console;
+console.warn = (message, ...details) => {
+  if (!String(message).startsWith('SafeAreaView has been deprecated')) warn(message, ...details);
+};

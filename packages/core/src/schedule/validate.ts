@@ -15,10 +15,19 @@ export function parseSchedule(input: unknown): ParsedSchedule {
   return problems.length > 0 ? { ok: false, problems } : { ok: true, schedule: parsed.data };
 }
 
+// A draft is checked after every edit, and an edit leaves most steps as the very same objects.
+const wellFormedSteps = new WeakSet<Step>();
+
 /** All that is wrong with a draft, at once: an empty title doesn't hide a cycle. */
 export function findProblems(draft: Schedule): Problem[] {
-  const { error } = scheduleSchema.safeParse(draft);
-  return [...(error ? fieldProblems(draft, error.issues) : []), ...structureProblems(draft)];
+  const isOverLimit = draft.steps.length > LIMITS.steps;
+  const steps = draft.steps.filter((step) => isOverLimit || !wellFormedSteps.has(step));
+  const unchecked = { ...draft, steps };
+  const issues = scheduleSchema.safeParse(unchecked).error?.issues ?? [];
+  if (issues.every((issue) => issue.path[0] !== 'steps')) {
+    for (const step of steps) wellFormedSteps.add(step);
+  }
+  return [...fieldProblems(unchecked, issues), ...structureProblems(draft)];
 }
 
 function structureProblems(schedule: Schedule): Problem[] {

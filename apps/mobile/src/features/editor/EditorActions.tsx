@@ -17,10 +17,7 @@ export function EditorActions({ hasChanges }: { hasChanges: boolean }): ReactNod
   const { schedule, canEdit } = useContent();
   const save = useSave();
   const saveCopy = useSaveCopy();
-  const liveRunId = useStore(
-    local.runs,
-    () => runs.live().find((run) => run.schedule.id === schedule.id)?.id
-  );
+  const liveRunId = useStore(local.runs, () => runs.liveOf(schedule.id)?.id);
 
   const isReordering = useEditorState((state) => state.isReordering);
   const stopReordering = (): void => editor.setState({ isReordering: false });
@@ -33,8 +30,7 @@ export function EditorActions({ hasChanges }: { hasChanges: boolean }): ReactNod
 
   async function saveAndRun(): Promise<void> {
     const saved = await save();
-    if (!saved) return;
-    router.push(`/run/${liveRunId ?? runs.start(saved, { at: Date.now() })}`);
+    if (saved) editor.openSheet({ kind: 'startRun', schedule: saved });
   }
 
   if (isReordering) {
@@ -45,6 +41,8 @@ export function EditorActions({ hasChanges }: { hasChanges: boolean }): ReactNod
     );
   }
 
+  // Running saves first, which changes that can only be copied don't allow.
+  const canRun = canEdit || !hasChanges;
   const isEmpty = schedule.steps.length === 0 && liveRunId === undefined;
   return (
     <ActionBar>
@@ -57,14 +55,14 @@ export function EditorActions({ hasChanges }: { hasChanges: boolean }): ReactNod
           onPress={() => void (canEdit ? saveAndReport() : saveCopy())}
         />
       )}
-      {(canEdit || !hasChanges) && (
+      {canRun && (
         <Button
           size="large"
           className="flex-1"
           icon={Play}
           label={t(liveRunId ? 'editor.openRun' : 'editor.run')}
           disabled={isEmpty}
-          onPress={() => void saveAndRun()}
+          onPress={() => (liveRunId ? router.navigate(`/run/${liveRunId}`) : void saveAndRun())}
         />
       )}
     </ActionBar>

@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { Text } from '../../../components/Text';
 import { t } from '../../../i18n';
+import { PastRuns } from '../../run/PastRuns';
 import { useEditor } from '../state/use-editor';
 import { describeLimit } from '../wording';
 
@@ -17,7 +18,10 @@ export function ListFooter({
   canEdit: boolean;
 }): ReactNode {
   return (
-    <View className="gap-lg pb-lg">{canEdit && <AddTrack count={schedule.tracks.length} />}</View>
+    <View className="gap-lg pb-lg">
+      {canEdit && <AddTrack count={schedule.tracks.length} />}
+      <PastRuns scheduleId={schedule.id} />
+    </View>
   );
 }
 

@@ -1,8 +1,9 @@
 import type { Review } from '@meanwhile/core';
 import type { ReactNode } from 'react';
+import { StartRunSheet } from '../../run/StartRunSheet';
 import { RepeatStepsSheet } from '../repeat/RepeatStepsSheet';
 import { RepeatTrackSheet } from '../repeat/RepeatTrackSheet';
-import { useContent, useEditorState } from '../state/use-editor';
+import { useContent, useEditor, useEditorState } from '../state/use-editor';
 import { StepDetailsSheet } from '../step/StepDetailsSheet';
 import { StepSheet } from '../step/StepSheet';
 import { OptimizeSheet } from '../timing/OptimizeSheet';
@@ -14,6 +15,7 @@ import { TrackSheet } from './TrackSheet';
 
 /** The open sheet. One whose step or track was deleted elsewhere goes with it. */
 export function EditorSheets({ review }: { review: Review }): ReactNode {
+  const { closeSheet } = useEditor();
   const sheet = useEditorState((state) => state.sheet);
   const { schedule, canEdit } = useContent();
   if (!sheet) return null;
@@ -31,6 +33,8 @@ export function EditorSheets({ review }: { review: Review }): ReactNode {
       return <OptimizeSheet />;
     case 'repeatSteps':
       return <RepeatStepsSheet />;
+    case 'startRun':
+      return <StartRunSheet schedule={sheet.schedule} onClose={closeSheet} />;
     case 'step': {
       const step = schedule.steps.find(({ id }) => id === sheet.stepId);
       const SheetOfStep = canEdit ? StepSheet : StepDetailsSheet;

@@ -88,7 +88,7 @@ export function createEditor({ local, overlays }: Runtime, id: string, blank?: S
     openSheet(sheet) {
       Keyboard.dismiss();
       overlays.hideToast();
-      store.setState({ sheet });
+      store.setState({ sheet, isReordering: false });
     },
     closeSheet() {
       lastField = undefined;

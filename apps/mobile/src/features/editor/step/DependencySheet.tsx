@@ -1,12 +1,16 @@
 import { dependencyOn, removeDependency, setDependency, type Step } from '@meanwhile/core';
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 import { Button } from '../../../components/Button';
+import { Notice } from '../../../components/Notice';
 import { Sheet } from '../../../components/Sheet';
 import { t } from '../../../i18n';
 import { StepChecklist } from '../fields/StepChecklist';
 import { useContent, useEditor } from '../state/use-editor';
 
-export function DependencySheet({ step, onClose }: { step: Step; onClose: () => void }): ReactNode {
+type Props = { step: Step; error?: string; onClose: () => void };
+
+export function DependencySheet({ step, error, onClose }: Props): ReactNode {
   const editor = useEditor();
   const { schedule } = useContent();
 
@@ -30,6 +34,11 @@ export function DependencySheet({ step, onClose }: { step: Step; onClose: () => 
         chosenIds={step.dependencies.map((link) => link.fromStepId)}
         onChoose={choose}
       />
+      {error !== undefined && (
+        <View className="px-md pt-sm">
+          <Notice tone="danger" message={error} />
+        </View>
+      )}
     </Sheet>
   );
 }

@@ -1,15 +1,15 @@
-import { deleteStep, duplicateStep, type Review, type Step } from '@meanwhile/core';
+import { deleteStep, duplicateStep, problemsOf, type Review, type Step } from '@meanwhile/core';
 import { randomUUID } from 'expo-crypto';
 import Copy from 'lucide-react-native/icons/copy';
 import Trash from 'lucide-react-native/icons/trash';
-import { type ReactNode, useCallback, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { Keyboard, View } from 'react-native';
 import { IconButton } from '../../../components/IconButton';
 import { t } from '../../../i18n';
 import { EditSheet } from '../sheets/EditSheet';
 import type { Change } from '../state/create-editor';
 import { useEditor } from '../state/use-editor';
-import { nameOf } from '../wording';
+import { errorAt, nameOf } from '../wording';
 import { DependencySheet } from './DependencySheet';
 import { StepForm } from './StepForm';
 
@@ -17,10 +17,11 @@ export function StepSheet({ step, review }: { step: Step; review: Review }): Rea
   const editor = useEditor();
   const name = nameOf(step);
   const [isChoosing, setIsChoosing] = useState(false);
-  const chooseDependencies = useCallback(() => {
+
+  function chooseDependencies(): void {
     Keyboard.dismiss();
     setIsChoosing(true);
-  }, []);
+  }
 
   function finishWith(change: Change, message: string): void {
     editor.closeSheet();
@@ -53,7 +54,13 @@ export function StepSheet({ step, review }: { step: Step; review: Review }): Rea
           <StepForm step={step} review={review} onChooseDependencies={chooseDependencies} />
         </EditSheet>
       </View>
-      {isChoosing && <DependencySheet step={step} onClose={() => setIsChoosing(false)} />}
+      {isChoosing && (
+        <DependencySheet
+          step={step}
+          error={errorAt(problemsOf(review.problems, step.id), 'dependencies')}
+          onClose={() => setIsChoosing(false)}
+        />
+      )}
     </>
   );
 }

@@ -10,9 +10,9 @@ import { t } from '../../../i18n';
 import { formatClock } from '../../../i18n/time';
 import { useMinute } from '../../../runtime/clock';
 import { useRuntime } from '../../../runtime/use-runtime';
+import { usualStartAt } from '../../views/timetable';
 import { EditSheet } from '../sheets/EditSheet';
 import { useContent, useEditor } from '../state/use-editor';
-import { usualStartAt } from './usual-time';
 
 const KINDS = (['none', 'start', 'finish'] as const).map((value) => ({
   value,
@@ -23,22 +23,19 @@ const FIRST_TIMES = { start: '09:00', finish: '19:00' };
 export function TimingSheet({ totalSec = 0 }: { totalSec?: number }): ReactNode {
   const editor = useEditor();
   const { TimePicker } = useRuntime().services;
-  const { anchor, timing } = useContent().schedule;
+  const { schedule } = useContent();
+  const { anchor, timing } = schedule;
   const now = useMinute();
 
   function setAnchor(next: Anchor | undefined): void {
-    editor.edit((schedule) => ({ ...schedule, anchor: next }), 'anchor');
+    editor.edit((current) => ({ ...current, anchor: next }), 'anchor');
   }
 
   return (
     <EditSheet title={t('timing.title')}>
       <Field
         label={t('timing.anchor.label')}
-        hint={
-          anchor
-            ? describeSpan(usualStartAt(anchor, totalSec, now), totalSec)
-            : t('timing.anchor.noneHint')
-        }
+        hint={describeSpan(usualStartAt({ schedule, totalSec }, now), totalSec)}
       >
         <View className="gap-sm pb-xs">
           <SegmentedControl
@@ -66,7 +63,7 @@ export function TimingSheet({ totalSec = 0 }: { totalSec?: number }): ReactNode 
           detail={t('timing.togetherHint')}
           value={timing === 'together'}
           onChange={(isOn) =>
-            editor.edit((schedule) => ({ ...schedule, timing: isOn ? 'together' : 'asap' }))
+            editor.edit((current) => ({ ...current, timing: isOn ? 'together' : 'asap' }))
           }
         />
       </Group>
@@ -74,7 +71,8 @@ export function TimingSheet({ totalSec = 0 }: { totalSec?: number }): ReactNode 
   );
 }
 
-function describeSpan(startAt: number, totalSec: number): string {
+function describeSpan(startAt: number | undefined, totalSec: number): string {
+  if (startAt === undefined) return t('timing.anchor.noneHint');
   const endAt = startAt + totalSec * SECOND_MS;
   return t('timing.anchor.span', { start: formatClock(startAt), end: formatClock(endAt) });
 }

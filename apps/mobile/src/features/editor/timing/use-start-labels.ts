@@ -3,13 +3,13 @@ import { useMemo } from 'react';
 import { t } from '../../../i18n';
 import { formatMoment } from '../../../i18n/time';
 import { useMinute } from '../../../runtime/clock';
-import { usualStartAt } from './usual-time';
+import { usualStartAt } from '../../views/timetable';
 
 /** Says when a step starts: by the clock if there is a usual time, otherwise from the start. */
 export function useStartLabels({ schedule, plan }: Review): (stepId: string) => string | undefined {
   const now = useMinute();
   const times = useMemo(() => timesByStepId(plan?.steps ?? []), [plan]);
-  const startAt = plan && schedule.anchor && usualStartAt(schedule.anchor, plan.totalSec, now);
+  const startAt = plan && usualStartAt({ schedule, totalSec: plan.totalSec }, now);
 
   return (stepId) => {
     const startSec = times.get(stepId)?.startSec;
