@@ -1,0 +1,80 @@
+import { anyOf, everywhere, pattern } from '../words/pattern';
+import { singular } from '../words/words';
+import { LENGTH, mark, markAll, unmark, WORD_START } from './marks';
+
+export type Count = {
+  times: number;
+  /** What is counted, in the singular: "round", "sample", or "x" for plain times. */
+  unit: string;
+  /** Samples and batches each go through the steps on a track of their own. */
+  copies: boolean;
+  /** Where the wording says that the counted steps are. */
+  points?: 'ahead' | 'back';
+};
+
+const ROUNDS = anyOf(`times rounds? sets? cycles? intervals circuits repeats pomodoros exercises
+  stations moves`);
+const COPIES = anyOf(`samples plates tubes gels slides flasks cultures blots membranes reactions
+  batches loads trays`);
+
+const TIMES = pattern`(?:\d+(?: more)? ${ROUNDS}|\d+ ?x(?![\w-])|x ?\d+\b)`;
+const REPEAT = pattern`${anyOf('repeat(?:ed|ing)? do(?=-(?:that|this|it|all|the))')}
+  (?: (?:that|this|it|all|these|everything|the|whole|thing|lot|circuit|cycle|sequence|of|for))*`;
+
+/** "12,000 x g" is a force and "1x PBS" a strength. */
+const NO_MEASURE = pattern`(?!1 ?x|\d+ ?x ${anyOf('g pbs tbs tae tbe buffer objective')})`;
+
+const FORMS = [
+  pattern`${WORD_START}${REPEAT} ${TIMES}`,
+  pattern`${WORD_START}(?:for )?(?:each of )?(?:the |my )?\d+ (?:[a-z]+ )?${COPIES}(?: of)?`,
+  pattern`${WORD_START}(?:for )?${NO_MEASURE}${TIMES}(?: through| total| each(?! \w))?(?: of\b)?`,
+];
+
+const NOUNS = /(?:[a-z]+ )?(?:[a-z]+[^s\W]s|people)\b/;
+
+/** "3 talks of 20 min", "3 talks, 20 min each", "three 20-minute talks". */
+const COUNTED_NOUNS = [
+  pattern`${WORD_START}(?<times>\d+) (?<nouns>${NOUNS}),? (?:of|x|each(?: of| for| gets?)?) (?<length>${LENGTH})(?: each)?`,
+  pattern`${WORD_START}(?<times>\d+) (?<nouns>${NOUNS}),? (?:\( |at |for |get )?(?<length>${LENGTH}) (?:each|per \w+)(?: \))?`,
+  pattern`${WORD_START}(?<times>\d+) (?<length>${LENGTH}) (?<nouns>${NOUNS})`,
+];
+
+/** "4 pizzas, each: stretch 5 min, bake 8 min". */
+const COPIES_OF_ANYTHING = [
+  pattern`${WORD_START}(?:for )?each of (?:the |my )?\d+ ${NOUNS}`,
+  pattern`${WORD_START}\d+ ${NOUNS}(?=[,.:]? (?:for )?each\b)`,
+];
+
+export function markCounts(text: string): string {
+  return markAll(text, 'count', FORMS);
+}
+
+/** Marks the counts that only a length or an "each" beside them gives away. */
+export function markCountedNouns(text: string): string {
+  const spelledOut = COUNTED_NOUNS.reduce(
+    (result, form) =>
+      result.replace(everywhere(form), (words) => {
+        const { times, length, nouns = '' } = form.exec(words)?.groups ?? {};
+        return `${mark('count', `${times} x`)} ${length} ${singular(nouns)}`;
+      }),
+    text
+  );
+  return markAll(spelledOut, 'count', COPIES_OF_ANYTHING);
+}
+
+export function readCountMark(countMark: string): Count {
+  const words = unmark(countMark).toLowerCase();
+  const rounds = ROUNDS.exec(words)?.[0];
+  const things = rounds ? undefined : /\d.* ([a-z]{3,})(?: of)?$/.exec(words)?.[1];
+  return {
+    times: Number(/\d+/.exec(words)?.[0]) + (words.includes(' more ') ? 1 : 0),
+    unit: singular(rounds ?? things ?? 'x').replace(/^time$/, 'x'),
+    copies: things !== undefined,
+    points: direction(words),
+  };
+}
+
+function direction(words: string): Count['points'] {
+  if (words.endsWith(' of')) return 'ahead';
+  return /^(?:repeat|do|x)/.test(words) ? 'back' : undefined;
+}

@@ -1,0 +1,69 @@
+import { anyOf, everywhere, pattern, type Rewrite, rewrite } from '../words/pattern';
+
+const CHARACTERS: Rewrite[] = [
+  [/\r\n?/, '\n'],
+  [/[‘’]/, "'"],
+  [/[–—−]/, '-'],
+  [/(?<=\d) ?\* ?(?=\d)|×/, 'x'],
+  [/-+>|=>|[→>]/, ' then '],
+  [/\[[ x]?\]/, ' '],
+  [/[[{]/, '('],
+  [/[\]}]/, ')'],
+  [/[<_"“”#]|\*\*|\p{Extended_Pictographic}|\p{Variation_Selector}|[^\P{C}\n]/u, ' '],
+];
+
+const LIST_MARKERS: Rewrite[] = [
+  [/^ *(?:[-*•·]+|(?:step )?\d{1,2}[.)](?!\d)|step \d+ ?[:-]?|[a-z]\))/im, ''],
+  [/(?<=[a-z,.:]) (?:step \d+ ?[:.)-]|(?<!\([^)]*)\d{1,2}\))/i, '\n'],
+];
+
+const ABBREVIATIONS: Rewrite[] = [
+  [/(?<=\d ?)([ap])\.m\b\.?/i, '$1m'],
+  [/\b(approx|mins?|secs?|hrs?)\.(?= (?:at|in|on|each|per|of|and|\d+ (?:min|h|sec))\b)/, '$1'],
+  [/\bapprox\b\.? ?|~ ?/i, 'about '],
+  [/\bw\/o\b/i, 'without '],
+  [/\bw\//i, 'with '],
+  [/\bb\/w\b|\bbtwn?\b|\binbetween\b/i, 'between'],
+  [/\bq ?(?:&|and) ?a\b/i, 'Q&A'],
+  [/ [&+] | '?n'? /, ' and '],
+  [/@/, ' at '],
+  [/\b(?:12 )?(?:noon|midday)\b/i, '12pm'],
+  [/\bmidnight\b/i, '12am'],
+  [/\btwice\b(?!-)/i, '2 times'],
+];
+
+const SPACING: Rewrite[] = [
+  [/(?<=\d)x(?=\d)/i, ' x '],
+  [/[;|]/, '; '],
+  [/(?<!\d)([,:])|([,:])(?!\d)/, '$1$2 '],
+  [/(?<=[a-z])\/(?=\d)/i, ' / '],
+  [/[()]/, ' $& '],
+  [/[^\S\n]+/, ' '],
+  [/^ | $| (?=[,;:])/m, ''],
+];
+
+const ONES = `one two three four five six seven eight nine ten eleven twelve thirteen fourteen fifteen
+  sixteen seventeen eighteen nineteen`;
+const TENS = 'twenty thirty forty fifty sixty seventy eighty ninety';
+
+const NUMBER_IN_WORDS = pattern`
+  (${anyOf(TENS)})(?:[- ](${anyOf(ONES)}))?
+  |(?!(?<=(?:each|every|the|that|this|next|last) )one\b)(${anyOf(ONES)})`;
+
+/** One spelling for each thing that people type in several ways. Lines are kept. */
+export function tidy(prompt: string): string {
+  const rules = [...CHARACTERS, ...LIST_MARKERS, ...ABBREVIATIONS, ...SPACING];
+  return inFigures(rewrite(prompt, rules)).trim();
+}
+
+function inFigures(text: string): string {
+  return text.replace(
+    everywhere(NUMBER_IN_WORDS),
+    (_words, tens?: string, ones?: string, alone?: string) =>
+      String((tens ? 10 * (placeIn(TENS, tens) + 1) : 0) + placeIn(ONES, ones ?? alone ?? ''))
+  );
+}
+
+function placeIn(list: string, word: string): number {
+  return list.split(/\s+/).indexOf(word.toLowerCase()) + 1;
+}

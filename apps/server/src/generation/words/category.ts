@@ -1,0 +1,44 @@
+import type { Category } from '@meanwhile/core';
+import { anyOf, countMatches, pattern } from './pattern';
+import { EVENT_SLOT, EXERCISE, HOUSE_VERBS, KITCHEN_VERBS, LAB_VERBS } from './vocabulary';
+
+export const FOOD = anyOf(`chicken turkey beef pork lamb ham duck steaks? sausages? bacon burgers?
+  ribs brisket wings fish salmon cod prawns shrimp tofu eggs? rice pasta spaghetti noodles quinoa
+  couscous lentils beans potato(?:es)? fries chips veg veggies vegetables broccoli carrots? peas corn
+  sprouts asparagus parsnips onions? garlic mushrooms salad soup stew curry sauce gravy stuffing
+  casserole dough bread sourdough rolls pizzas? pies? cakes? cookies brownies muffins batter naan`);
+
+const HOUSE = anyOf(
+  HOUSE_VERBS,
+  `clean cleaning chores laundry washer dryer dishes dishwasher bathroom bedroom homework teeth school
+  bedtime bath dressed pomodoros? focus emails? lawn dog bins trash groceries`
+);
+
+const LAB = anyOf(
+  LAB_VERBS,
+  `samples? cells? antibody primary secondary pbs tbst q?pcr dna rna gels? buffer enzyme pellet tubes?
+  supernatant ethanol incubation denaturation annealing extension thermocycler rpm slides? stain
+  substrate assay elisa culture reagents? membrane protocol microscope lab xylene`
+);
+
+const WORKOUT = anyOf(`workout warm-up cool-down rounds? sets reps intervals? circuit tabata hiit emom
+  amrap jog run running swim freestyle bike rowing treadmill yoga stretch(?:es|ing)? cardio gym tempo
+  exercises? training boxing sparring pace pose bench`);
+
+const EVENT = anyOf(`meetup meeting conference wedding party birthday gig concert show agenda webinar
+  guests speakers? stand-up retro band dj florist gala rehearsal hackathon quiz`);
+
+/** On a tie, the earlier wins. */
+const SIGNS: [Category, RegExp][] = [
+  ['other', HOUSE],
+  ['lab', LAB],
+  ['cooking', pattern`${FOOD}|${anyOf(KITCHEN_VERBS, 'ovens? dinner brunch supper recipe')}`],
+  ['event', pattern`${EVENT}|${EVENT_SLOT}`],
+  ['workout', pattern`${WORKOUT}|${EXERCISE}`],
+];
+
+/** The field that most of the prompt's words belong to. */
+export function guessCategory(text: string): Category {
+  const votes = SIGNS.map(([category, signs]) => ({ category, count: countMatches(text, signs) }));
+  return votes.reduce((best, vote) => (vote.count > best.count ? vote : best)).category;
+}

@@ -1,0 +1,49 @@
+import { FILLER } from './vocabulary';
+
+/** Lower-case words without accents: "Jalapeño push-ups" is jalapeno, push, ups. */
+export function wordsOf(text: string): string[] {
+  const unaccented = text.normalize('NFD').replace(/\p{M}/gu, '').toLowerCase();
+  return unaccented.replaceAll("'", '').match(/[\p{L}\d]+/gu) ?? [];
+}
+
+/** Enough of a word to match its other forms: bake, bakes, baked and baking are all "bak". */
+export function stem(word: string): string {
+  return word
+    .replace(/(?<=..)ie[sd]?$/, 'y')
+    .replace(/(?<=.[^s])s$/, '')
+    .replace(/(?<=...)(ing|ed)$/, '')
+    .replace(/(?<=...)e$/, '')
+    .replace(/(?<=..)([a-z])\1$/, '$1');
+}
+
+export function isFiller(word: string): boolean {
+  return FILLER.test(word) || /^\d+$/.test(word);
+}
+
+/** The stems of the words that carry a phrase's meaning. */
+export function keywords(text: string): string[] {
+  return wordsOf(text)
+    .filter((word) => !isFiller(word))
+    .map(stem);
+}
+
+export function countShared(a: string[], b: string[]): number {
+  return a.filter((word) => b.includes(word)).length;
+}
+
+/** Leaves a word such as "qPCR" or "pH" as it is. */
+export function capitalise(text: string): string {
+  return text.replace(/^\p{Ll}(?!\p{Lu})/u, (letter) => letter.toUpperCase());
+}
+
+export function singular(noun: string): string {
+  return noun
+    .replace(/people$/i, 'person')
+    .replace(/(?<=hal|loa|shel)ves$/i, 'f')
+    .replace(/(?<=t|r)ies$/i, 'y')
+    .replace(/(?<=sh|ch|ss|x)es$|(?<!s)s$/i, '');
+}
+
+export function inWords(items: string[]): string {
+  return new Intl.ListFormat('en-GB').format(items);
+}
