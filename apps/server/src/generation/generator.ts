@@ -1,12 +1,17 @@
 import type { GenerateReply } from '@meanwhile/contracts';
+import type { Problem } from '@meanwhile/core';
 
 /** What a generator proposes, before it is validated and optimized. */
 export type Draft = GenerateReply & {
   /** How long the user wants the whole to take. No step is ever shortened to meet it. */
   wantedSec?: number;
+  /** The step that the start anchor is the time of, where others come before it. */
+  anchoredStepId?: string;
 };
 
-export type Attempt = { ok: true; draft: Draft } | { ok: false; faults: string[] };
+export type Attempt =
+  | { ok: true; draft: Draft }
+  | { ok: false; faults: string[]; problems?: Problem[] };
 
 export type Brief = {
   prompt: string;
@@ -19,3 +24,12 @@ export type Brief = {
 export type ScheduleGenerator = {
   draft(brief: Brief): Promise<Attempt>;
 };
+
+/** An attempt that broke the rules of a schedule, with each problem in words for a model. */
+export function invalidAttempt(problems: Problem[]): Attempt {
+  const faults = problems.map(({ code, field, items, limit }) => {
+    const names = items.map(({ name }) => `"${name}"`);
+    return [`${field}: ${code}`, ...names, ...(limit ? [`the limit is ${limit}`] : [])].join(', ');
+  });
+  return { ok: false, faults, problems };
+}

@@ -9,3 +9,4 @@ export * from './steps/clean-text';
 export type { ReadStep } from './steps/gather-steps';
 export * from './steps/read-steps';
 export { splitSentences } from './steps/sentences';
+export { capitalised, cutAtWord } from './steps/step-name';

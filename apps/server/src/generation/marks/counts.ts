@@ -1,3 +1,4 @@
+import { readDuration } from '@meanwhile/core';
 import { anyOf, everywhere, pattern } from '../words/pattern';
 import { singular } from '../words/words';
 import { LENGTH, mark, markAll, unmark, WORD_START } from './marks';
@@ -8,6 +9,8 @@ export type Count = {
   unit: string;
   /** Samples and batches each go through the steps on a track of their own. */
   copies: boolean;
+  /** In place of `times`: how long the rounds go on for. */
+  spanSec?: number;
   /** Where the wording says that the counted steps are. */
   points?: 'ahead' | 'back';
 };
@@ -64,6 +67,8 @@ export function markCountedNouns(text: string): string {
 
 export function readCountMark(countMark: string): Count {
   const words = unmark(countMark).toLowerCase();
+  const spanSec = readDuration(words)?.maxSec;
+  if (spanSec) return { times: 1, unit: 'round', copies: false, spanSec, points: direction(words) };
   const rounds = ROUNDS.exec(words)?.[0];
   const things = rounds ? undefined : /\d.* ([a-z]{3,})(?: of)?$/.exec(words)?.[1];
   return {

@@ -1,15 +1,13 @@
+import { cleanText } from '@meanwhile/core';
 import { anyOf, everywhere, pattern, type Rewrite, rewrite } from '../words/pattern';
 
 const CHARACTERS: Rewrite[] = [
-  [/\r\n?/, '\n'],
-  [/[‘’]/, "'"],
-  [/[–—−]/, '-'],
   [/(?<=\d) ?\* ?(?=\d)|×/, 'x'],
   [/-+>|=>|[→>]/, ' then '],
   [/\[[ x]?\]/, ' '],
   [/[[{]/, '('],
   [/[\]}]/, ')'],
-  [/[<_"“”#]|\*\*|\p{Extended_Pictographic}|\p{Variation_Selector}|[^\P{C}\n]/u, ' '],
+  [/[<_"#]|\*\*|\p{Extended_Pictographic}|\p{Variation_Selector}|[^\P{C}\n]/u, ' '],
 ];
 
 const LIST_MARKERS: Rewrite[] = [
@@ -21,6 +19,8 @@ const ABBREVIATIONS: Rewrite[] = [
   [/(?<=\d ?)([ap])\.m\b\.?/i, '$1m'],
   [/\b(approx|mins?|secs?|hrs?)\.(?= (?:at|in|on|each|per|of|and|\d+ (?:min|h|sec))\b)/, '$1'],
   [/\bapprox\b\.? ?|~ ?/i, 'about '],
+  [/\b([a-z])\. (?=coli|aureus|cerevisiae|subtilis|elegans)/i, '$1.'],
+  [/\b(tbsp|tsp|oz|lbs?|dr|mrs?|vs|e\.?g)\.(?= )/i, '$1'],
   [/\bw\/o\b/i, 'without '],
   [/\bw\//i, 'with '],
   [/\bb\/w\b|\bbtwn?\b|\binbetween\b/i, 'between'],
@@ -35,6 +35,7 @@ const ABBREVIATIONS: Rewrite[] = [
 const SPACING: Rewrite[] = [
   [/(?<=\d)x(?=\d)/i, ' x '],
   [/[;|]/, '; '],
+  [/(?<=^[^\d,:\n-]+) - (?=[a-z]|\d+ (?:x|rounds|sets))/im, ': '],
   [/(?<!\d)([,:])|([,:])(?!\d)/, '$1$2 '],
   [/(?<=[a-z])\/(?=\d)/i, ' / '],
   [/[()]/, ' $& '],
@@ -53,7 +54,7 @@ const NUMBER_IN_WORDS = pattern`
 /** One spelling for each thing that people type in several ways. Lines are kept. */
 export function tidy(prompt: string): string {
   const rules = [...CHARACTERS, ...LIST_MARKERS, ...ABBREVIATIONS, ...SPACING];
-  return inFigures(rewrite(prompt, rules)).trim();
+  return inFigures(rewrite(cleanText(prompt), rules)).trim();
 }
 
 function inFigures(text: string): string {

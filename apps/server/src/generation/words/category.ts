@@ -32,13 +32,16 @@ const EVENT = anyOf(`meetup meeting conference wedding party birthday gig concer
 const SIGNS: [Category, RegExp][] = [
   ['other', HOUSE],
   ['lab', LAB],
-  ['cooking', pattern`${FOOD}|${anyOf(KITCHEN_VERBS, 'ovens? dinner brunch supper recipe')}`],
+  ['cooking', pattern`${FOOD}|${anyOf(KITCHEN_VERBS, 'ovens? dinner brunch supper meal recipe vegan vegetarian dessert thanksgiving \\d-course')}`],
   ['event', pattern`${EVENT}|${EVENT_SLOT}`],
   ['workout', pattern`${WORKOUT}|${EXERCISE}`],
 ];
 
-/** The field that most of the prompt's words belong to. */
-export function guessCategory(text: string): Category {
-  const votes = SIGNS.map(([category, signs]) => ({ category, count: countMatches(text, signs) }));
+/** The field that most of the prompt's words belong to. `named` has one for each entry named. */
+export function guessCategory(text: string, named: Category[]): Category {
+  const votes = SIGNS.map(([category, signs]) => ({
+    category,
+    count: countMatches(text, signs) + named.filter((other) => other === category).length,
+  }));
   return votes.reduce((best, vote) => (vote.count > best.count ? vote : best)).category;
 }

@@ -43,7 +43,6 @@ const GENERAL_VERBS = `add apply arrange assemble bathe blend block bring brush 
 
 export const VERB = anyOf(KITCHEN_VERBS, LAB_VERBS, HOUSE_VERBS, GENERAL_VERBS);
 export const HEATING_VERB = anyOf(HEATING, 'cook');
-export const STARTS_WITH_VERB = pattern`^${VERB}`;
 
 export const EXERCISE = anyOf(`squats? lunges? push-ups? press-ups? pull-ups? chin-ups? sit-ups?
   planks? burpees? crunch(?:es)? jumping-jacks? star-jumps? mountain-climbers? high-knees deadlifts?

@@ -21,7 +21,7 @@ export function isFiller(word: string): boolean {
 }
 
 /** The stems of the words that carry a phrase's meaning. */
-export function keywords(text: string): string[] {
+export function stemsOf(text: string): string[] {
   return wordsOf(text)
     .filter((word) => !isFiller(word))
     .map(stem);
@@ -29,11 +29,6 @@ export function keywords(text: string): string[] {
 
 export function countShared(a: string[], b: string[]): number {
   return a.filter((word) => b.includes(word)).length;
-}
-
-/** Leaves a word such as "qPCR" or "pH" as it is. */
-export function capitalise(text: string): string {
-  return text.replace(/^\p{Ll}(?!\p{Lu})/u, (letter) => letter.toUpperCase());
 }
 
 export function singular(noun: string): string {

@@ -1,0 +1,76 @@
+import { HANDS, type OutlineStep, type OutlineUse, OVEN, usualCapacity } from '@meanwhile/core';
+import { isAction } from '../reading/actions';
+import type { Equipment, Request } from '../request';
+import { usesEquipment } from '../words/equipment-signs';
+import { anyOf } from '../words/pattern';
+
+const UNATTENDED = anyOf(`bake roast simmer boil steam preheat rise proof prove rest chill cool marinate
+  soak wait let dry dries runs? incubate incubation digest treat treatment block centrifuge spin
+  laundry dishwasher dryer washer`);
+
+const OVEN_FOOD = anyOf(`turkey chicken ham beef lamb pork salmon stuffing casserole lasagn[ae] pies?
+  cakes? cookies brownies muffins rolls bread pizzas? (?<!mashed-)potatoes`);
+
+const TEMPERATURE = /(?<=\bat |\bto )(\d{3})\b(?![,.]\d| ?(?:x|g|rpm|°?[cf]))|\b(\d{1,3}) ?°? ?([cf])\b/i;
+
+/** What one of the user's own steps uses, out of the equipment that they named. */
+export function usesOf(stepName: string, equipment: Equipment[]): OutlineUse[] {
+  const machines = equipment.filter(({ name }) => name !== HANDS && needs(stepName, name));
+  const isHandsOn = machines.length === 0 && !UNATTENDED.test(stepName);
+  const hands = equipment.filter(({ name }) => name === HANDS && isHandsOn);
+  return [...machines, ...hands].map(({ name }) => ({
+    resource: name,
+    amount: 1,
+    setting: name === HANDS ? undefined : temperatureIn(stepName),
+  }));
+}
+
+function needs(stepName: string, name: string): boolean {
+  const isBareOvenDish = name === OVEN && !isAction(stepName) && OVEN_FOOD.test(stepName);
+  return isBareOvenDish || usesEquipment(stepName, name);
+}
+
+function temperatureIn(text: string): string | undefined {
+  const [, bare, degrees = bare, scale] = TEMPERATURE.exec(text) ?? [];
+  return degrees && `${degrees} °${scale?.toUpperCase() ?? (Number(degrees) > 260 ? 'F' : 'C')}`;
+}
+
+/**
+ * An oven has its usual shelves where temperatures keep its dishes apart. Otherwise, as with any
+ * equipment, "one" means one thing at a time.
+ */
+export function capacitiesOf({ equipment }: Request, steps: OutlineStep[]): Record<string, number> {
+  const hasTemperatures = temperaturesOf(steps).length > 0;
+  return Object.fromEntries(
+    equipment.flatMap(({ name, units, holds }) => {
+      if (name !== OVEN || !hasTemperatures) return [[name, units * (holds ?? 1)]];
+      const ovens = ovenNames(units, steps);
+      const shelves = (holds ?? usualCapacity(OVEN)) * Math.floor(units / ovens.length);
+      return ovens.map((oven) => [oven, shelves]);
+    })
+  );
+}
+
+/** One resource has one setting at a time, so each oven is its own, and takes some temperatures. */
+export function spreadOverOvens(steps: OutlineStep[], { equipment }: Request): OutlineStep[] {
+  const ovens = ovenNames(equipment.find(({ name }) => name === OVEN)?.units ?? 1, steps);
+  const temperatures = temperaturesOf(steps);
+  const ovenFor = ({ resource, setting = '' }: OutlineUse): string =>
+    resource === OVEN ? (ovens[Math.min(temperatures.indexOf(setting), ovens.length - 1)] ?? OVEN) : resource;
+  return steps.map((step) => ({ ...step, uses: step.uses.map((use) => ({ ...use, resource: ovenFor(use) })) }));
+}
+
+function ovenNames(units: number, steps: OutlineStep[]): string[] {
+  const length = Math.min(units, temperaturesOf(steps).length);
+  return Array.from({ length }, (_, index) => (index === 0 ? OVEN : `${OVEN} ${index + 1}`));
+}
+
+/** The busiest first. */
+function temperaturesOf(steps: OutlineStep[]): string[] {
+  const secondsAt = new Map<string, number>();
+  for (const { uses, durationSec } of steps) {
+    const setting = uses.find(({ resource }) => resource === OVEN)?.setting;
+    if (setting) secondsAt.set(setting, (secondsAt.get(setting) ?? 0) + durationSec);
+  }
+  return [...secondsAt].sort(([, a], [, b]) => b - a).map(([setting]) => setting);
+}

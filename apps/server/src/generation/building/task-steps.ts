@@ -1,0 +1,62 @@
+import { capitalised, cutAtWord, FIRST_TRACK, LIMITS, lookUp, type OutlineLink, type OutlineStep } from '@meanwhile/core';
+import type { Entry } from '../../catalog/entry';
+import { entrySteps } from '../../catalog/entry-outline';
+import type { Request, StepLength, Task } from '../request';
+import { usesOf } from './equipment';
+
+/** The steps of each task, linked to those of the tasks that it waits for. */
+export function stepsByTask(request: Request): Map<Task, OutlineStep[]> {
+  const unlinked = new Map(
+    request.tasks.map((task) => [
+      task,
+      task.entry ? catalogueSteps(task.entry, task, request) : [spelledOutStep(task.length, task, request)],
+    ])
+  );
+  return new Map(
+    [...unlinked].map(([task, steps]) => {
+      const links = task.after
+        .flatMap((earlier) => lookUp(unlinked, earlier).slice(-1))
+        .map(({ key }): OutlineLink => ({ key, lagSec: task.clause.relation?.lagSec, ...waitOf(task) }));
+      return [task, steps.map((step) => (step.after.length > 0 ? step : { ...step, after: links }))];
+    })
+  );
+}
+
+export function keyOf(task: Task, { tasks }: Request, stepId = ''): string {
+  return `${tasks.indexOf(task)}:${stepId}`;
+}
+
+function catalogueSteps(entry: Entry, task: Task, request: Request): OutlineStep[] {
+  const isAlone = request.tasks.length === 1 && request.repeats.length === 0;
+  return entrySteps(entry).map((step) => ({
+    ...step,
+    key: keyOf(task, request, step.key),
+    track: isAlone && step.track !== FIRST_TRACK ? step.track : entry.title,
+    after: step.after.map((link) => ({ ...link, key: keyOf(task, request, link.key) })),
+  }));
+}
+
+function spelledOutStep(length: StepLength, task: Task, request: Request): OutlineStep {
+  const name = cutAtWord(task.name, LIMITS.stepNameChars);
+  return {
+    key: keyOf(task, request),
+    name,
+    notes: name === task.name ? undefined : task.name,
+    track: cutAtWord(trackOf(task, request), LIMITS.trackNameChars),
+    ...length,
+    // A dish that is held back needs its Ready alert to say when to begin.
+    manualStart: request.together && task.after.length === 0,
+    after: [],
+    uses: usesOf(task.name, request.equipment),
+  };
+}
+
+function trackOf(task: Task, { tasks, repeats }: Request): string {
+  const copied = repeats.find((repeat) => repeat.copies && repeat.tasks.includes(task));
+  if (copied) return capitalised(copied.unit);
+  return tasks.every(({ track }) => track === task.track) ? FIRST_TRACK : task.track;
+}
+
+function waitOf({ clause }: Task): Pick<OutlineLink, 'maxWaitSec'> {
+  return /\b(?:immediately|straight away|right away)\b/i.test(clause.text) ? { maxWaitSec: 0 } : {};
+}

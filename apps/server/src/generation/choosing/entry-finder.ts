@@ -1,0 +1,68 @@
+import type { Entry } from '../../catalog/entry';
+import { createNameLookup } from '../../catalog/name-lookup';
+import { keywords } from '../../catalog/words';
+import { FOOD } from '../words/category';
+import { anyOf, pattern } from '../words/pattern';
+import { ACTIVITY } from '../words/vocabulary';
+import { isFiller, stem } from '../words/words';
+
+/** A run of a clause's words, and the entry that it names, if any. */
+export type Phrase = {
+  words: string;
+  entry?: Entry;
+  /** What a loose word such as "potatoes" could mean, the likeliest first. */
+  choices?: Entry[];
+};
+
+export type EntryFinder = { entries: Entry[]; phrasesIn(text: string): Phrase[] };
+
+const LONGEST_NAME_WORDS = 5;
+const JOINER = pattern`^${anyOf('a an and the of with in on for plus or')}$`;
+const LOOSE_NAME = pattern`^(?:${FOOD}|${anyOf('workout run swim stretch party tart pudding sandwich(?:es)? biscuits')})$`;
+
+export function createEntryFinder(entries: Entry[]): EntryFinder {
+  const findByName = createNameLookup(entries);
+  const nameWords = new Map(
+    entries.map((entry) => [entry, [entry.title, ...entry.otherNames].map(keywords)])
+  );
+  const knownWords = new Set([...nameWords.values()].flat(2));
+
+  /** An everyday word is never a slip for another: "chill" is not "chilli". */
+  function isMistaken(words: string[]): boolean {
+    const [word = ''] = words;
+    const isEveryday = isFiller(word) || ACTIVITY.test(word) || word.length < 6;
+    return words.length === 1 && isEveryday && !keywords(word).every((key) => knownWords.has(key));
+  }
+
+  function longestName(words: string[]): Phrase | undefined {
+    for (let count = Math.min(words.length, LONGEST_NAME_WORDS); count > 0; count -= 1) {
+      const name = words.slice(0, count);
+      if ([name[0], name.at(-1)].some((end = '') => JOINER.test(end)) || isMistaken(name)) continue;
+      const entry = findByName(name.join(' '));
+      if (entry) return { words: name.join(' '), entry };
+    }
+    return undefined;
+  }
+
+  /** The entries whose names end in a word: those with most such names first. */
+  function endingIn(word: string): Entry[] {
+    const wanted = stem(word.toLowerCase().replace(/^veg.*/, 'vegetable'));
+    const score = (entry: Entry): number =>
+      (nameWords.get(entry) ?? []).filter((name) => stem(name.at(-1) ?? '') === wanted).length;
+    return entries.filter((entry) => score(entry) > 0).sort((a, b) => score(b) - score(a));
+  }
+
+  function phrasesIn(text: string): Phrase[] {
+    const words = text.split(/[\s()]+/).filter((word) => /[\p{L}\d]/u.test(word));
+    const phrases: Phrase[] = [];
+    while (words[0]) {
+      const choices = LOOSE_NAME.test(words[0]) ? endingIn(words[0]) : [];
+      const phrase = longestName(words) ?? { words: words[0], entry: choices[0], choices };
+      phrases.push(phrase);
+      words.splice(0, phrase.words.split(' ').length);
+    }
+    return phrases;
+  }
+
+  return { entries, phrasesIn };
+}

@@ -1,0 +1,50 @@
+import { randomUUID } from 'node:crypto';
+import { planSchedule, scheduleFromOutline } from '@meanwhile/core';
+import type { Entry } from '../../catalog/entry';
+import { entrySteps } from '../../catalog/entry-outline';
+import { lengthSec, withRounds } from './adjust-entry';
+
+const MOST_ROUNDS = 24;
+
+/** Fits a workout or an event to a length: by its rounds where it has any, then by its other steps. */
+export function fitEntry(entry: Entry, wantedSec: number): Entry {
+  const missSec = (option: Entry): number => Math.abs(runningSec(option) - wantedSec);
+  const options = entry.repeat.length === 0
+      ? [entry]
+      : Array.from({ length: MOST_ROUNDS }, (_, index) => withRounds(entry, index + 1));
+  const misses = options.map(missSec);
+  const nearest = options[misses.indexOf(Math.min(...misses))] ?? entry;
+
+  const repeatedSec = runningSec(scaled(nearest, 0));
+  const factor = (wantedSec - repeatedSec) / (runningSec(nearest) - repeatedSec);
+  if (!(factor > 0 && factor < Infinity)) return nearest;
+  const rounded = scaled(nearest, factor);
+  return withLastStepLonger(rounded, wantedSec - runningSec(rounded));
+}
+
+/** From the step that it opens with: setting up for a two-hour party comes on top. */
+function runningSec(entry: Entry): number {
+  const steps = entrySteps(entry);
+  const header = { title: entry.title, category: 'other' } as const;
+  const plan = planSchedule(scheduleFromOutline({ steps }, header, randomUUID));
+  const opening = plan.steps[steps.findIndex(({ key }) => key === entry.opensWith)];
+  return plan.totalSec - (opening?.startSec ?? 0);
+}
+
+function scaled(entry: Entry, factor: number): Entry {
+  const repeated = entry.repeat.flatMap((block) => block.steps);
+  const opening = entry.steps.findIndex(({ id }) => id === entry.opensWith);
+  const unitSec = entry.section === 'events' ? 60 : 5;
+  const steps = entry.steps.map((step, index) => {
+    // A step that uses equipment is cooking, which is never shortened.
+    if (index < opening || repeated.includes(step.id) || step.uses.length > 0) return step;
+    return { ...step, length: `${Math.round((lengthSec(step) * factor) / unitSec) * unitSec} s` };
+  });
+  return { ...entry, steps };
+}
+
+function withLastStepLonger(entry: Entry, extraSec: number): Entry {
+  const last = entry.steps.at(-1);
+  if (!last || lengthSec(last) + extraSec <= 0) return entry;
+  return { ...entry, steps: entry.steps.with(-1, { ...last, length: `${lengthSec(last) + extraSec} s` }) };
+}

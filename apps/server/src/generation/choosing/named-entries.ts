@@ -1,0 +1,91 @@
+import type { Category } from '@meanwhile/core';
+import type { Entry } from '../../catalog/entry';
+import { SECTION_TRAITS } from '../../catalog/sections';
+import type { Remarks } from '../request';
+import { anyOf, pattern } from '../words/pattern';
+import { LOOSE_VERB, MEAL } from '../words/vocabulary';
+import { stemsOf } from '../words/words';
+import type { EntryFinder, Phrase } from './entry-finder';
+import { suits } from './suits';
+import type { Wishes } from './wishes';
+
+export type Choosing = { finder: EntryFinder; wishes: Wishes; category: Category };
+
+/** The entries that some words name, and what there is to say about the reading. */
+export type Naming = Remarks & { entries: Entry[] };
+
+const SEPARATOR = pattern`^${anyOf('and with plus on for of from to in or over using')}$`;
+
+/** Beside a name, these say nothing more about what is wanted. */
+const IDLE = pattern`${LOOSE_VERB}|${MEAL}|${anyOf(`bake baking hosting throwing running organi[sz]e set
+  start starting sides? dessert starter mains? course batch loaf loaves dozen products? samples?
+  agenda order`)}`;
+
+export function nameEntries(text: string, choosing: Choosing, earlier: Entry[]): Naming {
+  const naming: Naming = { entries: [], assumptions: [], unrecognised: [] };
+  for (const thing of listedThings(choosing.finder.phrasesIn(text))) {
+    const known = [...earlier, ...naming.entries];
+    const words = thing.map((phrase) => phrase.words).join(' ');
+    const named = namingPhrases(thing, choosing.category);
+    const entries = named.flatMap((phrase) => choose(phrase, choosing, known) ?? []);
+    const saysMore = thing.some(
+      (phrase) => !named.includes(phrase) && addsTo([...known, ...entries], phrase.words)
+    );
+    const isLoose = named.some((phrase, index) => phrase.choices ?? phrase.entry !== entries[index]);
+
+    naming.entries.push(...entries.filter((entry) => !known.includes(entry)));
+    if (entries.length === 0 && saysMore) naming.unrecognised.push(words);
+    if (entries.length > 0 && (saysMore || isLoose)) {
+      naming.assumptions.push(`Took "${words}" as ${entries.map(({ title }) => title).join(', ')}.`);
+    }
+  }
+  return naming;
+}
+
+function listedThings(phrases: Phrase[]): Phrase[][] {
+  const things: Phrase[][] = [[]];
+  for (const phrase of phrases) {
+    if (SEPARATOR.test(phrase.words)) things.push([]);
+    else things.at(-1)?.push(phrase);
+  }
+  return things;
+}
+
+/** A dish's last word says what it is: "lamb tagine" is no roast lamb, and "prawn tacos" are tacos. */
+function namingPhrases(thing: Phrase[], category: Category): Phrase[] {
+  const exact = thing.filter(({ entry, choices }) => entry && !choices);
+  const named = thing.filter(({ entry, choices }) => {
+    if (!entry || !choices) return entry;
+    return SECTION_TRAITS[entry.section].category === category && (entry.role ?? exact.length === 0);
+  });
+  const last = named.at(-1);
+  if (!last?.entry?.role) return named;
+  const following = thing[thing.indexOf(last) + 1];
+  if (following && addsTo([last.entry], following.words)) return [];
+  const [first] = named;
+  const isOneDish = named.length === 2 && (first?.choices ?? last.entry.role === 'main');
+  return isOneDish ? [last] : named;
+}
+
+/** A name that fits several dishes means one that suits the diet and goes with the rest. */
+function choose(phrase: Phrase, { finder, wishes }: Choosing, known: Entry[]): Entry | undefined {
+  const { entry, words, choices } = phrase;
+  if (!entry || (!choices && (!entry.role || suits(entry, wishes)))) return entry;
+  const isNamesake = ({ title }: Entry): boolean =>
+    stemsOf(words).every((stem) => stemsOf(title).includes(stem));
+  const suitable = (choices ?? finder.entries.filter(isNamesake)).filter((other) => suits(other, wishes));
+  const partners = known
+    .flatMap(({ goesWith }) => goesWith)
+    .flatMap((id) => suitable.filter((other) => other.id === id));
+  return partners[0] ?? suitable[0] ?? entry;
+}
+
+/** Whether words ask for something that these entries don't already have. */
+function addsTo(entries: Entry[], words: string): boolean {
+  const stems = IDLE.test(words) ? [] : stemsOf(words);
+  if (stems.length === 0) return false;
+  const covered = entries.flatMap(({ title, otherNames, tags, steps }) =>
+    stemsOf([title, ...otherNames, ...tags, ...steps.map(({ name }) => name)].join(' '))
+  );
+  return stems.some((stem) => !covered.includes(stem));
+}

@@ -1,0 +1,39 @@
+import { anyOf, pattern } from '../words/pattern';
+
+/** How a clause is timed against something that is named elsewhere: "once the dough has risen". */
+export type Relation = { kind: 'after' | 'before' | 'during'; words: string; lagSec?: number };
+
+/** A stretch of the prompt that says one thing, and has one length at most. */
+export type Clause = {
+  /** The punctuation and linking words before it: ", and then". */
+  lead: string;
+  /** With its figures marked. */
+  text: string;
+  relation?: Relation;
+  /** The person, dish or place under whose heading it stands. */
+  owner?: string;
+};
+
+export const THEN = anyOf('then followed-by after-that after-which afterwards? finally lastly next');
+
+export const AT_ONCE = anyOf(
+  'at-the-same-time in-parallel simultaneously concurrently side-by-side at-once'
+);
+
+export const MEANWHILE = pattern`${anyOf('meanwhile in-the-meantime separately while')}|${AT_ONCE}`;
+
+export const FULL_STOP = /[.!?]/;
+export const NEW_SENTENCE = /[.!?;\n]/;
+
+/** Passes the leads of dropped clauses on to the next, so that no "then" or full stop is lost. */
+export function withoutClauses(clauses: Clause[], isDropped: (clause: Clause) => boolean): Clause[] {
+  const kept: Clause[] = [];
+  let lead = '';
+  for (const clause of clauses) {
+    lead = `${lead} ${clause.lead}`.replace(/^ | $/g, '');
+    if (isDropped(clause)) continue;
+    kept.push({ ...clause, lead });
+    lead = '';
+  }
+  return kept;
+}

@@ -1,0 +1,92 @@
+import { lengthIn } from '../marks/lengths';
+import { ANY_MARK, CLOCK, LENGTH, withoutMarks } from '../marks/marks';
+import { anyOf, everywhere, pattern } from '../words/pattern';
+import { VERB } from '../words/vocabulary';
+import { type Clause, NEW_SENTENCE, type Relation, THEN } from './clause';
+
+const DURING = anyOf('while whilst during alongside at-the-same-time-as in-parallel-with');
+const AFTER = anyOf('after once when as-soon-as depends-on requires waits-for');
+const KEYWORD = pattern`(?<!at )(?:${DURING}|${AFTER}|\bbefore\b)(?! each| every| (?:do|should|to) )`;
+
+const RELATED = pattern`^(?<main>.*?)(?:^| )(?:and |only |starts? )*(?<keyword>${KEYWORD}) (?<other>.+)$`;
+
+/** The missing comma of "while it bakes make the salad". */
+const MISSING_COMMA = pattern`(?<=^(?:and )?${KEYWORD} \S.*[ ]
+  (?:\w+(?:ing|ed)|${VERB}|(?<!the )\w+s|${anyOf('done ready on in out up over oven hot risen')}|${LENGTH}))
+  [ ](?=(?:${VERB}|i|we|do|start)\b.)`;
+
+/** "10 min after the cake comes out" is a wait, and not how long anything takes. */
+const LAG = pattern`^(?:start(?:ing)? )?${LENGTH}$`;
+
+/** Reads "while", "after", "once" and "before": into a clause's relation, or into the order of two. */
+export function withRelations(clauses: Clause[]): Clause[] {
+  const waiting = clauses.flatMap(withMissingComma);
+  const read: Clause[] = [];
+  for (let clause = waiting.shift(); clause; clause = waiting.shift()) {
+    const { main = '', keyword, other = '' } = RELATED.exec(clause.text)?.groups ?? {};
+    if (!keyword) {
+      read.push(clause);
+      continue;
+    }
+    const relation: Relation = { kind: kindOf(keyword), words: withoutMarks(other) };
+    const opensSentence = read.length === 0 || looksAhead(clause, waiting[0]);
+    const neighbour = opensSentence ? waiting[0] : read.at(-1);
+
+    if (CLOCK.test(other) && !LENGTH.test(other)) {
+      read.push({ ...clause, text: main }, { lead: ',', text: `ready ${CLOCK.exec(other)?.[0]}` });
+    } else if (main && !LAG.test(main)) {
+      const figures = other.match(everywhere(ANY_MARK)) ?? [];
+      read.push({ ...clause, text: [main, ...figures].join(' '), relation });
+    } else if (LENGTH.test(other)) {
+      const step = { ...clause, text: other };
+      read.push(
+        ...(opensSentence
+          ? inOrder(relation, step, waiting.shift())
+          : reordered(relation, read.pop(), step))
+      );
+    } else if (neighbour) {
+      neighbour.relation = { ...relation, lagSec: lengthIn(main)?.durationSec };
+      if (opensSentence) neighbour.lead = clause.lead;
+    }
+  }
+  return read;
+}
+
+function withMissingComma(clause: Clause): Clause[] {
+  const at = MISSING_COMMA.exec(clause.text)?.index;
+  if (at === undefined) return [{ ...clause }];
+  return [
+    { ...clause, text: clause.text.slice(0, at) },
+    { lead: ',', text: clause.text.slice(at + 1) },
+  ];
+}
+
+function kindOf(keyword: string): Relation['kind'] {
+  if (DURING.test(keyword)) return 'during';
+  return AFTER.test(keyword) ? 'after' : 'before';
+}
+
+function looksAhead({ lead }: Clause, next?: Clause): boolean {
+  return NEW_SENTENCE.test(lead) || THEN.test(lead) || (lead !== '' && next?.lead === ',');
+}
+
+/** "While A, B", "after A, B" or "before A, B", where A is a step too. */
+function inOrder({ kind }: Relation, a: Clause, b?: Clause): Clause[] {
+  if (!b) return [a];
+  if (kind === 'before') return swapped(a, b);
+  return [a, { ...b, lead: kind === 'during' ? 'meanwhile' : 'then' }];
+}
+
+/** "A while B", "A after B" or "A before B", where B is a step too. */
+function reordered({ kind }: Relation, a: Clause | undefined, b: Clause): Clause[] {
+  if (!a) return [b];
+  if (kind === 'after') return swapped(a, b);
+  return [a, { ...b, lead: kind === 'during' ? 'while' : 'then' }];
+}
+
+function swapped(a: Clause, b: Clause): Clause[] {
+  return [
+    { ...b, lead: a.lead },
+    { ...a, lead: 'then' },
+  ];
+}

@@ -1,0 +1,60 @@
+import { CLAUSE_END, CLOCK, COUNT, LENGTH } from '../marks/marks';
+import { anyOf, countMatches, pattern } from '../words/pattern';
+import { AT_ONCE, type Clause, THEN, withoutClauses } from './clause';
+import { withRelations } from './relations';
+import { splitAtLengths } from './split-at-lengths';
+import { stepName } from './step-name';
+
+const LINKING_WORD = pattern`(?:\band )?(?:
+  (?!next)${THEN}
+  |(?<=^|[.,\n] ?)next\b
+  |${anyOf('meanwhile in-the-meantime separately but')}
+  |(?<=^|[.,;\n] ?|and )${AT_ONCE}(?! as| with|\.|$))`;
+
+const JOINT = pattern`(\n|[,;:.!?]+(?=\s|$)|(?<!\S)[()](?![^\s,;:.])|${LINKING_WORD})`;
+
+/** Cuts marked text into clauses. */
+export function splitClauses(text: string): Clause[] {
+  const parts = ['', ...withAsidesInline(text).split(JOINT)];
+  const pieces = parts.flatMap((lead, index) =>
+    index % 2 === 0 ? { lead, text: parts[index + 1]?.trim() ?? '' } : []
+  );
+  const clauses = withoutClauses(pieces, (piece) => piece.text === '');
+  return withRelations(rejoinFigures(clauses.flatMap(splitAtLengths)));
+}
+
+/** Brackets part clauses only when they hold a list: "shape (5 min)" is one clause. */
+function withAsidesInline(text: string): string {
+  return text.replace(/\( ([^()]*) \)/g, (bracketed, inside: string) => {
+    const lengths = countMatches(inside, LENGTH);
+    if (lengths > 1 || (lengths === 0 && /,| and |^no /.test(inside))) return bracketed;
+    return /[{<[]/.test(inside) ? inside.replaceAll(', ', ' ') : `(${inside})`;
+  });
+}
+
+/** "Shower: 10 min" and "9:00: welcome" are each one clause, despite their punctuation. */
+function rejoinFigures(clauses: Clause[]): Clause[] {
+  const joined: Clause[] = [];
+  for (const [index, clause] of clauses.entries()) {
+    const previous = joined.at(-1);
+    const introducesNext = clauses[index + 1]?.lead === ':';
+    if (previous && !introducesNext && belongTogether(previous, clause)) {
+      previous.text += ` ${clause.text}`;
+    } else {
+      joined.push({ ...clause });
+    }
+  }
+  return joined;
+}
+
+const ONLY_CLOCK = pattern`^${CLOCK}$`;
+const STATES_TOTAL = pattern`^(?:in|within|under) |${anyOf('have got total every')}|max${CLAUSE_END}`;
+
+function belongTogether(first: Clause, second: Clause): boolean {
+  const both = `${first.text} ${second.text}`;
+  if (/[a-z]/i.test(second.lead) || countMatches(both, LENGTH) > 1) return false;
+  if (second.lead === ':' && [first, second].some(({ text }) => ONLY_CLOCK.test(text))) return true;
+  const [firstName, secondName] = [stepName(first.text), stepName(second.text)];
+  if (second.lead === ':' && LENGTH.test(first.text)) return !firstName && !COUNT.test(first.text);
+  return LENGTH.test(second.text) && !STATES_TOTAL.test(second.text) && !secondName;
+}

@@ -1,0 +1,34 @@
+import { capitalised } from '@meanwhile/core';
+import { LENGTH, withoutMarks } from '../marks/marks';
+import { anyOf, pattern, type Rewrite, rewrite } from '../words/pattern';
+import { AT_ONCE } from './clause';
+
+const TAKES = pattern`(?:${anyOf("which that that'll it'll each will should usually only")} )*
+  ${anyOf('takes? taking needs? lasts? lasting is are gets')}`;
+
+const AROUND_LENGTHS: Rewrite[] = [
+  [pattern`(?:^(?:it|this|they) )?${TAKES}(?: me| us)? (?=${LENGTH})`, ''],
+  [pattern`(?<=${LENGTH}) (?:each(?! side| leg| arm| way)|long(?! \w)|apiece)\b`, ''],
+  [pattern`(?<=${LENGTH} )on(?! \w)`, 'work'],
+  [pattern`(?<=${LENGTH} )off(?! \w)`, 'rest'],
+  [AT_ONCE, ''],
+];
+
+const OPENING = anyOf(`i'll i'd i'm i've we'll we're let's i we you please and also plus so first now
+  just a an the some my our of for with to it it's each every(?=-1) will should must can gotta
+  (?:need|needs|have|has|want|like|going|got)-to(?![a-z]) needs? wants? do does doing gets is are
+  (?:start|starting|begin|finish|finishing|end|ending)(?:-off)?-(?:with|by) there's there-is
+  alternate(?:-between)? alternating(?:-between)? repeat`);
+
+const CLOSING = anyOf(`for of and at with each is are a an the to first too as-well total please
+  thanks in-total starts? starting begins? which that afterwards at-the-end to-finish to-start ready`);
+
+const ENDS: Rewrite[] = [
+  [pattern`^(?:(?:${OPENING}|[-/=])(?: |$))+`, ''],
+  [pattern`(?:(?:^| )(?:${CLOSING}|[-/=]))+$`, ''],
+];
+
+/** A clause without its figures and the words around them: "I need to mop for 15 min" is "Mop". */
+export function stepName(text: string): string {
+  return capitalised(rewrite(withoutMarks(rewrite(text, AROUND_LENGTHS)), ENDS));
+}

@@ -1,0 +1,40 @@
+import { type Category, MINUTE_SEC, startsWithAction } from '@meanwhile/core';
+import type { StepLength } from '../request';
+import { anyOf, pattern } from '../words/pattern';
+import { ACTIVITY, EXERCISE, LOOSE_VERB, MEAL, WARM_UP, WIND_DOWN } from '../words/vocabulary';
+
+const DISTANCE = /([\d.]+) ?(metres|meters|km|k|miles?)\b/i;
+const OPENS_WITH_ACTIVITY = pattern`^(?:\d+ )?${ACTIVITY}|${EXERCISE}|${DISTANCE}`;
+const SAYS_NO_MORE = pattern`^(?:${LOOSE_VERB}|${MEAL})`;
+const MOMENT = pattern`^${anyOf('serve eat enjoy leave go bed lights-out')}$|${anyOf('arrives? arriving')}`;
+
+const USUAL_MINUTES = { cooking: 5, lab: 5, workout: 1, event: 30, other: 15 };
+const SEC_PER_METRE = { run: 0.36, swim: 1.2 };
+const SEC_PER_REP = 3;
+
+/** Whether a name says what to do, rather than what to make. */
+export function isAction(name: string): boolean {
+  return isActivity(name) && (!SAYS_NO_MORE.test(name) || DISTANCE.test(name));
+}
+
+export function isActivity(name: string): boolean {
+  return OPENS_WITH_ACTIVITY.test(name) || startsWithAction(name);
+}
+
+/** A length for a step that was given none. It is variable, so the run waits for Done. */
+export function guessLength(name: string, category: Category): StepLength {
+  if (MOMENT.test(name)) return { durationSec: 0, variable: false };
+  const effortSec = category === 'workout' ? guessEffortSec(name) : undefined;
+  return { durationSec: Math.round(effortSec ?? USUAL_MINUTES[category] * MINUTE_SEC), variable: true };
+}
+
+function guessEffortSec(name: string): number | undefined {
+  const [, amount, unit = ''] = DISTANCE.exec(name) ?? [];
+  if (amount) {
+    const metres = Number(amount) * ({ k: 1000, km: 1000, mi: 1609 }[unit.toLowerCase().slice(0, 2)] ?? 1);
+    return metres * SEC_PER_METRE[/swim|free|stroke|kick|pull/i.test(name) ? 'swim' : 'run'];
+  }
+  if (WARM_UP.test(name) || WIND_DOWN.test(name)) return 5 * MINUTE_SEC;
+  const reps = /\b\d+\b(?! ?(?:kg|lb))/i.exec(name)?.[0];
+  return reps ? Math.max(Number(reps) * SEC_PER_REP, 30) : undefined;
+}

@@ -1,0 +1,103 @@
+import type { Category } from '@meanwhile/core';
+import { type Clause, FULL_STOP, THEN } from '../clauses/clause';
+import { stepName } from '../clauses/step-name';
+import { type Count, readCountMark } from '../marks/counts';
+import { COUNT } from '../marks/marks';
+import type { Repeat, Task } from '../request';
+import { anyOf, everywhere, pattern } from '../words/pattern';
+import { EASY_SPELL, REST, WARM_UP, WIND_DOWN } from '../words/vocabulary';
+import { isBetween } from './rests-between';
+import type { Wording } from './wording';
+
+const BREAK = pattern`${FULL_STOP}|\n \n`;
+const CLOSES_ROUNDS = pattern`${WIND_DOWN}|^hold(?: at|$)|\bhold$(?<=\d.*)`;
+const CLOSES_COPIES = anyOf('all pool combine together everything');
+const PREPARES = pattern`${WARM_UP}|${anyOf('preheat')}`;
+
+/** Finds which of the user's own steps each count in the prompt covers. */
+export function readRepeats(wording: Wording, category: Category): Repeat[] {
+  const steps = wording.tasks.filter((task) => task.length && !isBetween(task));
+  const repeats: Repeat[] = [];
+  for (const clause of wording.clauses) {
+    for (const [countMark] of clause.text.matchAll(everywhere(COUNT))) {
+      const count = readCountMark(countMark);
+      const scope = { wording, category, count, steps, repeats };
+      const tasks = countedTasks(clause, countMark, scope);
+      const roundSec = tasks.reduce((sum, { length }) => sum + (length?.durationSec ?? 0), 0);
+      const times = count.spanSec ? Math.floor(count.spanSec / Math.max(roundSec, 1)) : count.times;
+      const { unit, copies } = count;
+      if (tasks.length > 0 && times > 1) repeats.push({ tasks, times, unit, copies, dropLastRest: false });
+    }
+  }
+  return repeats;
+}
+
+type Scope = { wording: Wording; category: Category; count: Count; steps: Task[]; repeats: Repeat[] };
+
+function countedTasks(clause: Clause, countMark: string, scope: Scope): Task[] {
+  const { wording, count, steps } = scope;
+  const earlier = steps.filter((task) => wording.isBefore(task.clause, clause));
+  const later = steps.slice(earlier.length);
+  const [first] = later;
+  if (wording.tasks.some((task) => task.entry && task.clause === clause)) return [];
+
+  if (first?.clause !== clause) {
+    const introduces = first && !THEN.test(first.clause.lead) && !CLOSES_ROUNDS.test(first.name) && !(earlier.length > 0 && BREAK.test(first.clause.lead));
+    const looksAhead = first?.clause.lead.startsWith(':') || (count.points !== 'back' && introduces);
+    return looksAhead || earlier.length === 0 ? ahead(later, scope) : back(earlier, scope);
+  }
+  const opensClause = !stepName(clause.text.slice(0, clause.text.indexOf(countMark))) && !/^[^[]*\{/.test(clause.text);
+  const opensList = count.unit !== 'x' || scope.category === 'workout';
+  if (opensClause && opensList) return ahead(later, scope);
+  if (!opensClause && EASY_SPELL.test(first.name)) return back([...earlier, first], scope);
+  return withItsRest(later, scope);
+}
+
+/** "Squats 3 x 45 s, rest 1 min": the step, and the rest that is listed straight after it. */
+function withItsRest(steps: Task[], { wording }: Scope): Task[] {
+  const [, next] = steps;
+  const rests =
+    next && EASY_SPELL.test(next.name) && !CLOSES_ROUNDS.test(next.name) && !wording.hasCount(next) && !THEN.test(wording.leadOf(next));
+  return steps.slice(0, rests ? 2 : 1);
+}
+
+function ahead(steps: Task[], scope: Scope): Task[] {
+  const { wording, count } = scope;
+  const isBracketed = steps[0] !== undefined && wording.leadOf(steps[0]).includes('(');
+  const end = steps.findIndex((step, index) => {
+    if (index === 0) return false;
+    if (isBracketed) return wording.leadOf(step).includes(')');
+    if (count.copies) return CLOSES_COPIES.test(`${step.name} ${step.clause.relation?.words}`);
+    return endsRounds(step, steps.slice(0, index), scope);
+  });
+  return end < 0 ? steps : steps.slice(0, end);
+}
+
+function endsRounds(step: Task, round: Task[], { wording, count }: Scope): boolean {
+  const lead = wording.leadOf(step);
+  const hasRested = round.length > 1 && EASY_SPELL.test(round.at(-1)?.name ?? '');
+  const isAwaitedRest = !hasRested && (round.length === 1 ? EASY_SPELL : REST).test(step.name);
+  if (CLOSES_ROUNDS.test(step.name) || step.name === round.at(-1)?.name) return true;
+  if (wording.hasCount(step) || step.clause.owner !== round[0]?.clause.owner) return true;
+  if (BREAK.test(lead)) return !isAwaitedRest;
+  if (!THEN.test(lead)) return hasRested && count.unit === 'x' && !round[0]?.clause.lead.includes(':');
+  const linksWithThen = round.slice(1).every((task) => THEN.test(wording.leadOf(task)));
+  const isIntroduced = round[0]?.clause.lead.includes(':') || !lead.includes(',');
+  return !isAwaitedRest && !(linksWithThen && !hasRested && isIntroduced && count.unit !== 'x');
+}
+
+/** "…, repeat 3 times": back to the warm-up, the last "then" or the start of the sentence. */
+function back(steps: Task[], { wording, count, repeats }: Scope): Task[] {
+  const inner = repeats.findLast(({ tasks }) => tasks.at(-1) === steps.at(-1));
+  const start = steps.findLastIndex((step, index) => {
+    const previous = steps[index - 1];
+    if (!previous || PREPARES.test(previous.name)) return true;
+    if (count.copies || inner?.tasks.includes(previous)) return false;
+    const lead = wording.leadOf(step);
+    const laterLeads = steps.slice(index + 1).map((task) => wording.leadOf(task));
+    const opensList = THEN.test(lead) && !laterLeads.some((other) => THEN.test(other));
+    const followsRounds = repeats.some(({ tasks }) => tasks.at(-1) === previous);
+    return laterLeads.length > 0 && (opensList || followsRounds || BREAK.test(lead) || /[:(]/.test(lead));
+  });
+  return steps.slice(Math.max(start, 0));
+}

@@ -1,0 +1,70 @@
+import { formatLength, LIMITS } from '@meanwhile/core';
+import type { Entry } from '../../catalog/entry';
+import { SECTION_TRAITS } from '../../catalog/sections';
+import { stepsNamed, withoutSteps, withRounds } from '../choosing/adjust-entry';
+import { fitEntry } from '../choosing/fit-entry';
+import { clashes } from '../choosing/suits';
+import type { Wishes } from '../choosing/wishes';
+import { type Count, readCountMark } from '../marks/counts';
+import { COUNT } from '../marks/marks';
+import type { Remarks, Request, Task } from '../request';
+import { inWords } from '../words/words';
+import type { Wording } from './wording';
+
+/** Adapts the catalogue's entries to what the prompt asks, and owns up where they can't be. */
+export function tailorEntries(request: Request, wording: Wording, wishes: Wishes, remarks: Remarks): void {
+  for (const task of request.tasks) {
+    if (!task.entry) continue;
+    const count = countOf(task, wording);
+    if (SECTION_TRAITS[task.entry.section].runsByTheClock) {
+      task.entry = tailorProgramme(task.entry, task, request, { wishes, count, remarks });
+    } else if (task.entry.role) {
+      if (count && count.times > 1) request.repeats.push({ ...count, tasks: [task], copies: true, dropLastRest: false });
+      const faults = clashes(task.entry, wishes);
+      if (faults.length > 0) remarks.assumptions.push(`${task.name} ${inWords(faults)}, so adapt it.`);
+    } else {
+      remarks.assumptions.push(protocolCaution(task.entry, count));
+      remarks.unrecognised.push(...wishes.excluded.map((thing) => `without ${thing}`));
+    }
+  }
+  if (wishes.diners && request.tasks.some(({ entry }) => entry?.role && Number.parseInt(entry.makes ?? '', 10) !== wishes.diners)) {
+    remarks.assumptions.push(`Quantities aren't scaled to ${wishes.diners}: the notes say what each recipe makes.`);
+  }
+}
+
+/** The count in the task's own clause, or in a clause of its own: "HIIT, 6 rounds". */
+function countOf(task: Task, { clauses, tasks }: Wording): Count | undefined {
+  const loose = tasks.every(({ entry }) => entry)
+    ? clauses.filter((clause) => !tasks.some((other) => other.clause === clause))
+    : [];
+  const isFirstNamed = tasks.find(({ clause }) => clause === task.clause) === task;
+  const [countMark] = [task.clause, ...loose].flatMap(({ text }) => COUNT.exec(text) ?? []);
+  return countMark && isFirstNamed ? readCountMark(countMark) : undefined;
+}
+
+/** Workouts and events may lose steps and change length, as cooking and lab work never do. */
+function tailorProgramme(
+  entry: Entry,
+  task: Task,
+  { tasks, wantedSec }: Request,
+  { wishes, count, remarks }: { wishes: Wishes; count?: Count; remarks: Remarks }
+): Entry {
+  const exercises = tasks.filter((other) => !other.entry?.role);
+  const unwanted = [
+    ...wishes.excluded,
+    ...(task === exercises[0] ? [] : ['warm-up']),
+    ...(task === exercises.at(-1) ? [] : ['cool']),
+  ];
+  const trimmed = withoutSteps(entry, unwanted.flatMap((words) => stepsNamed(entry, words)));
+  // One past the limit is enough to be refused, and costs nothing to write out.
+  if (count) return withRounds(trimmed, Math.max(1, Math.min(count.times, LIMITS.steps + 1)));
+  if (!wantedSec || tasks.length > 1) return trimmed;
+  remarks.assumptions.push(`Fitted the usual outline to ${formatLength(wantedSec)}.`);
+  return fitEntry(trimmed, wantedSec);
+}
+
+function protocolCaution({ title, makes }: Entry, count?: Count): string {
+  const basis = `${title} follows the catalogue's protocol${makes ? ` (${makes})` : ''}.`;
+  const samples = count ? ` All ${count.times} go through each step together.` : '';
+  return `${basis}${samples} Check it against your own.`;
+}

@@ -1,0 +1,48 @@
+import type { EntryFinder, Phrase } from '../choosing/entry-finder';
+import { lengthIn } from '../marks/lengths';
+import { CLAUSE_END, COUNT, LENGTH, withoutMarks } from '../marks/marks';
+import { anyOf, countMatches, pattern } from '../words/pattern';
+import { MEAL } from '../words/vocabulary';
+
+const WHOLE = anyOf(`i we want need so and that them it they all both everything should must to be
+  is are have get with`);
+const TOGETHER = pattern`(?:${WHOLE} )*
+  ${anyOf('ready done finish(?:es|ed|ing)? end(?:s|ing)? served? hot comes?-out on-the-table')}
+  [ ](?:all |everything )?${anyOf('together at-the-same-time at-once')}`;
+
+const TOTALS = [
+  pattern`\b(?:i|we)(?:'ve)?(?: only)?(?: have| got)+(?: only)? ${LENGTH}(?: to\b| for\b|${CLAUSE_END})`,
+  pattern`(?:${anyOf('ready done finished')} |(?<=${MEAL} ))(?:in|within)(?: under| less than)? ${LENGTH}`,
+  pattern`(?<=^|[,.] )(?:(?:in|within|under) )+${LENGTH}`,
+  pattern`(?<=^|[,.] )${LENGTH} (?:in )?(?:total|max)\b`,
+];
+
+/** With no other length about, these can only mean the whole. */
+const LONE_TOTALS = [
+  pattern`\b(?:(?:in|within|under|less than) )+${LENGTH}`,
+  pattern`${LENGTH}(?= (?:\w+ ){0,2}${MEAL})`,
+];
+
+type Timing = { together: boolean; wantedSec?: number; rest: string };
+
+/** Takes "all ready together" and "I have 45 minutes" out of a marked prompt. */
+export function takeTiming(prompt: string, finder: EntryFinder): Timing {
+  const loneForms = namesProgramme(prompt, finder) ? [LENGTH] : LONE_TOTALS;
+  const forms = countMatches(prompt, LENGTH) === 1 ? [...TOTALS, ...loneForms] : TOTALS;
+  const total = forms.map((form) => form.exec(prompt)?.[0]).find(Boolean) ?? '';
+  return {
+    together: TOGETHER.test(prompt),
+    wantedSec: lengthIn(total)?.durationSec,
+    rest: prompt.replace(total, '').replace(TOGETHER, ', ready'),
+  };
+}
+
+/** "A 20 minute HIIT workout" and "a two-hour workshop" are outlines to fit, not single steps. */
+function namesProgramme(prompt: string, finder: EntryFinder): boolean {
+  const parts = prompt.split(/[,.:;\n]| (?:with|and|then) /);
+  const timed = parts.find((part) => LENGTH.test(part)) ?? '';
+  const words = withoutMarks(timed).replace(/\b(?:long|lasting)\b/i, '') || withoutMarks(parts[0] ?? '');
+  const isProgramme = ({ entry, choices, words: name }: Phrase): boolean =>
+    (entry?.section === 'workouts' || entry?.section === 'events') && (!choices || !/run|swim/i.test(name));
+  return !COUNT.test(prompt) && !/ then /.test(prompt) && finder.phrasesIn(words).some(isProgramme);
+}

@@ -1,0 +1,60 @@
+import type { Category, Length } from '@meanwhile/core';
+import type { Entry } from '../catalog/entry';
+import type { Clause } from './clauses/clause';
+
+export type StepLength = Omit<Length, 'guessed'>;
+
+/** One thing to do: a step in the user's own words, or a whole entry of the catalogue. */
+export type Task = {
+  name: string;
+  /** Where the prompt asks for it. */
+  clause: Clause;
+  track: string;
+  after: Task[];
+} & ({ length: StepLength; entry?: undefined } | { entry: Entry; length?: undefined });
+
+/** Tasks that are done more than once. */
+export type Repeat = {
+  tasks: Task[];
+  times: number;
+  /** What is counted, in the singular: "round", "sample", or "x" for plain times. */
+  unit: string;
+  /** Copies each have a track of their own; rounds follow one another. */
+  copies: boolean;
+  dropLastRest: boolean;
+};
+
+export type Equipment = {
+  name: string;
+  units: number;
+  /** How many things each unit takes at once, if the prompt says. */
+  holds?: number;
+};
+
+/** A time of day, in minutes since midnight: the start of `task`, or else of the whole. */
+export type StatedTime = { kind: 'start' | 'finish'; minutes: number; task?: Task; words: string };
+
+/** What the draft owns up to. Each stage of the generator adds its own. */
+export type Remarks = { assumptions: string[]; unrecognised: string[] };
+
+/** All that a prompt asks for. */
+export type Request = {
+  title: string;
+  category: Category;
+  together: boolean;
+  tasks: Task[];
+  /** Inner ones first. */
+  repeats: Repeat[];
+  equipment: Equipment[];
+  times: StatedTime[];
+  /** How long the whole should take. */
+  wantedSec?: number;
+};
+
+export function ownStep(name: string, length: StepLength, clause: Clause): Task {
+  return { name, length, clause, track: '', after: [] };
+}
+
+export function entryTask(entry: Entry, clause: Clause): Task {
+  return { name: entry.title, entry, clause, track: '', after: [] };
+}
