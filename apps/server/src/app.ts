@@ -3,6 +3,7 @@ import helmet from 'helmet';
 import { accountRoutes } from './account/routes';
 import { authRoutes } from './auth/routes';
 import { catalogRoutes } from './catalog/routes';
+import { generationRoutes } from './generation/routes';
 import { healthRoutes } from './http/health-routes';
 import { logRequests } from './http/log-requests';
 import { readBody } from './http/read-body';
@@ -41,6 +42,7 @@ export function createApp(services: Services): Express {
   app.use(sharingRoutes(services));
   app.use(associationRoutes(services));
   app.use(catalogRoutes(services));
+  app.use(generationRoutes(services));
   app.use(pageRoutes(services));
 
   app.use(refuseUnknownRoute);

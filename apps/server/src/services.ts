@@ -7,6 +7,8 @@ import { type SendMail, smtpMailer } from './auth/mailer';
 import type { Entry } from './catalog/entry';
 import { loadEntries } from './catalog/load-entries';
 import { createPool } from './database/pool';
+import { createGenerator } from './generation/create-generator';
+import type { ScheduleGenerator } from './generation/generator';
 import type { Settings } from './settings';
 
 /** All that the routes need from outside. */
@@ -17,15 +19,18 @@ export type Services = {
   sendMail: SendMail;
   identityProviders: IdentityProviders;
   catalog: Entry[];
+  generator: ScheduleGenerator;
 };
 
 export function createServices(settings: Settings, log: Logger): Services {
+  const catalog = loadEntries();
   return {
     settings,
     log,
     database: createPool(settings.DATABASE_URL, log),
     sendMail: smtpMailer(settings),
     identityProviders: { google: googleProvider(settings), apple: appleProvider(settings) },
-    catalog: loadEntries(),
+    catalog,
+    generator: createGenerator(settings, catalog, log),
   };
 }

@@ -29,7 +29,13 @@ const settingsSchema = z
       .transform((pem) => pem.replaceAll(String.raw`\n`, '\n'))
       .optional(),
     ANDROID_CERT_FINGERPRINTS: list,
+    MODEL_URL: z.url({ protocol: /^https?$/ }).optional(),
+    MODEL_NAME: z.string().optional(),
   })
+  .refine(
+    ({ MODEL_URL, MODEL_NAME }) => !MODEL_URL === !MODEL_NAME,
+    'A language model needs both MODEL_URL and MODEL_NAME'
+  )
   .refine(
     ({ APPLE_TEAM_ID, APPLE_KEY_ID, APPLE_PRIVATE_KEY }) =>
       (!APPLE_KEY_ID && !APPLE_PRIVATE_KEY) || (APPLE_TEAM_ID && APPLE_KEY_ID && APPLE_PRIVATE_KEY),

@@ -3,6 +3,7 @@ otherNames: [children's party, kids party, kids' birthday party, birthday party,
 kind: party
 tags: [birthday, children, celebration]
 makes: a party for 12 children aged 4 to 8, run by two adults
+opensWith: arrive
 materials:
   - Balloons, tableware and music
   - Colouring sheets and crayons

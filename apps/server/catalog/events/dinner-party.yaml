@@ -3,6 +3,7 @@ otherNames: [host a dinner, hosting dinner, supper party, dinner with friends]
 kind: party
 tags: [entertaining, evening, home]
 makes: an evening for 6 to 8 guests
+opensWith: welcome
 materials:
   - A cold starter, a casserole and a dessert, all made ahead
   - Bread, salad and nibbles

@@ -3,6 +3,7 @@ otherNames: [football tournament, soccer tournament, sports tournament, tourname
 kind: show
 tags: [sport, outdoors, half day]
 makes: a tournament for 4 teams on two pitches
+opensWith: a-b
 materials:
   - Two pitches with anchored goals
   - Balls, bibs and whistles

@@ -3,6 +3,7 @@ otherNames: [gig, concert, live music night, band night, live show]
 kind: show
 tags: [music, performance, evening]
 makes: a night with a support act and a headliner
+opensWith: doors
 materials:
   - PA, microphones, monitors and spare leads
   - Each act's stage plan and set list

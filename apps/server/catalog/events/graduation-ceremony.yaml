@@ -3,6 +3,7 @@ otherNames: [graduation, commencement, degree ceremony, prize-giving]
 kind: ceremony
 tags: [school, university, formal, celebration]
 makes: a ceremony for about 150 graduates
+opensWith: procession
 materials:
   - Gowns and caps
   - Certificates in calling order

@@ -3,6 +3,7 @@ otherNames: [surprise birthday party, surprise birthday, surprise celebration]
 kind: party
 tags: [birthday, celebration, evening, home]
 makes: a party for about 25 guests
+opensWith: surprise
 materials:
   - Decorations and a playlist
   - Buffet food, drinks and ice

@@ -3,6 +3,7 @@ otherNames: [theatre show, theater performance, school play, opening night, show
 kind: show
 tags: [theatre, performance, evening]
 makes: a play in two acts
+opensWith: act-one
 materials:
   - The prompt book and cue sheets
   - Props and costumes, with their checklists

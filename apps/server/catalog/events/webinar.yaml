@@ -3,6 +3,7 @@ otherNames: [online seminar, online event, virtual event, webcast, live stream]
 kind: meeting
 tags: [work, online, talks]
 makes: 1 broadcast, with a host, a speaker and a moderator
+opensWith: introduce
 materials:
   - Slides, with a spare copy held by the host
   - Headsets and wired connections

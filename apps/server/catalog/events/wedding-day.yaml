@@ -3,6 +3,7 @@ otherNames: [wedding, wedding timeline, wedding day timeline, getting married]
 kind: ceremony
 tags: [wedding, celebration, all day]
 makes: a day for about 80 guests
+opensWith: ceremony
 materials:
   - Rings, vows and the marriage paperwork
   - Outfits, bouquets and buttonholes

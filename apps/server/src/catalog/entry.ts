@@ -57,6 +57,8 @@ export const entrySchema = z.strictObject({
   contains: z.array(text).default([]),
   goesWith: z.array(slug).default([]),
   makes: text.optional(),
+  /** The step that an event's stated time refers to, where setting up comes before it. */
+  opensWith: slug.optional(),
   materials: z.array(text).default([]),
   steps: z
     .array(stepSchema)

@@ -1,6 +1,13 @@
 import { setImmediate } from 'node:timers/promises';
 import type { GenerateReply, GenerateRequest } from '@meanwhile/contracts';
-import { formatLength, MINUTE_SEC, optimizeSchedule, parseSchedule, planSchedule, type Schedule } from '@meanwhile/core';
+import {
+  formatLength,
+  MINUTE_SEC,
+  optimizeSchedule,
+  parseSchedule,
+  planSchedule,
+  type Schedule,
+} from '@meanwhile/core';
 import { Refusal } from '../http/refusal';
 import { type Attempt, type Draft, invalidAttempt, type ScheduleGenerator } from './generator';
 import { minutesOf, timeOfDay } from './time-of-day';
@@ -32,7 +39,8 @@ export async function generateSchedule(
 
 function validated(attempt: Attempt): Attempt {
   if (!attempt.ok) return attempt;
-  if (attempt.draft.schedule.steps.length === 0) return { ok: false, faults: ['There are no steps.'] };
+  if (attempt.draft.schedule.steps.length === 0)
+    return { ok: false, faults: ['There are no steps.'] };
   const parsed = parseSchedule({ ...attempt.draft.schedule, source: 'ai' });
   if (!parsed.ok) return invalidAttempt(parsed.problems);
   return { ok: true, draft: { ...attempt.draft, schedule: parsed.schedule } };
@@ -44,7 +52,10 @@ function optimize(schedule: Schedule): Promise<Schedule> {
   return optimizeSchedule(schedule, { tries, seed: 1, keepGoing: () => setImmediate(true) });
 }
 
-function replyFor({ wantedSec, anchoredStepId, ...reply }: Draft, startTime?: string): GenerateReply {
+function replyFor(
+  { wantedSec, anchoredStepId, ...reply }: Draft,
+  startTime?: string
+): GenerateReply {
   const plan = planSchedule(reply.schedule);
   const setUpSec = plan.steps.find(({ stepId }) => stepId === anchoredStepId)?.startSec ?? 0;
   const assumptions = [...reply.assumptions];

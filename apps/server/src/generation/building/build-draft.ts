@@ -1,5 +1,13 @@
 import { randomUUID } from 'node:crypto';
-import { cutAtWord, HANDS, LIMITS, lookUp, type OutlineStep, OVEN, scheduleFromOutline } from '@meanwhile/core';
+import {
+  cutAtWord,
+  HANDS,
+  LIMITS,
+  lookUp,
+  type OutlineStep,
+  OVEN,
+  scheduleFromOutline,
+} from '@meanwhile/core';
 import { entryNotes } from '../../catalog/entry-text';
 import { withPreheats } from '../../catalog/preheat';
 import { stepsNamed } from '../choosing/adjust-entry';
@@ -29,7 +37,9 @@ export function buildDraft(request: Request, remarks: Remarks): Attempt {
   );
 
   const idsByKey = new Map(single.steps.map(({ id }, index) => [steps[index]?.key, id]));
-  const stepIds = new Map([...taskSteps].map(([task, own]) => [task, own.map(({ key }) => lookUp(idsByKey, key))]));
+  const stepIds = new Map(
+    [...taskSteps].map(([task, own]) => [task, own.map(({ key }) => lookUp(idsByKey, key))])
+  );
   const repeated = withRepeats(single, request.repeats, stepIds);
   if (!repeated.ok) return invalidAttempt(repeated.problems);
 
@@ -45,14 +55,21 @@ export function buildDraft(request: Request, remarks: Remarks): Attempt {
       assumptions: [...new Set([...remarks.assumptions, ...assumedKitchen(request, steps)])],
       unrecognised: [...new Set(remarks.unrecognised)],
       wantedSec: request.wantedSec,
-      anchoredStepId: time?.kind === 'finish' ? undefined : (appointments[0]?.stepId ?? idsByKey.get(openingKey(request))),
+      anchoredStepId:
+        time?.kind === 'finish'
+          ? undefined
+          : (appointments[0]?.stepId ?? idsByKey.get(openingKey(request))),
     },
   };
 }
 
 /** Only the catalogue's dishes are given a preheat: the user's own steps stay as they are. */
 function inOneList(taskSteps: Map<Task, OutlineStep[]>): OutlineStep[] {
-  const own = new Map([...taskSteps].flatMap(([task, steps]) => (task.entry ? [] : steps.map((step) => [step.key, step]))));
+  const own = new Map(
+    [...taskSteps].flatMap(([task, steps]) =>
+      task.entry ? [] : steps.map((step) => [step.key, step])
+    )
+  );
   const steps = [...taskSteps.values()].flat();
   if (own.size === steps.length) return steps;
   const withoutOwnUses = steps.map((step) => (own.has(step.key) ? { ...step, uses: [] } : step));

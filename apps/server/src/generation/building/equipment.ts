@@ -4,14 +4,17 @@ import type { Equipment, Request } from '../request';
 import { usesEquipment } from '../words/equipment-signs';
 import { anyOf } from '../words/pattern';
 
-const UNATTENDED = anyOf(`bake roast simmer boil steam preheat rise proof prove rest chill cool marinate
+const UNATTENDED =
+  anyOf(`bake roast simmer boil steam preheat rise proof prove rest chill cool marinate
   soak wait let dry dries runs? incubate incubation digest treat treatment block centrifuge spin
   laundry dishwasher dryer washer`);
 
-const OVEN_FOOD = anyOf(`turkey chicken ham beef lamb pork salmon stuffing casserole lasagn[ae] pies?
+const OVEN_FOOD =
+  anyOf(`turkey chicken ham beef lamb pork salmon stuffing casserole lasagn[ae] pies?
   cakes? cookies brownies muffins rolls bread pizzas? (?<!mashed-)potatoes`);
 
-const TEMPERATURE = /(?<=\bat |\bto )(\d{3})\b(?![,.]\d| ?(?:x|g|rpm|°?[cf]))|\b(\d{1,3}) ?°? ?([cf])\b/i;
+const TEMPERATURE =
+  /(?<=\bat |\bto )(\d{3})\b(?![,.]\d| ?(?:x|g|rpm|°?[cf]))|\b(\d{1,3}) ?°? ?([cf])\b/i;
 
 /** What one of the user's own steps uses, out of the equipment that they named. */
 export function usesOf(stepName: string, equipment: Equipment[]): OutlineUse[] {
@@ -56,8 +59,13 @@ export function spreadOverOvens(steps: OutlineStep[], { equipment }: Request): O
   const ovens = ovenNames(equipment.find(({ name }) => name === OVEN)?.units ?? 1, steps);
   const temperatures = temperaturesOf(steps);
   const ovenFor = ({ resource, setting = '' }: OutlineUse): string =>
-    resource === OVEN ? (ovens[Math.min(temperatures.indexOf(setting), ovens.length - 1)] ?? OVEN) : resource;
-  return steps.map((step) => ({ ...step, uses: step.uses.map((use) => ({ ...use, resource: ovenFor(use) })) }));
+    resource === OVEN
+      ? (ovens[Math.min(temperatures.indexOf(setting), ovens.length - 1)] ?? OVEN)
+      : resource;
+  return steps.map((step) => ({
+    ...step,
+    uses: step.uses.map((use) => ({ ...use, resource: ovenFor(use) })),
+  }));
 }
 
 function ovenNames(units: number, steps: OutlineStep[]): string[] {

@@ -1,12 +1,23 @@
 import { randomUUID } from 'node:crypto';
-import { lookUp, type ParsedSchedule, repeatSteps, repeatTrack, type Schedule, type Step } from '@meanwhile/core';
+import {
+  lookUp,
+  type ParsedSchedule,
+  repeatSteps,
+  repeatTrack,
+  type Schedule,
+  type Step,
+} from '@meanwhile/core';
 import type { Repeat, Task } from '../request';
 
 /** These go through each step one after another, even where no equipment is named. */
 const TAKE_TURNS = /^(?:batch|load|tray|pizza|loaf|room|candidate)$/;
 
 /** Writes out every repeat. `stepIds` gains the copies, so that an outer repeat takes them in. */
-export function withRepeats(schedule: Schedule, repeats: Repeat[], stepIds: Map<Task, string[]>): ParsedSchedule {
+export function withRepeats(
+  schedule: Schedule,
+  repeats: Repeat[],
+  stepIds: Map<Task, string[]>
+): ParsedSchedule {
   let current = schedule;
   for (const repeat of repeats) {
     const ids = repeat.tasks.map((task) => lookUp(stepIds, task));
@@ -37,7 +48,8 @@ function copy(schedule: Schedule, { times, unit }: Repeat, ids: string[]): Parse
 function takeTurns(earlier: Step[], later: Step[]): void {
   for (const [index, step] of later.entries()) {
     const fromStepId = earlier[index]?.id;
-    const needsNoRoom = step.resources.length > 0 || /\b(?:cool|rest|rise|chill)\b/i.test(step.name);
+    const needsNoRoom =
+      step.resources.length > 0 || /\b(?:cool|rest|rise|chill)\b/i.test(step.name);
     if (fromStepId && !needsNoRoom) step.dependencies.push({ fromStepId, lagSec: 0 });
   }
 }

@@ -1,4 +1,12 @@
-import { capitalised, cutAtWord, FIRST_TRACK, LIMITS, lookUp, type OutlineLink, type OutlineStep } from '@meanwhile/core';
+import {
+  capitalised,
+  cutAtWord,
+  FIRST_TRACK,
+  LIMITS,
+  lookUp,
+  type OutlineLink,
+  type OutlineStep,
+} from '@meanwhile/core';
 import type { Entry } from '../../catalog/entry';
 import { entrySteps } from '../../catalog/entry-outline';
 import type { Request, StepLength, Task } from '../request';
@@ -9,15 +17,24 @@ export function stepsByTask(request: Request): Map<Task, OutlineStep[]> {
   const unlinked = new Map(
     request.tasks.map((task) => [
       task,
-      task.entry ? catalogueSteps(task.entry, task, request) : [spelledOutStep(task.length, task, request)],
+      task.entry
+        ? catalogueSteps(task.entry, task, request)
+        : [spelledOutStep(task.length, task, request)],
     ])
   );
   return new Map(
     [...unlinked].map(([task, steps]) => {
       const links = task.after
         .flatMap((earlier) => lookUp(unlinked, earlier).slice(-1))
-        .map(({ key }): OutlineLink => ({ key, lagSec: task.clause.relation?.lagSec, ...waitOf(task) }));
-      return [task, steps.map((step) => (step.after.length > 0 ? step : { ...step, after: links }))];
+        .map(({ key }): OutlineLink => ({
+          key,
+          lagSec: task.clause.relation?.lagSec,
+          ...waitOf(task),
+        }));
+      return [
+        task,
+        steps.map((step) => (step.after.length > 0 ? step : { ...step, after: links })),
+      ];
     })
   );
 }

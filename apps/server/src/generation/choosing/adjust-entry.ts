@@ -12,7 +12,11 @@ export function stepsNamed({ steps }: Entry, words: string): EntryStep[] {
 }
 
 /** The entry with the user's length for the step that they name, if it has one of that name. */
-export function withStatedLength(entry: Entry, name: string, length: StepLength): Entry | undefined {
+export function withStatedLength(
+  entry: Entry,
+  name: string,
+  length: StepLength
+): Entry | undefined {
   const named = stepsNamed(entry, name);
   const longestSec = Math.max(...named.map(lengthSec));
   const meant = named.filter((step) => lengthSec(step) === longestSec);
@@ -24,7 +28,12 @@ export function withStatedLength(entry: Entry, name: string, length: StepLength)
   const stated = minSec && maxSec ? `${minSec} to ${maxSec} s` : `${durationSec} s`;
   const steps = entry.steps.map((step) =>
     meant.includes(step)
-      ? { ...step, name: reword(step.name), text: `${reword(step.text)} You asked for: ${name}.`, length: stated }
+      ? {
+          ...step,
+          name: reword(step.name),
+          text: `${reword(step.text)} You asked for: ${name}.`,
+          length: stated,
+        }
       : step
   );
   return { ...entry, steps };
@@ -49,7 +58,8 @@ export function withoutSteps(entry: Entry, dropped: EntryStep[]): Entry {
 
 /** The repeated block that takes the longest: a workout's main set. */
 function mainBlock(entry: Entry): Entry['repeat'][number] | undefined {
-  const blockSec = (block: Entry['repeat'][number]): number => block.times * roundSec(entry, block.steps);
+  const blockSec = (block: Entry['repeat'][number]): number =>
+    block.times * roundSec(entry, block.steps);
   return entry.repeat.toSorted((a, b) => blockSec(b) - blockSec(a))[0];
 }
 

@@ -9,7 +9,8 @@ const MOST_ROUNDS = 24;
 /** Fits a workout or an event to a length: by its rounds where it has any, then by its other steps. */
 export function fitEntry(entry: Entry, wantedSec: number): Entry {
   const missSec = (option: Entry): number => Math.abs(runningSec(option) - wantedSec);
-  const options = entry.repeat.length === 0
+  const options =
+    entry.repeat.length === 0
       ? [entry]
       : Array.from({ length: MOST_ROUNDS }, (_, index) => withRounds(entry, index + 1));
   const misses = options.map(missSec);
@@ -46,5 +47,8 @@ function scaled(entry: Entry, factor: number): Entry {
 function withLastStepLonger(entry: Entry, extraSec: number): Entry {
   const last = entry.steps.at(-1);
   if (!last || lengthSec(last) + extraSec <= 0) return entry;
-  return { ...entry, steps: entry.steps.with(-1, { ...last, length: `${lengthSec(last) + extraSec} s` }) };
+  return {
+    ...entry,
+    steps: entry.steps.with(-1, { ...last, length: `${lengthSec(last) + extraSec} s` }),
+  };
 }

@@ -19,7 +19,7 @@ const SEPARATOR = pattern`^${anyOf('and with plus on for of from to in or over u
 /** Beside a name, these say nothing more about what is wanted. */
 const IDLE = pattern`${LOOSE_VERB}|${MEAL}|${anyOf(`bake baking hosting throwing running organi[sz]e set
   start starting sides? dessert starter mains? course batch loaf loaves dozen products? samples?
-  agenda order`)}`;
+  agenda order eat eating arrives? arriving coming finish(?:ed|ing)? sit down`)}`;
 
 export function nameEntries(text: string, choosing: Choosing, earlier: Entry[]): Naming {
   const naming: Naming = { entries: [], assumptions: [], unrecognised: [] };
@@ -31,12 +31,16 @@ export function nameEntries(text: string, choosing: Choosing, earlier: Entry[]):
     const saysMore = thing.some(
       (phrase) => !named.includes(phrase) && addsTo([...known, ...entries], phrase.words)
     );
-    const isLoose = named.some((phrase, index) => phrase.choices ?? phrase.entry !== entries[index]);
+    const isLoose = named.some(
+      (phrase, index) => phrase.choices ?? phrase.entry !== entries[index]
+    );
 
     naming.entries.push(...entries.filter((entry) => !known.includes(entry)));
     if (entries.length === 0 && saysMore) naming.unrecognised.push(words);
     if (entries.length > 0 && (saysMore || isLoose)) {
-      naming.assumptions.push(`Took "${words}" as ${entries.map(({ title }) => title).join(', ')}.`);
+      naming.assumptions.push(
+        `Took "${words}" as ${entries.map(({ title }) => title).join(', ')}.`
+      );
     }
   }
   return naming;
@@ -56,7 +60,9 @@ function namingPhrases(thing: Phrase[], category: Category): Phrase[] {
   const exact = thing.filter(({ entry, choices }) => entry && !choices);
   const named = thing.filter(({ entry, choices }) => {
     if (!entry || !choices) return entry;
-    return SECTION_TRAITS[entry.section].category === category && (entry.role ?? exact.length === 0);
+    return (
+      SECTION_TRAITS[entry.section].category === category && (entry.role ?? exact.length === 0)
+    );
   });
   const last = named.at(-1);
   if (!last?.entry?.role) return named;
@@ -73,7 +79,9 @@ function choose(phrase: Phrase, { finder, wishes }: Choosing, known: Entry[]): E
   if (!entry || (!choices && (!entry.role || suits(entry, wishes)))) return entry;
   const isNamesake = ({ title }: Entry): boolean =>
     stemsOf(words).every((stem) => stemsOf(title).includes(stem));
-  const suitable = (choices ?? finder.entries.filter(isNamesake)).filter((other) => suits(other, wishes));
+  const suitable = (choices ?? finder.entries.filter(isNamesake)).filter((other) =>
+    suits(other, wishes)
+  );
   const partners = known
     .flatMap(({ goesWith }) => goesWith)
     .flatMap((id) => suitable.filter((other) => other.id === id));

@@ -13,7 +13,10 @@ type Role = NonNullable<Entry['role']>;
 export type OpenChoice = { role: Role; kind?: string };
 
 const KINDS: [RegExp, OpenChoice][] = [
-  [anyOf('(?:veg|veggie|vegetable)-sides? (?<!roast(?:ed)?-)(?:veg|veggies|vegetables?|greens)'), { role: 'side', kind: 'vegetable' }],
+  [
+    anyOf('(?:veg|veggie|vegetable)-sides? (?<!roast(?:ed)?-)(?:veg|veggies|vegetables?|greens)'),
+    { role: 'side', kind: 'vegetable' },
+  ],
   [anyOf('side-dish(?:es)? sides? trimmings fixings'), { role: 'side' }],
   [anyOf('desserts? something-sweet'), { role: 'dessert' }],
   [anyOf('starters? appeti[sz]ers?'), { role: 'starter' }],
@@ -21,15 +24,20 @@ const KINDS: [RegExp, OpenChoice][] = [
   [anyOf('(?<!prawn-|shrimp-)cocktails?'), { role: 'drink', kind: 'cocktail' }],
 ];
 
-const AMOUNT = /(?:(\d+|a couple of|a few|some|all the|the usual|an?) )?(?:(?:easy|simple|quick|nice|green|different) )?/;
+const AMOUNT =
+  /(?:(\d+|a couple of|a few|some|all the|the usual|an?) )?(?:(?:easy|simple|quick|nice|green|different) )?/;
 const LIST_START = /(?<=^|[,:.\n(] ?|\b(?:with|and|plus|pick|choose|suggest|make) )/;
-const LIST_END = /(?= *(?:$|[,.;\n)<{])| (?:and|with|for|to|ready|of your|that|please|tonight|on|in)\b)/;
+const LIST_END =
+  /(?= *(?:$|[,.;\n)<{])| (?:and|with|for|to|ready|of your|that|please|tonight|on|in)\b)/;
 const COURSES = /\b([2-5])[- ]course\b/i;
 const FEAST = anyOf('thanksgiving christmas xmas easter sunday-roast sunday-lunch roast-dinner');
 const MOST_OF_A_KIND = 6;
 
 /** Takes "two sides", "a dessert" and "three-course" out of a marked prompt about food. */
-export function takeOpenChoices(prompt: string, category: Category): { choices: OpenChoice[]; rest: string } {
+export function takeOpenChoices(
+  prompt: string,
+  category: Category
+): { choices: OpenChoice[]; rest: string } {
   const choices: OpenChoice[] = [];
   if (category !== 'cooking') return { choices, rest: prompt };
   let rest = prompt.replace(COURSES, '');

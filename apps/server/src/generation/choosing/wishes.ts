@@ -13,14 +13,18 @@ export type Wishes = {
 
 const DIETS: [string, RegExp][] = [
   ['vegan', anyOf('vegans? plant-based')],
-  ['vegetarian', anyOf('vegetarians? meatless meat-free veggie(?=-(?:dinner|meal|lunch|main|menu))')],
+  [
+    'vegetarian',
+    anyOf('vegetarians? meatless meat-free veggie(?=-(?:dinner|meal|lunch|main|menu))'),
+  ],
   ['gluten-free', anyOf('gluten-free co?eliac')],
   ['dairy-free', anyOf('dairy-free lactose-intolerant')],
 ];
 
 const REFUSAL = anyOf(`no(?!-more-than) not without except skip hold-the minus avoid nothing-with
   allergic-to (?:don't|doesn't|dont|doesnt|can't|cant)-(?:like|eat|want|have) hates?`);
-const THING = /(?:the |any |an? )?[a-z-]+(?: (?!and|or|for|at|by|with|please|ready|in|no\b)[a-z-]+)?/;
+const THING =
+  /(?:the |any |an? )?[a-z-]+(?: (?!and|or|for|at|by|with|please|ready|in|no\b)[a-z-]+)?/;
 
 const EXCLUSIONS = [
   pattern`(?:\b(?:i|we|my \w+|\d guest)(?:'m| is| am| are)? )?${REFUSAL} (${THING}(?: (?:or|nor) ${THING})*)`,

@@ -14,7 +14,9 @@ export type Clause = {
   owner?: string;
 };
 
-export const THEN = anyOf('then followed-by after-that after-which afterwards? finally lastly next');
+export const THEN = anyOf(
+  'then followed-by after-that after-which afterwards? finally lastly next'
+);
 
 export const AT_ONCE = anyOf(
   'at-the-same-time in-parallel simultaneously concurrently side-by-side at-once'
@@ -26,7 +28,10 @@ export const FULL_STOP = /[.!?]/;
 export const NEW_SENTENCE = /[.!?;\n]/;
 
 /** Passes the leads of dropped clauses on to the next, so that no "then" or full stop is lost. */
-export function withoutClauses(clauses: Clause[], isDropped: (clause: Clause) => boolean): Clause[] {
+export function withoutClauses(
+  clauses: Clause[],
+  isDropped: (clause: Clause) => boolean
+): Clause[] {
   const kept: Clause[] = [];
   let lead = '';
   for (const clause of clauses) {

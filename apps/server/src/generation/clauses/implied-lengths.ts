@@ -23,7 +23,8 @@ function fromEach(clauses: Clause[]): Clause[] {
     const length = before ?? after;
     if (!length || COUNT.test(clause.text)) continue;
     const listed = listAround(clauses, index);
-    if (listed.length > 1 || / and /.test(clause.text)) listed.forEach((one) => lengths.set(one, length));
+    if (listed.length > 1 || / and /.test(clause.text))
+      listed.forEach((one) => lengths.set(one, length));
   }
   return clauses.flatMap((clause) => {
     const length = lengths.get(clause);
@@ -34,7 +35,8 @@ function fromEach(clauses: Clause[]): Clause[] {
 
 function listAround(clauses: Clause[], index: number): Clause[] {
   const isListed = (at: number): boolean => isBare(clauses[at]) && clauses[at + 1]?.lead !== ':';
-  const carriesOn = (at: number): boolean => !pattern`${FULL_STOP}|then`.test(clauses[at]?.lead ?? '');
+  const carriesOn = (at: number): boolean =>
+    !pattern`${FULL_STOP}|then`.test(clauses[at]?.lead ?? '');
   let [first, last] = [index, index];
   while (isListed(first - 1) && carriesOn(first)) first -= 1;
   if (first < index) return clauses.slice(first, index + 1);
@@ -68,7 +70,10 @@ function fromWorkAndRest(clauses: Clause[]): Clause[] {
   const spells = exercises
     .flatMap((exercise) => eachThing(exercise, LENGTH.exec(work.text)?.[0] ?? ''))
     .flatMap((spell) => [spell, ...rests])
-    .map(({ text }, index) => ({ lead: index === 0 ? work.lead.replace(FULL_STOP, ',') : ',', text: text.replace(COUNT, '') }));
+    .map(({ text }, index) => ({
+      lead: index === 0 ? work.lead.replace(FULL_STOP, ',') : ',',
+      text: text.replace(COUNT, ''),
+    }));
   const expanded = clauses.flatMap((clause) =>
     clause === work ? [...spells, ...counts.map((text) => ({ lead: ',', text }))] : clause
   );

@@ -1,6 +1,7 @@
 import { capitalised } from '@meanwhile/core';
 import { LENGTH, withoutMarks } from '../marks/marks';
 import { anyOf, pattern, type Rewrite, rewrite } from '../words/pattern';
+import { VERB } from '../words/vocabulary';
 import { AT_ONCE } from './clause';
 
 const TAKES = pattern`(?:${anyOf("which that that'll it'll each will should usually only")} )*
@@ -14,9 +15,10 @@ const AROUND_LENGTHS: Rewrite[] = [
   [AT_ONCE, ''],
 ];
 
-const OPENING = anyOf(`i'll i'd i'm i've we'll we're let's i we you please and also plus so first now
-  just a an the some my our of for with to it it's each every(?=-1) will should must can gotta
-  (?:need|needs|have|has|want|like|going|got)-to(?![a-z]) needs? wants? do does doing gets is are
+const OPENING =
+  anyOf(`i'll i'd i'm i've we'll we're let's i we you please and also plus so first(?=-(?:i|we|do|a)\\b) now
+  just a an the some my our of for with to it it's each will should must can gotta
+  (?:need|needs|have|has|want|like|going|got)-to needs? wants? do does doing gets is are
   (?:start|starting|begin|finish|finishing|end|ending)(?:-off)?-(?:with|by) there's there-is
   alternate(?:-between)? alternating(?:-between)? repeat`);
 
@@ -24,6 +26,7 @@ const CLOSING = anyOf(`for of and at with each is are a an the to first too as-w
   thanks in-total starts? starting begins? which that afterwards at-the-end to-finish to-start ready`);
 
 const ENDS: Rewrite[] = [
+  [pattern`^first (?=${VERB})(?!coat|rise|proof|wash$)`, ''],
   [pattern`^(?:(?:${OPENING}|[-/=])(?: |$))+`, ''],
   [pattern`(?:(?:^| )(?:${CLOSING}|[-/=]))+$`, ''],
 ];

@@ -9,7 +9,8 @@ export type Clock = {
 
 export type ClockSpan = { from?: Clock; to?: Clock };
 
-const UNIT = anyOf(`c f deg degrees? g xg rpm v x k km kg lbs? mph kph ml percent incline metres miles?
+const UNIT =
+  anyOf(`c f deg degrees? g xg rpm v x k km kg lbs? mph kph ml percent incline metres miles?
   s secs? seconds? m mins? minutes? h hrs? hours? days? times reps rounds sets pace people`);
 
 const NO_UNIT = pattern`(?![\w°%/]|[.,:]\d| ?[°%]|[ -]${UNIT})`;

@@ -10,10 +10,12 @@ const QUALIFIED = pattern`(?:\bfor )?(?:${QUALIFIER} )*${LENGTH}
   (?:-? ?ish\b| or so\b| or more\b)?(?: (?:per|a|(?:on )?each) side\b)?`;
 
 /** "Overnight oats" is a name, and "a 5 year old" a guest. */
-const NAMES_NO_LENGTH = /^(?:overnight (?:bacterial )?(?:oats|culture)|\S+[ -]\w+[ -]olds?\b|half.day)/i;
+const NAMES_NO_LENGTH =
+  /^(?:overnight (?:bacterial )?(?:oats|culture)|\S+[ -]\w+[ -]olds?\b|half.day)/i;
 
 /** Before a number, these make it a setting, a label or a count. */
-const NO_LENGTH_AFTER = anyOf(`at to of x by and or the serves feeds gas mark level zone room day week
+const NO_LENGTH_AFTER =
+  anyOf(`at to of x by and or the serves feeds gas mark level zone room day week
   step part act round set stage phase speaker chapter sample ph age aged turning all than`);
 
 const BARE_NUMBER = pattern`(?<=[a-z)][ :,(-]* )(?<!${NO_LENGTH_AFTER} )\d{1,3}(?:-\d{1,3})?
@@ -36,6 +38,7 @@ export function lengthIn(text: string): StepLength | undefined {
 function markWrittenLengths(line: string): string {
   return findLengths(line)
     .filter(({ start }) => !NAMES_NO_LENGTH.test(line.slice(start)))
+    .filter(({ start, end }) => !/^\d+$/.test(line.slice(start, end)))
     .reduceRight(
       (text, { start, end }) =>
         text.slice(0, start) + mark('length', text.slice(start, end)) + text.slice(end),
@@ -56,8 +59,11 @@ function markBareNumbers(text: string): string {
 function countsDiners(before: string): boolean {
   const clause = before.split(/[,.;:\n}]/).at(-1) ?? '';
   const action = clause.replace(everywhere(pattern`${LOOSE_VERB}|${MEAL}`), '');
-  return / for $/i.test(clause) && !(LENGTH.test(before) && (ACTIVITY.test(action) || !MEAL.test(clause)))
-    && !pattern`^\W*${ACTIVITY} for $`.test(action);
+  return (
+    / for $/i.test(clause) &&
+    !(LENGTH.test(before) && (ACTIVITY.test(action) || !MEAL.test(clause))) &&
+    !pattern`^\W*${ACTIVITY} for $`.test(action)
+  );
 }
 
 function unitFor(number: string, before: string): string {

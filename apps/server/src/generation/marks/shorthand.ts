@@ -13,14 +13,20 @@ const ANYWHERE: Rewrite[] = [
 
 const IN_WORKOUTS: Rewrite[] = [
   // "plank 1:30"
-  [/(?<!(?:at|by|from|until) )\b(\d):([0-5]\d)\b(?! ?[ap]m| ?pace|\/)(?: min\w*)?/i, '$1 min $2 sec'],
+  [
+    /(?<!(?:at|by|from|until) )\b(\d):([0-5]\d)\b(?! ?[ap]m| ?pace|\/)(?: min\w*)?/i,
+    '$1 min $2 sec',
+  ],
   // "40/20"
   [/\b(\d\d)(?: ?s| secs?)? ?\/ ?(\d\d)(?: ?s| sec\w*)?\b(?! min)/i, '$1 sec on, $2 sec off,'],
   // "8 x 50m"
   [/(?<=x )(25|50|75) ?m\b/i, '$1 metres'],
   // "12 min EMOM", "EMOM 12"
   [/\b(\d+)[- ]?min\w* emom\b:?(?: of)?/i, 'EMOM $1'],
-  [/\b(?:emom|every minute on the minute)(?: for)? (\d+)(?: ?min\w*)?:?/i, 'every 1 min for $1 min'],
+  [
+    /\b(?:emom|every minute on the minute)(?: for)? (\d+)(?: ?min\w*)?:?/i,
+    'every 1 min for $1 min',
+  ],
 ];
 
 /** Spells out the short forms that only make sense in context. */

@@ -25,13 +25,17 @@ export function isActivity(name: string): boolean {
 export function guessLength(name: string, category: Category): StepLength {
   if (MOMENT.test(name)) return { durationSec: 0, variable: false };
   const effortSec = category === 'workout' ? guessEffortSec(name) : undefined;
-  return { durationSec: Math.round(effortSec ?? USUAL_MINUTES[category] * MINUTE_SEC), variable: true };
+  return {
+    durationSec: Math.round(effortSec ?? USUAL_MINUTES[category] * MINUTE_SEC),
+    variable: true,
+  };
 }
 
 function guessEffortSec(name: string): number | undefined {
   const [, amount, unit = ''] = DISTANCE.exec(name) ?? [];
   if (amount) {
-    const metres = Number(amount) * ({ k: 1000, km: 1000, mi: 1609 }[unit.toLowerCase().slice(0, 2)] ?? 1);
+    const metres =
+      Number(amount) * ({ k: 1000, km: 1000, mi: 1609 }[unit.toLowerCase().slice(0, 2)] ?? 1);
     return metres * SEC_PER_METRE[/swim|free|stroke|kick|pull/i.test(name) ? 'swim' : 'run'];
   }
   if (WARM_UP.test(name) || WIND_DOWN.test(name)) return 5 * MINUTE_SEC;

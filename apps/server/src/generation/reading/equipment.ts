@@ -1,8 +1,8 @@
 import { BURNER, capitalised, type Category, HANDS, USUAL_EQUIPMENT } from '@meanwhile/core';
 import { CLAUSE_END } from '../marks/marks';
 import type { Equipment } from '../request';
-import { anyOf, everywhere, pattern } from '../words/pattern';
 import { equipmentUsedBy } from '../words/equipment-signs';
+import { anyOf, everywhere, pattern } from '../words/pattern';
 
 const USUAL = [...USUAL_EQUIPMENT.keys()].filter((name) => name !== HANDS);
 const NAME = anyOf(
@@ -42,7 +42,9 @@ const STATEMENTS = [
 const WORKERS = anyOf(`cooks? chefs? bakers? techs? technicians? cleaners? pairs?-of-hands
   (?:people|person|of-us|adults)(?:-are)?-(?:cooking|working|cleaning|helping|in-the-kitchen)`);
 const PEOPLE = anyOf('people person of-us adults');
-const ALONE = anyOf(`(?:it's-)?(?:just|only)-me(?:-cooking)? (?:i'm-)?(?:cooking-|working-)?(?:by-myself|on-my-own|alone|solo)`);
+const ALONE = anyOf(
+  `(?:it's-)?(?:just|only)-me(?:-cooking)? (?:i'm-)?(?:cooking-|working-)?(?:by-myself|on-my-own|alone|solo)`
+);
 const HELPERS = pattern`${HAVE}*(?:(?<helpers>\d+) helpers?|a helper|my \w+ (?:is |can |will )?help(?:s|ing)?\b)`;
 
 /** Takes what is said of equipment and workers out of a tidied prompt. */

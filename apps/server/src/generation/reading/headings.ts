@@ -35,7 +35,8 @@ function isTitle(first: Clause, rest: Clause[], { finder, category }: Choosing):
     const [nextHeading] = headingsOf(rest);
     if (spellsOutSteps) return !nextHeading || nextHeading === rest[0] || CLOCK.test(first.text);
     const listed = rest.filter((clause) => !timed.includes(clause)).flatMap(entriesIn);
-    const listsTheMain = listed.some(({ role = 'main' }) => role === 'main') && category !== 'event';
+    const listsTheMain =
+      listed.some(({ role = 'main' }) => role === 'main') && category !== 'event';
     return entriesIn(first).length === 0 || listsTheMain;
   }
   const standsApart = NEW_SENTENCE.test(lead) || (lead === ',' && category !== 'cooking');
@@ -48,7 +49,13 @@ function headingsOf(clauses: Clause[]): Clause[] {
   return clauses.filter(({ text }, index) => {
     const next = clauses[index + 1];
     const introduces = next && /^[:(]/.test(next.lead) && /[{[]/.test(next.text);
-    return introduces && !LENGTH.test(text) && !COUNT.test(text) && !/^(?:for )?each/i.test(text) && stepName(text);
+    return (
+      introduces &&
+      !LENGTH.test(text) &&
+      !COUNT.test(text) &&
+      !/^(?:for )?each/i.test(text) &&
+      stepName(text)
+    );
   });
 }
 
@@ -58,7 +65,8 @@ function withOwners(clauses: Clause[]): Clause[] {
   const hasPeople = new Set(timed.flatMap((clause) => personIn(clause) ?? [])).size > 1;
   let owner: string | undefined;
   return clauses.map((clause) => {
-    if (clause.lead.includes(')') || (THEN.test(clause.lead) && /^[.\n]/.test(clause.lead))) owner = undefined;
+    if (clause.lead.includes(')') || (THEN.test(clause.lead) && /^[.\n]/.test(clause.lead)))
+      owner = undefined;
     if (headings.includes(clause)) {
       owner = stepName(clause.text);
       return onlyFigures(clause);
@@ -73,7 +81,9 @@ function personIn({ text }: Clause): string | undefined {
   const plainVerb = verb === 'does' ? 'do' : singular(verb);
   if (plainVerb !== 'do' && !VERB.test(plainVerb)) return undefined;
   if (/^i$/i.test(person)) return 'Me';
-  return (will || plainVerb !== verb) && !VERB.test(person) ? stepName(person) || undefined : undefined;
+  return (will || plainVerb !== verb) && !VERB.test(person)
+    ? stepName(person) || undefined
+    : undefined;
 }
 
 /** A heading is no step, but its count and its time of day still apply. */

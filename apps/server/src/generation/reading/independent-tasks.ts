@@ -43,7 +43,10 @@ export function independentTasks(wording: Wording, setting: Setting): Set<Task> 
 }
 
 export function dishOf({ name }: Task): string | undefined {
-  return name.match(everywhere(FOOD))?.findLast((food) => !INGREDIENT.test(food))?.toLowerCase();
+  return name
+    .match(everywhere(FOOD))
+    ?.findLast((food) => !INGREDIENT.test(food))
+    ?.toLowerCase();
 }
 
 /** Dishes are made side by side. Workouts follow one another, and so do protocols of one field. */
@@ -62,8 +65,11 @@ function isNewDish(task: Task, wording: Wording, { together, isMeal, isShared }:
   if (!dish) return listsOnlyDishes && (together || isMeal);
   if (dishes.includes(stem(dish)) || (dishes.length === 0 && !listsOnlyDishes)) return false;
   if (!isAction(task.name) && !COOKS.test(task.name)) return true;
-  const eachCooksADish = earlier.every((other) => dishOf(other) && (COOKS.test(other.name) || !isAction(other.name)));
-  const standsApart = together || isShared || eachCooksADish || (isMeal && FULL_STOP.test(wording.leadOf(task)));
+  const eachCooksADish = earlier.every(
+    (other) => dishOf(other) && (COOKS.test(other.name) || !isAction(other.name))
+  );
+  const standsApart =
+    together || isShared || eachCooksADish || (isMeal && FULL_STOP.test(wording.leadOf(task)));
   return COOKS.test(task.name) && standsApart;
 }
 
@@ -74,7 +80,9 @@ function joinedBy(task: Task, wording: Wording): Task[] {
   const earlier = wording.tasks.slice(0, wording.tasks.indexOf(task));
   const named = namedTasks(relation.words, task, wording.tasks);
   if (named.length > 1) return earlier.filter((other) => named.includes(other)).slice(1);
-  const hasBranched = earlier.some((other) => MEANWHILE.test(wording.leadOf(other)) || other.clause.relation);
+  const hasBranched = earlier.some(
+    (other) => MEANWHILE.test(wording.leadOf(other)) || other.clause.relation
+  );
   if (hasBranched || !/\bboth\b/i.test(relation.words)) return [];
   return earlier.filter((other) => !THEN.test(wording.leadOf(other))).slice(-1);
 }
@@ -84,7 +92,8 @@ function listedAtOnce(wording: Wording): Task[] {
   const lists: Task[][] = [];
   for (const task of wording.tasks) {
     const lead = wording.leadOf(task);
-    if (lists.length === 0 || THEN.test(lead) || FULL_STOP.test(lead) || AT_ONCE.test(lead)) lists.push([]);
+    if (lists.length === 0 || THEN.test(lead) || FULL_STOP.test(lead) || AT_ONCE.test(lead))
+      lists.push([]);
     lists.at(-1)?.push(task);
   }
   const saysSo = (task: Task): boolean =>
@@ -92,5 +101,7 @@ function listedAtOnce(wording: Wording): Task[] {
   const ofEverything = wording.clauses.some(
     (clause) => AT_ONCE.test(clause.text) && !wording.tasks.some((task) => task.clause === clause)
   );
-  return ofEverything ? wording.tasks : lists.flatMap((list) => (list.some(saysSo) ? list.slice(1) : []));
+  return ofEverything
+    ? wording.tasks
+    : lists.flatMap((list) => (list.some(saysSo) ? list.slice(1) : []));
 }

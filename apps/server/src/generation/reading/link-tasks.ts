@@ -41,15 +41,28 @@ function byRelation(task: Task, earlier: Task[], wording: Wording): Place | unde
   return named.length > 0 ? following(named, task, earlier) : undefined;
 }
 
-function byOwner(task: Task, earlier: Task[], wording: Wording, { category }: Setting): Place | undefined {
+function byOwner(
+  task: Task,
+  earlier: Task[],
+  wording: Wording,
+  { category }: Setting
+): Place | undefined {
   const { owner } = task.clause;
   const lead = wording.leadOf(task);
   if (!owner || category === 'workout' || PHASE.test(owner)) return undefined;
   if (NEW_SENTENCE.test(lead) && GATHERING.test(task.name)) return undefined;
   const own = earlier.filter((other) => other.clause.owner === owner);
-  if (own.length > 0) return own.at(-1) === earlier.at(-1) && MEANWHILE.test(lead) ? undefined : { after: own.slice(-1), track: owner };
+  if (own.length > 0)
+    return own.at(-1) === earlier.at(-1) && MEANWHILE.test(lead)
+      ? undefined
+      : { after: own.slice(-1), track: owner };
   const before = THEN.test(lead) ? earlier : earlier.filter((other) => !other.clause.owner);
-  return { after: MEANWHILE.test(lead) ? (earlier.at(-1)?.after ?? []).filter((other) => !other.clause.owner) : looseEnds(before), track: owner };
+  return {
+    after: MEANWHILE.test(lead)
+      ? (earlier.at(-1)?.after ?? []).filter((other) => !other.clause.owner)
+      : looseEnds(before),
+    track: owner,
+  };
 }
 
 function byLead(task: Task, earlier: Task[], wording: Wording, setting: Setting): Place {
@@ -62,18 +75,37 @@ function byLead(task: Task, earlier: Task[], wording: Wording, setting: Setting)
   // "Hang the laundry" waits for the laundry's strand, wherever it comes in the list.
   const [kin] = namedTasks(task.name.replace(/^\S+ (?=\S)/, ''), task, earlier);
   const kinEnd = ends.find((end) => end.track === kin?.track && end !== previous);
-  if (kinEnd) return following(THEN.test(wording.leadOf(task)) || setting.category !== 'cooking' ? [kinEnd, previous] : [kinEnd], task, earlier);
+  if (kinEnd)
+    return following(
+      THEN.test(wording.leadOf(task)) || setting.category !== 'cooking'
+        ? [kinEnd, previous]
+        : [kinEnd],
+      task,
+      earlier
+    );
   return following(rejoins(task, previous, wording, setting) ? ends : [previous], task, earlier);
 }
 
 /** Whether "then" means after all that is under way, rather than after the last thing said. */
-function rejoins(task: Task, previous: Task, wording: Wording, { category, together }: Setting): boolean {
+function rejoins(
+  task: Task,
+  previous: Task,
+  wording: Wording,
+  { category, together }: Setting
+): boolean {
   const lead = wording.leadOf(task);
   if (/finally|lastly/i.test(lead) || /\bwhile\b/.test(wording.leadOf(previous))) return true;
   if (NEW_SENTENCE.test(lead)) return THEN.test(lead) || !together;
-  const closesPair = previous.clause.relation?.kind === 'during' || /and/.test(wording.leadOf(previous)) || MEANWHILE.test(previous.clause.text);
+  const closesPair =
+    previous.clause.relation?.kind === 'during' ||
+    /and/.test(wording.leadOf(previous)) ||
+    MEANWHILE.test(previous.clause.text);
   const isLast = task === wording.tasks.at(-1);
-  return /, (?:and )?then/i.test(lead) && !together && (MEANWHILE.test(previous.clause.text) || (category !== 'other' && (isLast || closesPair)));
+  return (
+    /, (?:and )?then/i.test(lead) &&
+    !together &&
+    (MEANWHILE.test(previous.clause.text) || (category !== 'other' && (isLast || closesPair)))
+  );
 }
 
 /** "Meanwhile" means during the last step, or during a longer one before it if that is too short. */

@@ -48,11 +48,14 @@ export function readRequest(prompt: string, finder: EntryFinder, remarks: Remark
 
   const wording = new Wording(clauses, tasks);
   const isMeal = MEAL.test(text) || CLOCK.test(marked);
-  const isShared = repeats.length === 0 && equipment.some(({ units, holds = 1 }) => units * holds > 1 || category === 'cooking');
+  const isShared =
+    repeats.length === 0 &&
+    equipment.some(({ units, holds = 1 }) => units * holds > 1 || category === 'cooking');
   linkTasks(wording, { category, together, isMeal, isShared });
 
   const times = readTimes(written, tasks, category);
-  const depthOf = (repeat: (typeof repeats)[number]): number => repeats.filter((other) => isInside(repeat, other, repeats)).length;
+  const depthOf = (repeat: (typeof repeats)[number]): number =>
+    repeats.filter((other) => isInside(repeat, other, repeats)).length;
   const request: Request = {
     title: title ?? titleFor(tasks, category),
     category,
@@ -68,25 +71,51 @@ export function readRequest(prompt: string, finder: EntryFinder, remarks: Remark
 }
 
 function categoryOf(text: string, finder: EntryFinder): Category {
-  const entries = text.split(/[,.:;\n]/).flatMap((part) => finder.phrasesIn(part)).flatMap(({ entry, choices }) => (entry && !choices ? entry : []));
+  const entries = text
+    .split(/[,.:;\n]/)
+    .flatMap((part) => finder.phrasesIn(part))
+    .flatMap(({ entry, choices }) => (entry && !choices ? entry : []));
   const [first] = entries;
   // A party with pizza is a party, but a dinner party with pizza is a meal.
-  if (first?.section === 'events' && first.kind === 'party' && !MEAL.test(first.title) && !/\b(?:bake|make|cook)/i.test(text)) return 'event';
-  return guessCategory(text, entries.map(({ section }) => SECTION_TRAITS[section].category));
+  if (
+    first?.section === 'events' &&
+    first.kind === 'party' &&
+    !MEAL.test(first.title) &&
+    !/\b(?:bake|make|cook)/i.test(text)
+  )
+    return 'event';
+  return guessCategory(
+    text,
+    entries.map(({ section }) => SECTION_TRAITS[section].category)
+  );
 }
 
-function chosenTasks(text: string, tasks: Task[], choices: OpenChoice[], choosing: Choosing, remarks: Remarks): Task[] {
+function chosenTasks(
+  text: string,
+  tasks: Task[],
+  choices: OpenChoice[],
+  choosing: Choosing,
+  remarks: Remarks
+): Task[] {
   const hasOwnSteps = tasks.some(({ length }) => length);
   if (choosing.category !== 'cooking' || (hasOwnSteps && choices.length === 0)) return [];
-  const dishes = chooseDishes(text, tasks.flatMap(({ entry }) => entry ?? []), choices, choosing);
-  if (dishes.length > 0) remarks.assumptions.push(`Chose ${inWords(dishes.map(({ title }) => inSentence(title)))}.`);
+  const dishes = chooseDishes(
+    text,
+    tasks.flatMap(({ entry }) => entry ?? []),
+    choices,
+    choosing
+  );
+  if (dishes.length > 0)
+    remarks.assumptions.push(`Chose ${inWords(dishes.map(({ title }) => inSentence(title)))}.`);
   return dishes.map((dish) => entryTask(dish, { lead: 'and', text: '' }));
 }
 
 /** Dishes that are merely listed finish together. Where the user says "meanwhile", that holds. */
 function listsDishes(tasks: Task[], text: string): boolean {
   const strands = new Set(tasks.map(({ track }) => track)).size;
-  return tasks.some(({ entry }) => entry) || (strands > 1 && !/while|same time|meantime/i.test(text));
+  return (
+    tasks.some(({ entry }) => entry) || (strands > 1 && !/while|same time|meantime/i.test(text))
+  );
 }
 
 function secondsBetween(times: StatedTime[]): number | undefined {

@@ -26,13 +26,20 @@ export function readRepeats(wording: Wording, category: Category): Repeat[] {
       const roundSec = tasks.reduce((sum, { length }) => sum + (length?.durationSec ?? 0), 0);
       const times = count.spanSec ? Math.floor(count.spanSec / Math.max(roundSec, 1)) : count.times;
       const { unit, copies } = count;
-      if (tasks.length > 0 && times > 1) repeats.push({ tasks, times, unit, copies, dropLastRest: false });
+      if (tasks.length > 0 && times > 1)
+        repeats.push({ tasks, times, unit, copies, dropLastRest: false });
     }
   }
   return repeats;
 }
 
-type Scope = { wording: Wording; category: Category; count: Count; steps: Task[]; repeats: Repeat[] };
+type Scope = {
+  wording: Wording;
+  category: Category;
+  count: Count;
+  steps: Task[];
+  repeats: Repeat[];
+};
 
 function countedTasks(clause: Clause, countMark: string, scope: Scope): Task[] {
   const { wording, count, steps } = scope;
@@ -42,11 +49,18 @@ function countedTasks(clause: Clause, countMark: string, scope: Scope): Task[] {
   if (wording.tasks.some((task) => task.entry && task.clause === clause)) return [];
 
   if (first?.clause !== clause) {
-    const introduces = first && !THEN.test(first.clause.lead) && !CLOSES_ROUNDS.test(first.name) && !(earlier.length > 0 && BREAK.test(first.clause.lead));
-    const looksAhead = first?.clause.lead.startsWith(':') || (count.points !== 'back' && introduces);
+    const introduces =
+      first &&
+      !THEN.test(first.clause.lead) &&
+      !CLOSES_ROUNDS.test(first.name) &&
+      !(earlier.length > 0 && BREAK.test(first.clause.lead));
+    const looksAhead =
+      first?.clause.lead.startsWith(':') || (count.points !== 'back' && introduces);
     return looksAhead || earlier.length === 0 ? ahead(later, scope) : back(earlier, scope);
   }
-  const opensClause = !stepName(clause.text.slice(0, clause.text.indexOf(countMark))) && !/^[^[]*\{/.test(clause.text);
+  const opensClause =
+    !stepName(clause.text.slice(0, clause.text.indexOf(countMark))) &&
+    !/^[^[]*\{/.test(clause.text);
   const opensList = count.unit !== 'x' || scope.category === 'workout';
   if (opensClause && opensList) return ahead(later, scope);
   if (!opensClause && EASY_SPELL.test(first.name)) return back([...earlier, first], scope);
@@ -57,7 +71,11 @@ function countedTasks(clause: Clause, countMark: string, scope: Scope): Task[] {
 function withItsRest(steps: Task[], { wording }: Scope): Task[] {
   const [, next] = steps;
   const rests =
-    next && EASY_SPELL.test(next.name) && !CLOSES_ROUNDS.test(next.name) && !wording.hasCount(next) && !THEN.test(wording.leadOf(next));
+    next &&
+    EASY_SPELL.test(next.name) &&
+    !CLOSES_ROUNDS.test(next.name) &&
+    !wording.hasCount(next) &&
+    !THEN.test(wording.leadOf(next));
   return steps.slice(0, rests ? 2 : 1);
 }
 
@@ -80,7 +98,8 @@ function endsRounds(step: Task, round: Task[], { wording, count }: Scope): boole
   if (CLOSES_ROUNDS.test(step.name) || step.name === round.at(-1)?.name) return true;
   if (wording.hasCount(step) || step.clause.owner !== round[0]?.clause.owner) return true;
   if (BREAK.test(lead)) return !isAwaitedRest;
-  if (!THEN.test(lead)) return hasRested && count.unit === 'x' && !round[0]?.clause.lead.includes(':');
+  if (!THEN.test(lead))
+    return hasRested && count.unit === 'x' && !round[0]?.clause.lead.includes(':');
   const linksWithThen = round.slice(1).every((task) => THEN.test(wording.leadOf(task)));
   const isIntroduced = round[0]?.clause.lead.includes(':') || !lead.includes(',');
   return !isAwaitedRest && !(linksWithThen && !hasRested && isIntroduced && count.unit !== 'x');
@@ -97,7 +116,9 @@ function back(steps: Task[], { wording, count, repeats }: Scope): Task[] {
     const laterLeads = steps.slice(index + 1).map((task) => wording.leadOf(task));
     const opensList = THEN.test(lead) && !laterLeads.some((other) => THEN.test(other));
     const followsRounds = repeats.some(({ tasks }) => tasks.at(-1) === previous);
-    return laterLeads.length > 0 && (opensList || followsRounds || BREAK.test(lead) || /[:(]/.test(lead));
+    return (
+      laterLeads.length > 0 && (opensList || followsRounds || BREAK.test(lead) || /[:(]/.test(lead))
+    );
   });
   return steps.slice(Math.max(start, 0));
 }

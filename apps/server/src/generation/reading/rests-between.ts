@@ -16,7 +16,10 @@ export function placeRestsBetween(tasks: Task[], repeats: Repeat[]): Task[] {
     const [, word = '', things = ''] = BETWEEN.exec(rest.name) ?? [];
     const earlier = tasks.slice(0, tasks.indexOf(rest)).filter((task) => !isBetween(task));
     const parted = partedRounds(things, earlier, repeats);
-    const ends = parted.length > 0 ? parted.flatMap((repeat) => repeat.tasks.slice(-1)) : partedSteps(earlier, repeats, tasks);
+    const ends =
+      parted.length > 0
+        ? parted.flatMap((repeat) => repeat.tasks.slice(-1))
+        : partedSteps(earlier, repeats, tasks);
     if (ends.length === 0) continue;
 
     placed.splice(placed.indexOf(rest), 1);
@@ -26,7 +29,8 @@ export function placeRestsBetween(tasks: Task[], repeats: Repeat[]): Task[] {
       placed.splice(placed.indexOf(end) + 1, 0, copy);
       const own = parted[index];
       for (const repeat of repeats.filter((other) => other.tasks.includes(end))) {
-        if (!own || !isInside(repeat, own, repeats)) repeat.tasks = repeat.tasks.toSpliced(repeat.tasks.indexOf(end) + 1, 0, copy);
+        if (!own || !isInside(repeat, own, repeats))
+          repeat.tasks = repeat.tasks.toSpliced(repeat.tasks.indexOf(end) + 1, 0, copy);
       }
     }
     const last = parted.at(-1);
@@ -42,7 +46,9 @@ function partedRounds(things: string, earlier: Task[], repeats: Repeat[]): Repea
   if (named.length > 0) return named;
   const singles = begun.filter(({ tasks }) => tasks.length === 1);
   if (/\bsets?\b/i.test(things) && singles.length > 0) return singles;
-  const outermost = begun.filter((repeat) => !begun.some((other) => isInside(repeat, other, repeats)));
+  const outermost = begun.filter(
+    (repeat) => !begun.some((other) => isInside(repeat, other, repeats))
+  );
   return (EACH_STEP.test(things) ? singles : outermost).slice(-1);
 }
 
@@ -60,6 +66,7 @@ export function isInside(inner: Repeat, outer: Repeat, repeats: Repeat[]): boole
   if (inner === outer || !inner.tasks.every((task) => outer.tasks.includes(task))) return false;
   if (inner.tasks.length < outer.tasks.length) return true;
   const breadth = (repeat: Repeat): number =>
-    (repeat.copies ? 3 : ['round', 'set', 'circuit'].indexOf(repeat.unit)) - repeats.indexOf(repeat) / repeats.length;
+    (repeat.copies ? 3 : ['round', 'set', 'circuit'].indexOf(repeat.unit)) -
+    repeats.indexOf(repeat) / repeats.length;
   return breadth(inner) < breadth(outer);
 }

@@ -12,23 +12,37 @@ import { inWords } from '../words/words';
 import type { Wording } from './wording';
 
 /** Adapts the catalogue's entries to what the prompt asks, and owns up where they can't be. */
-export function tailorEntries(request: Request, wording: Wording, wishes: Wishes, remarks: Remarks): void {
+export function tailorEntries(
+  request: Request,
+  wording: Wording,
+  wishes: Wishes,
+  remarks: Remarks
+): void {
   for (const task of request.tasks) {
     if (!task.entry) continue;
     const count = countOf(task, wording);
     if (SECTION_TRAITS[task.entry.section].runsByTheClock) {
       task.entry = tailorProgramme(task.entry, task, request, { wishes, count, remarks });
     } else if (task.entry.role) {
-      if (count && count.times > 1) request.repeats.push({ ...count, tasks: [task], copies: true, dropLastRest: false });
+      if (count && count.times > 1)
+        request.repeats.push({ ...count, tasks: [task], copies: true, dropLastRest: false });
       const faults = clashes(task.entry, wishes);
-      if (faults.length > 0) remarks.assumptions.push(`${task.name} ${inWords(faults)}, so adapt it.`);
+      if (faults.length > 0)
+        remarks.assumptions.push(`${task.name} ${inWords(faults)}, so adapt it.`);
     } else {
       remarks.assumptions.push(protocolCaution(task.entry, count));
       remarks.unrecognised.push(...wishes.excluded.map((thing) => `without ${thing}`));
     }
   }
-  if (wishes.diners && request.tasks.some(({ entry }) => entry?.role && Number.parseInt(entry.makes ?? '', 10) !== wishes.diners)) {
-    remarks.assumptions.push(`Quantities aren't scaled to ${wishes.diners}: the notes say what each recipe makes.`);
+  if (
+    wishes.diners &&
+    request.tasks.some(
+      ({ entry }) => entry?.role && Number.parseInt(entry.makes ?? '', 10) !== wishes.diners
+    )
+  ) {
+    remarks.assumptions.push(
+      `Quantities aren't scaled to ${wishes.diners}: the notes say what each recipe makes.`
+    );
   }
 }
 
@@ -55,7 +69,10 @@ function tailorProgramme(
     ...(task === exercises[0] ? [] : ['warm-up']),
     ...(task === exercises.at(-1) ? [] : ['cool']),
   ];
-  const trimmed = withoutSteps(entry, unwanted.flatMap((words) => stepsNamed(entry, words)));
+  const trimmed = withoutSteps(
+    entry,
+    unwanted.flatMap((words) => stepsNamed(entry, words))
+  );
   // One past the limit is enough to be refused, and costs nothing to write out.
   if (count) return withRounds(trimmed, Math.max(1, Math.min(count.times, LIMITS.steps + 1)));
   if (!wantedSec || tasks.length > 1) return trimmed;

@@ -16,7 +16,8 @@ import { guessLength, isAction, isActivity } from './actions';
 import { inSentence } from './title';
 
 /** Words that only say more about the step before: "at 200 °C", "stirring often". */
-const DETAIL = /^(?:at|in|on|until|covered|uncovered|\w+ing (?:once|often|every|halfway|occasionally)|\d+ ?°?[cf])\b/i;
+const DETAIL =
+  /^(?:at|in|on|until|covered|uncovered|\w+ing (?:once|often|every|halfway|occasionally)|\d+ ?°?[cf])\b/i;
 const BETWEEN_ACTIVITIES = pattern` and (?=(?:do |the |\d+ )*${ACTIVITY})`;
 
 /** Turns clauses into the user's own steps and the catalogue entries that they name. */
@@ -41,11 +42,15 @@ export class TaskReader {
       else if (stemsOf(name).length > 0 || isActivity(name)) this.readUntimed(clause, name);
     }
     if (this.guessed.length > 0) {
-      this.remarks.assumptions.push(`Guessed the length of ${inWords([...new Set(this.guessed)])}.`);
+      this.remarks.assumptions.push(
+        `Guessed the length of ${inWords([...new Set(this.guessed)])}.`
+      );
     }
     // One guess and nothing else is no schedule.
     const isCounted = this.clauses.some(({ text }) => COUNT.test(text));
-    return this.tasks.length === 1 && this.timed.length + this.entries.length === 0 && !isCounted ? [] : this.tasks;
+    return this.tasks.length === 1 && this.timed.length + this.entries.length === 0 && !isCounted
+      ? []
+      : this.tasks;
   }
 
   private get entries(): Entry[] {
@@ -56,12 +61,14 @@ export class TaskReader {
     const previous = this.tasks.at(-1);
     const qualifies = /with|but|[:(]/i.test(clause.lead) || !previous?.entry?.role;
     const movesOn = THEN.test(clause.lead) || MEANWHILE.test(clause.lead) || clause.relation;
-    const adjusted = previous?.entry && qualifies && !movesOn && withStatedLength(previous.entry, name, length);
+    const adjusted =
+      previous?.entry && qualifies && !movesOn && withStatedLength(previous.entry, name, length);
     if (adjusted) {
       previous.entry = adjusted;
       return;
     }
-    const unnamed = this.choosing.category === 'workout' || COUNT.test(clause.text) ? 'Work' : 'Wait';
+    const unnamed =
+      this.choosing.category === 'workout' || COUNT.test(clause.text) ? 'Work' : 'Wait';
     this.tasks.push(ownStep(name || unnamed, length, clause));
   }
 
@@ -83,10 +90,17 @@ export class TaskReader {
     this.remarks.unrecognised.push(...naming.unrecognised.map((words) => asTyped(words, clause)));
   }
 
+  private guess(name: string, clause: Clause): void {
+    const length = guessLength(name, this.choosing.category);
+    if (length.variable) this.guessed.push(`"${name}" (${formatLength(length.durationSec)})`);
+    this.tasks.push(ownStep(name, length, clause));
+  }
+
   /** Among the user's own steps, "add the rice" is one more of them and "cake" is a slot. */
   private mayMean(entry: Entry, name: string): boolean {
     const { finder, category } = this.choosing;
-    if (entry.section === 'events') return category === 'event' && this.tasks.length === 0 && this.timed.length < 2;
+    if (entry.section === 'events')
+      return category === 'event' && this.tasks.length === 0 && this.timed.length < 2;
     if (category === 'event') return false;
     if (this.timed.length === 0 && category !== 'other') return true;
     const [opening] = finder.phrasesIn(name);
@@ -104,8 +118,13 @@ export class TaskReader {
       return namesSlot(clause.text) && (isAmongSteps || endsAgenda);
     }
     const isBesideEntries = this.entries.length > 0 && this.entries.length === this.tasks.length;
-    if (isBesideEntries) return isAction(name) && (THEN.test(clause.lead) || MEANWHILE.test(clause.lead) || clause.relation !== undefined);
-    if (this.timed.length > 0) return isActivity(name) || isAmongSteps || THEN.test(clause.lead) || COUNT.test(clause.text);
+    if (isBesideEntries)
+      return (
+        isAction(name) &&
+        (THEN.test(clause.lead) || MEANWHILE.test(clause.lead) || clause.relation !== undefined)
+      );
+    if (this.timed.length > 0)
+      return isActivity(name) || isAmongSteps || THEN.test(clause.lead) || COUNT.test(clause.text);
     const isKitchenOrLab = ['cooking', 'lab'].includes(this.choosing.category);
     return isKitchenOrLab ? isAction(name) : isActivity(name) || this.guessed.length > 1;
   }

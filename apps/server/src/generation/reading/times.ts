@@ -63,8 +63,11 @@ export function readTimes(clauses: Clause[], tasks: Task[], category: Category):
       endsPrompt && category !== 'event'
         ? undefined
         : tasks.find((other) => other.length && other.clause.text.includes(clockMark));
-    const followsSteps = clauses.slice(0, clauses.indexOf(clause)).some(({ text }) => LENGTH.test(text));
-    const kind = task && !/<(?:by|before)|\b(?:ready|done) </i.test(clause.text)
+    const followsSteps = clauses
+      .slice(0, clauses.indexOf(clause))
+      .some(({ text }) => LENGTH.test(text));
+    const kind =
+      task && !/<(?:by|before)|\b(?:ready|done) </i.test(clause.text)
         ? 'start'
         : kindOf(clause.text, category, followsSteps);
     return [{ kind, minutes: from.minutes, task, words }, ...finish];

@@ -41,8 +41,10 @@ export function takeTiming(prompt: string, finder: EntryFinder): Timing {
 function namesProgramme(prompt: string, finder: EntryFinder): boolean {
   const parts = prompt.split(/[,.:;\n]| (?:with|and|then) /);
   const timed = parts.find((part) => LENGTH.test(part)) ?? '';
-  const words = withoutMarks(timed).replace(/\b(?:long|lasting)\b/i, '') || withoutMarks(parts[0] ?? '');
+  const words =
+    withoutMarks(timed).replace(/\b(?:long|lasting)\b/i, '') || withoutMarks(parts[0] ?? '');
   const isProgramme = ({ entry, choices, words: name }: Phrase): boolean =>
-    (entry?.section === 'workouts' || entry?.section === 'events') && (!choices || !/run|swim/i.test(name));
+    (entry?.section === 'workouts' || entry?.section === 'events') &&
+    (!choices || !/run|swim/i.test(name));
   return !COUNT.test(prompt) && !/ then /.test(prompt) && finder.phrasesIn(words).some(isProgramme);
 }

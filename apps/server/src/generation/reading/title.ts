@@ -11,7 +11,8 @@ const PROPER = pattern`^${anyOf('yorkshire greek irish french thai victoria gibs
 
 /** Names a schedule after its dishes, or else after its first few steps. */
 export function titleFor(tasks: Task[], category: Category): string {
-  const dishes = category === 'cooking' ? tasks.flatMap((task) => task.entry?.title ?? dishOf(task) ?? []) : [];
+  const dishes =
+    category === 'cooking' ? tasks.flatMap((task) => task.entry?.title ?? dishOf(task) ?? []) : [];
   const telling = tasks.filter(({ name, entry }) => entry ?? !INCIDENTAL.test(name));
   const steps = (telling.length > 0 ? telling : tasks).map(({ name }) => name);
   const names = [...new Set((dishes.length > 0 ? dishes : steps).map(inSentence))];
@@ -20,5 +21,7 @@ export function titleFor(tasks: Task[], category: Category): string {
 
 /** "Roast potatoes" as it is written in the middle of a sentence. */
 export function inSentence(name: string): string {
-  return PROPER.test(name) ? name : name.replace(/^[A-Z](?=[a-z])/, (letter) => letter.toLowerCase());
+  return PROPER.test(name)
+    ? name
+    : name.replace(/^[A-Z](?=[a-z])/, (letter) => letter.toLowerCase());
 }

@@ -21,18 +21,23 @@ const LAB = anyOf(
   substrate assay elisa culture reagents? membrane protocol microscope lab xylene`
 );
 
-const WORKOUT = anyOf(`workout warm-up cool-down rounds? sets reps intervals? circuit tabata hiit emom
+const WORKOUT =
+  anyOf(`workout warm-up cool-down rounds? sets reps intervals? circuit tabata hiit emom
   amrap jog run running swim freestyle bike rowing treadmill yoga stretch(?:es|ing)? cardio gym tempo
   exercises? training boxing sparring pace pose bench`);
 
-const EVENT = anyOf(`meetup meeting conference wedding party birthday gig concert show agenda webinar
+const EVENT =
+  anyOf(`meetup meeting conference wedding party birthday gig concert show agenda webinar
   guests speakers? stand-up retro band dj florist gala rehearsal hackathon quiz`);
 
 /** On a tie, the earlier wins. */
 const SIGNS: [Category, RegExp][] = [
   ['other', HOUSE],
   ['lab', LAB],
-  ['cooking', pattern`${FOOD}|${anyOf(KITCHEN_VERBS, 'ovens? dinner brunch supper meal recipe vegan vegetarian dessert thanksgiving \\d-course')}`],
+  [
+    'cooking',
+    pattern`${FOOD}|${anyOf(KITCHEN_VERBS, 'ovens? dinner brunch supper meal recipe vegan vegetarian dessert thanksgiving \\d-course')}`,
+  ],
   ['event', pattern`${EVENT}|${EVENT_SLOT}`],
   ['workout', pattern`${WORKOUT}|${EXERCISE}`],
 ];
