@@ -45,6 +45,8 @@ export type Request = {
   tasks: Task[];
   /** Inner ones first. */
   repeats: Repeat[];
+  /** How far apart copies start. */
+  staggerSec?: number;
   equipment: Equipment[];
   times: StatedTime[];
   /** How long the whole should take. */
@@ -57,4 +59,9 @@ export function ownStep(name: string, length: StepLength, clause: Clause): Task 
 
 export function entryTask(entry: Entry, clause: Clause): Task {
   return { name: entry.title, entry, clause, track: '', after: [] };
+}
+
+/** How long the user's own steps among these take, end to end. */
+export function totalSec(tasks: Task[]): number {
+  return tasks.reduce((sum, { length }) => sum + (length?.durationSec ?? 0), 0);
 }

@@ -1,6 +1,6 @@
 import { HANDS, type OutlineStep, type OutlineUse, OVEN, usualCapacity } from '@meanwhile/core';
-import { isAction } from '../reading/actions';
 import type { Equipment, Request } from '../request';
+import { isAction } from '../words/actions';
 import { usesEquipment } from '../words/equipment-signs';
 import { anyOf } from '../words/pattern';
 

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import {
+  createStep,
   lookUp,
   type ParsedSchedule,
   repeatSteps,
@@ -7,7 +8,7 @@ import {
   type Schedule,
   type Step,
 } from '@meanwhile/core';
-import type { Repeat, Task } from '../request';
+import type { Repeat, Request, Task } from '../request';
 
 /** These go through each step one after another, even where no equipment is named. */
 const TAKE_TURNS = /^(?:batch|load|tray|pizza|loaf|room|candidate)$/;
@@ -15,14 +16,14 @@ const TAKE_TURNS = /^(?:batch|load|tray|pizza|loaf|room|candidate)$/;
 /** Writes out every repeat. `stepIds` gains the copies, so that an outer repeat takes them in. */
 export function withRepeats(
   schedule: Schedule,
-  repeats: Repeat[],
+  { repeats, staggerSec }: Request,
   stepIds: Map<Task, string[]>
 ): ParsedSchedule {
   let current = schedule;
   for (const repeat of repeats) {
     const ids = repeat.tasks.map((task) => lookUp(stepIds, task));
     const repeated = repeat.copies
-      ? copy(current, repeat, ids.flat())
+      ? copy(current, repeat, ids.flat(), staggerSec)
       : repeatSteps(current, { ...repeat, stepIds: ids.flat() }, randomUUID);
     if (!repeated.ok) return repeated;
     const known = new Set(current.steps.map(({ id }) => id));
@@ -32,16 +33,23 @@ export function withRepeats(
   return { ok: true, schedule: current };
 }
 
-function copy(schedule: Schedule, { times, unit }: Repeat, ids: string[]): ParsedSchedule {
+function copy(
+  schedule: Schedule,
+  { times, unit }: Repeat,
+  ids: string[],
+  staggerSec?: number
+): ParsedSchedule {
   const trackId = schedule.steps.find(({ id }) => ids.includes(id))?.trackId ?? '';
   const copied = repeatTrack(schedule, { trackId, times }, randomUUID);
-  if (!copied.ok || !TAKE_TURNS.test(unit)) return copied;
+  if (!copied.ok) return copied;
 
   const { tracks, steps } = copied.schedule;
   const copies = tracks
     .filter(({ id }) => id === trackId || !schedule.tracks.some((track) => track.id === id))
     .map(({ id }) => steps.filter((step) => step.trackId === id));
-  copies.slice(1).forEach((later, index) => takeTurns(copies[index] ?? [], later));
+  if (staggerSec) steps.push(stagger(copies, staggerSec, trackId));
+  else if (TAKE_TURNS.test(unit))
+    copies.forEach((later, index) => takeTurns(copies[index - 1] ?? [], later));
   return copied;
 }
 
@@ -52,4 +60,14 @@ function takeTurns(earlier: Step[], later: Step[]): void {
       step.resources.length > 0 || /\b(?:cool|rest|rise|chill)\b/i.test(step.name);
     if (fromStepId && !needsNoRoom) step.dependencies.push({ fromStepId, lagSec: 0 });
   }
+}
+
+/** A lag counts from the end of a step, so the copies count from a milestone, which is returned. */
+function stagger(copies: Step[][], staggerSec: number, trackId: string): Step {
+  const dependencies = copies[0]?.[0]?.dependencies ?? [];
+  const start = createStep({ id: randomUUID(), trackId, order: -1, name: 'Start', dependencies });
+  for (const [index, [first]] of copies.entries()) {
+    if (first) first.dependencies = [{ fromStepId: start.id, lagSec: index * staggerSec }];
+  }
+  return start;
 }

@@ -1,9 +1,32 @@
 import { lookUp, MINUTE_SEC, planSchedule, type Schedule, timesByStepId } from '@meanwhile/core';
-import type { Remarks } from '../request';
+import { stepsNamed } from '../choosing/adjust-entry';
+import type { Remarks, Request, StatedTime } from '../request';
 import { minutesUntil, timeOfDay } from '../time-of-day';
+import { countShared, stemsOf } from '../words/words';
+import { keyOf } from './task-steps';
 
 /** A step that is to start at a time of day. */
 export type Appointment = { stepId: string; minutes: number };
+
+export function anchoringTime({ times, category }: Request): StatedTime | undefined {
+  const start = times.find(({ kind }) => kind === 'start');
+  const finish = times.findLast(({ kind }) => kind === 'finish');
+  return category === 'cooking' && !start?.task ? (finish ?? start) : (start ?? finish);
+}
+
+/** The step that a start time is the time of: "guests arrive at 7" comes after the setting up. */
+export function keyAt(stated: StatedTime, request: Request): string | undefined {
+  const { kind, task, words } = stated;
+  const [first] = request.tasks;
+  if (kind === 'finish' || !first) return undefined;
+  if (task) return keyOf(task, request);
+  if (!first.entry) return stated === request.times[0] ? keyOf(first, request) : undefined;
+  const { title, otherNames } = first.entry;
+  const namesTheWhole = countShared(stemsOf(words), stemsOf([title, ...otherNames].join(' '))) > 0;
+  const [step] = namesTheWhole ? [] : stepsNamed(first.entry, words);
+  const stepId = step?.id ?? first.entry.opensWith;
+  return stepId && keyOf(first, request, stepId);
+}
 
 /** Holds each later appointment back, with a lag, to its time after the first. */
 export function keepAppointments(

@@ -2,6 +2,7 @@ import {
   capitalised,
   cutAtWord,
   FIRST_TRACK,
+  HANDS,
   LIMITS,
   lookUp,
   type OutlineLink,
@@ -29,7 +30,7 @@ export function stepsByTask(request: Request): Map<Task, OutlineStep[]> {
         .map(({ key }): OutlineLink => ({
           key,
           lagSec: task.clause.relation?.lagSec,
-          ...waitOf(task),
+          ...waitOf(task, request),
         }));
       return [
         task,
@@ -74,6 +75,12 @@ function trackOf(task: Task, { tasks, repeats }: Request): string {
   return tasks.every(({ track }) => track === task.track) ? FIRST_TRACK : task.track;
 }
 
-function waitOf({ clause }: Task): Pick<OutlineLink, 'maxWaitSec'> {
-  return /\b(?:immediately|straight away|right away)\b/i.test(clause.text) ? { maxWaitSec: 0 } : {};
+/** A sample that waited for free hands would be treated for longer than the others. */
+function waitOf(
+  { clause, after }: Task,
+  { category, equipment }: Request
+): Pick<OutlineLink, 'maxWaitSec'> {
+  const sharesHands = category === 'lab' && equipment.some(({ name }) => name === HANDS);
+  const isUrgent = /\b(?:immediately|straight away|right away)\b/i.test(clause.text);
+  return after.length === 1 && (isUrgent || sharesHands) ? { maxWaitSec: 0 } : {};
 }

@@ -6,7 +6,7 @@ import { countShared, stemsOf } from '../words/words';
 /** The steps whose names have most of these words. */
 export function stepsNamed({ steps }: Entry, words: string): EntryStep[] {
   const wanted = stemsOf(words);
-  const scores = steps.map(({ id, name }) => countShared(wanted, stemsOf(`${id} ${name}`)));
+  const scores = steps.map(({ id, name, uses }) => countShared(wanted, stemsOf([id, name, ...uses].join(' '))));
   const best = Math.max(...scores, Math.ceil(wanted.length / 2), 1);
   return steps.filter((_step, index) => scores[index] === best);
 }
@@ -17,7 +17,7 @@ export function withStatedLength(
   name: string,
   length: StepLength
 ): Entry | undefined {
-  const named = stepsNamed(entry, name);
+  const named = stepsNamed(entry, name.replace(/ (?:at|in|on|instead) .*/, ''));
   const longestSec = Math.max(...named.map(lengthSec));
   const meant = named.filter((step) => lengthSec(step) === longestSec);
   if (meant.length === 0) return undefined;

@@ -44,19 +44,29 @@ export function createEntryFinder(entries: Entry[]): EntryFinder {
     return undefined;
   }
 
-  /** The entries whose names end in a word: those with most such names first. */
+  /** The entries whose names end in a word: its roast, then those with most such names. */
   function endingIn(word: string): Entry[] {
     const wanted = stem(word.toLowerCase().replace(/^veg.*/, 'vegetable'));
     const score = (entry: Entry): number =>
       (nameWords.get(entry) ?? []).filter((name) => stem(name.at(-1) ?? '') === wanted).length;
-    return entries.filter((entry) => score(entry) > 0).sort((a, b) => score(b) - score(a));
+    const namesakes = entries
+      .filter((entry) => score(entry) > 0)
+      .sort((a, b) => score(b) - score(a));
+    return [findByName(`roast ${word}`) ?? [], namesakes].flat();
+  }
+
+  /** "Transfect" is short for "transfect cells". */
+  function doneToCells(verb: string): Entry[] {
+    const isShortFor = (name: string[]): boolean =>
+      name[0] === verb.toLowerCase() && name.at(-1) === 'cell';
+    return entries.filter((entry) => nameWords.get(entry)?.some(isShortFor));
   }
 
   function phrasesIn(text: string): Phrase[] {
     const words = text.split(/[\s()]+/).filter((word) => /[\p{L}\d]/u.test(word));
     const phrases: Phrase[] = [];
     while (words[0]) {
-      const choices = LOOSE_NAME.test(words[0]) ? endingIn(words[0]) : [];
+      const choices = LOOSE_NAME.test(words[0]) ? endingIn(words[0]) : doneToCells(words[0]);
       const phrase = longestName(words) ?? { words: words[0], entry: choices[0], choices };
       phrases.push(phrase);
       words.splice(0, phrase.words.split(' ').length);

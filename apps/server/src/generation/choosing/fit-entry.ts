@@ -8,19 +8,19 @@ const MOST_ROUNDS = 24;
 
 /** Fits a workout or an event to a length: by its rounds where it has any, then by its other steps. */
 export function fitEntry(entry: Entry, wantedSec: number): Entry {
-  const missSec = (option: Entry): number => Math.abs(runningSec(option) - wantedSec);
-  const options =
-    entry.repeat.length === 0
-      ? [entry]
-      : Array.from({ length: MOST_ROUNDS }, (_, index) => withRounds(entry, index + 1));
-  const misses = options.map(missSec);
-  const nearest = options[misses.indexOf(Math.min(...misses))] ?? entry;
-
+  const nearest = entry.repeat.length > 0 ? withRounds(entry, roundsIn(entry, wantedSec)) : entry;
   const repeatedSec = runningSec(scaled(nearest, 0));
   const factor = (wantedSec - repeatedSec) / (runningSec(nearest) - repeatedSec);
   if (!(factor > 0 && factor < Infinity)) return nearest;
   const rounded = scaled(nearest, factor);
   return withLastStepLonger(rounded, wantedSec - runningSec(rounded));
+}
+
+function roundsIn(entry: Entry, wantedSec: number): number {
+  const withOneSec = runningSec(withRounds(entry, 1));
+  const roundSec = runningSec(withRounds(entry, 2)) - withOneSec;
+  const moreRounds = Math.round((wantedSec - withOneSec) / roundSec);
+  return Math.min(Math.max(moreRounds + 1, 1), MOST_ROUNDS);
 }
 
 /** From the step that it opens with: setting up for a two-hour party comes on top. */
@@ -49,6 +49,9 @@ function withLastStepLonger(entry: Entry, extraSec: number): Entry {
   if (!last || lengthSec(last) + extraSec <= 0) return entry;
   return {
     ...entry,
-    steps: entry.steps.with(-1, { ...last, length: `${lengthSec(last) + extraSec} s` }),
+    steps: entry.steps.with(entry.steps.length - 1, {
+      ...last,
+      length: `${lengthSec(last) + extraSec} s`,
+    }),
   };
 }

@@ -3,7 +3,7 @@ import type { Entry } from '../../catalog/entry';
 import { SECTION_TRAITS } from '../../catalog/sections';
 import type { Remarks } from '../request';
 import { anyOf, pattern } from '../words/pattern';
-import { LOOSE_VERB, MEAL } from '../words/vocabulary';
+import { CUISINE, LOOSE_VERB, MEAL } from '../words/vocabulary';
 import { stemsOf } from '../words/words';
 import type { EntryFinder, Phrase } from './entry-finder';
 import { suits } from './suits';
@@ -17,9 +17,9 @@ export type Naming = Remarks & { entries: Entry[] };
 const SEPARATOR = pattern`^${anyOf('and with plus on for of from to in or over using')}$`;
 
 /** Beside a name, these say nothing more about what is wanted. */
-const IDLE = pattern`${LOOSE_VERB}|${MEAL}|${anyOf(`bake baking hosting throwing running organi[sz]e set
+const IDLE = pattern`${LOOSE_VERB}|${MEAL}|${CUISINE}|${anyOf(`bake baking hosting throwing running organi[sz]e set
   start starting sides? dessert starter mains? course batch loaf loaves dozen products? samples?
-  agenda order eat eating arrives? arriving coming finish(?:ed|ing)? sit down`)}`;
+  agenda order eat eating arrives? arriving coming finish(?:ed|ing)? sit down healthy light cheap romantic food kick-off`)}`;
 
 export function nameEntries(text: string, choosing: Choosing, earlier: Entry[]): Naming {
   const naming: Naming = { entries: [], assumptions: [], unrecognised: [] };

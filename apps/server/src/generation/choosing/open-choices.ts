@@ -1,9 +1,10 @@
-import type { Category } from '@meanwhile/core';
+import { type Category, HOUR_SEC } from '@meanwhile/core';
 import type { Entry } from '../../catalog/entry';
 import { LENGTH } from '../marks/marks';
 import { anyOf, everywhere, pattern } from '../words/pattern';
-import { MEAL } from '../words/vocabulary';
+import { CUISINE, MEAL } from '../words/vocabulary';
 import { countShared, wordsOf } from '../words/words';
+import { lengthSec } from './adjust-entry';
 import type { Choosing } from './named-entries';
 import { suits } from './suits';
 
@@ -94,16 +95,17 @@ function mealRoles(prompt: string, named: Entry[]): Role[] {
   if (FEAST.test(prompt) && named.every(({ role }) => role === 'main')) {
     return ['main', 'side', 'side', 'side', 'sauce'];
   }
-  if (named.length > 0 || !MEAL.test(prompt)) return [];
+  if (named.length > 0 || !(MEAL.test(prompt) || CUISINE.test(prompt))) return [];
   return /breakfast|brunch/i.test(prompt) ? ['breakfast', 'drink'] : ['main', 'side'];
 }
 
-/** Higher for a dish that goes with the main, matches the occasion and adds variety. */
+/** Higher for a dish that goes with the main, or else matches the occasion and is quick. */
 function fit(entry: Entry, menu: Entry[], themes: string[]): number {
   const partners = menu.flatMap(({ goesWith }) => goesWith);
   const partnership = partners.includes(entry.id) ? 30 - partners.indexOf(entry.id) : 0;
   const sharedTags = countShared(entry.tags, menu[0]?.tags ?? ['weeknight', 'quick']);
   const isRepetitive = entry.kind !== 'vegetable' && menu.some(({ kind }) => kind === entry.kind);
-  const themeFit = partnership > 0 ? 0 : 5 * countShared(entry.tags, themes) + sharedTags;
-  return partnership + themeFit - (isRepetitive ? 20 : 0);
+  const themeFit = 5 * countShared(entry.tags, themes) + sharedTags;
+  const hours = entry.steps.reduce((sum, step) => sum + lengthSec(step), 0) / HOUR_SEC;
+  return (partnership || themeFit - hours) - (isRepetitive ? 20 : 0);
 }

@@ -7,8 +7,8 @@ import { stemsOf } from '../words/words';
 import { type Clause, FULL_STOP, withoutClauses } from './clause';
 import { stepName } from './step-name';
 
-const FOR_EACH = pattern`(${LENGTH}) (?:(?:for |on )?each|apiece|per)(?: of| exercise| move| station| room)?\b(?! side| leg| arm)|\beach (?:takes? )?(${LENGTH})`;
-const BOUNDARY = pattern`^${anyOf('ends? ending finish(?:es|ed)? done close home carriages leave bed')}$`;
+const FOR_EACH = pattern`(${LENGTH}) (?:(?:for |on )?each|apiece|per)(?: of| exercise| move| station| room)?\b(?! side| leg| arm)|(?:^\w+ )?\beach (?:\w+ )?(?:takes? )?(${LENGTH})`;
+const BOUNDARY = pattern`^${anyOf('ends? ending finish(?:es|ed)? done close home curfew leave bed')}$`;
 
 /** Gives clauses the lengths that they only imply. */
 export function withImpliedLengths(clauses: Clause[]): Clause[] {
@@ -49,7 +49,8 @@ function isBare(clause?: Clause): boolean {
 }
 
 function eachThing(clause: Clause, length: string): Clause[] {
-  return clause.text.split(' and ').map((thing, index) => ({
+  const things = clause.text.split(' and ').filter((thing) => thing.trim());
+  return things.map((thing, index) => ({
     ...clause,
     lead: index === 0 ? clause.lead : ',',
     text: `${thing} ${length}`,
@@ -98,5 +99,5 @@ function fromAgenda(clauses: Clause[]): Clause[] {
 
 export function namesSlot(text: string): boolean {
   const name = stepName(text);
-  return stemsOf(name).length > 0 && !BOUNDARY.test(name);
+  return (stemsOf(name).length > 0 || name === 'Guests') && !BOUNDARY.test(name);
 }

@@ -10,10 +10,14 @@ const KEYWORD = pattern`(?<!at )(?:${DURING}|${AFTER}|\bbefore\b)(?! each| every
 
 const RELATED = pattern`^(?<main>.*?)(?:^| )(?:and |only |starts? )*(?<keyword>${KEYWORD}) (?<other>.+)$`;
 
+const OPENING = pattern`^(?:and )?${KEYWORD} (?:.* )?`;
+const STATE = pattern`\w+ing|${LENGTH}|${anyOf('done ready over oven hot cool risen')}`;
+const PREPOSITION = anyOf('in on at with for and to of into');
+
 /** The missing comma of "while it bakes make the salad". */
-const MISSING_COMMA = pattern`(?<=^(?:and )?${KEYWORD} \S.*[ ]
-  (?:\w+(?:ing|ed)|${VERB}|(?<!the )\w+s|${anyOf('done ready on in out up over oven hot risen')}|${LENGTH}))
-  [ ](?=(?:${VERB}|i|we|do|start)\b.)`;
+const MISSING_COMMA = pattern`
+  (?<=${OPENING}(?:\w+ed|${VERB}|(?<!the )\w+s|${anyOf('on in out up')})) (?=(?:${VERB}|i|we|do|start)\b.)
+  |(?<=${OPENING}${STATE}) (?=(?:${VERB}|i|we)\b.|(?!${PREPOSITION})\w+ (?:the|a|some) )`;
 
 /** "10 min after the cake comes out" is a wait, and not how long anything takes. */
 const LAG = pattern`^(?:start(?:ing)? )?${LENGTH}$`;

@@ -12,22 +12,25 @@ const AROUND_LENGTHS: Rewrite[] = [
   [pattern`(?<=${LENGTH}) (?:each(?! side| leg| arm| way)|long(?! \w)|apiece)\b`, ''],
   [pattern`(?<=${LENGTH} )on(?! \w)`, 'work'],
   [pattern`(?<=${LENGTH} )off(?! \w)`, 'rest'],
+  [pattern`\ba (?=${LENGTH}$)`, ''],
   [AT_ONCE, ''],
 ];
 
 const OPENING =
   anyOf(`i'll i'd i'm i've we'll we're let's i we you please and also plus so first(?=-(?:i|we|do|a)\\b) now
-  just a an the some my our of for with to it it's each will should must can gotta
+  just an the some my our of for with to it it's each will should must can gotta
   (?:need|needs|have|has|want|like|going|got)-to needs? wants? do does doing gets is are
   (?:start|starting|begin|finish|finishing|end|ending)(?:-off)?-(?:with|by) there's there-is
   alternate(?:-between)? alternating(?:-between)? repeat`);
 
-const CLOSING = anyOf(`for of and at with each is are a an the to first too as-well total please
+const CLOSING =
+  anyOf(`for of and at with each is are (?:with|for|and)-a an the to first too as-well total please
   thanks in-total starts? starting begins? which that afterwards at-the-end to-finish to-start ready`);
 
 const ENDS: Rewrite[] = [
+  [/^(break|gap|rest)s$/i, '$1'],
   [pattern`^first (?=${VERB})(?!coat|rise|proof|wash$)`, ''],
-  [pattern`^(?:(?:${OPENING}|[-/=])(?: |$))+`, ''],
+  [pattern`^(?:(?:${OPENING}|a(?= )|[-/=])(?: |$))+`, ''],
   [pattern`(?:(?:^| )(?:${CLOSING}|[-/=]))+$`, ''],
 ];
 

@@ -31,6 +31,9 @@ const FORMS = [
   pattern`${WORD_START}(?:from ${LOOSE}${TO}${LOOSE}|(?:at )?(?:${LOOSE}${TO}${PLAIN}|${PLAIN}${TO}${LOOSE}))`,
   pattern`${WORD_START}(?:(?:at|by|for|from|before|${UNTIL}) )?(?:about |around )?${PLAIN}`,
   pattern`${WORD_START}(?:${NO_SETTING}at|by|before|around|${UNTIL}|(?<=ready )for) (?:about |around )?${LOOSE}`,
+  // Once one time has been given, an agenda's others need less to go on.
+  pattern`(?<=>[^]*\b(?:curfew|ends?|finish|close) )${LOOSE}`,
+  pattern`(?<=>[^]*[,\n] ?)${LOOSE}${TO}${LOOSE}`,
 ];
 
 const SPOKEN: Rewrite[] = [
@@ -40,7 +43,10 @@ const SPOKEN: Rewrite[] = [
   [/(?<=\d|[ap]m)[- ]?ish\b/i, ''],
   [/(?<=\d) in the morning\b/i, 'am'],
   [/(?<=\d) in the (?:afternoon|evening)\b/i, 'pm'],
-  [/(?<=^|\n|\b(?:at|by) )([01]?\d|2[0-3])\.([0-5][05])\b(?! ?(?:h|min|%))/i, '$1:$2'],
+  [
+    /(?<=^|\n|\b(?:at|by|for|arrive|starts?|ready) )([01]?\d|2[0-3])\.([0-5][05])\b(?! ?(?:h|min|%))/i,
+    '$1:$2',
+  ],
 ];
 
 /** Marks times of day, each with the word that leads into it: "<by_6:30pm>", "<from_2_to_4>". */

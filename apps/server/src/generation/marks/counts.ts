@@ -1,7 +1,7 @@
 import { readDuration } from '@meanwhile/core';
 import { anyOf, everywhere, pattern } from '../words/pattern';
 import { singular } from '../words/words';
-import { LENGTH, mark, markAll, unmark, WORD_START } from './marks';
+import { COUNT, LENGTH, mark, markAll, unmark, WORD_START } from './marks';
 
 export type Count = {
   times: number;
@@ -29,7 +29,7 @@ const NO_MEASURE = pattern`(?!1 ?x|\d+ ?x ${anyOf('g pbs tbs tae tbe buffer obje
 
 const FORMS = [
   pattern`${WORD_START}${REPEAT} ${TIMES}`,
-  pattern`${WORD_START}(?:for )?(?:each of )?(?:the |my )?\d+ (?:[a-z]+ )?${COPIES}(?: of)?`,
+  pattern`${WORD_START}(?:for )?(?:each of )?(?:the |my )?\d+ (?:[a-z]+ (?!blots|gels|cultures))?${COPIES}(?: of)?`,
   pattern`${WORD_START}(?:for )?${NO_MEASURE}${TIMES}(?: through| total| each(?! \w))?(?: of\b)?`,
 ];
 
@@ -38,7 +38,8 @@ const NOUNS = /(?:[a-z]+ )?(?:[a-z]+[^s\W]s|people)\b/;
 /** "3 talks of 20 min", "3 talks, 20 min each", "three 20-minute talks". */
 const COUNTED_NOUNS = [
   pattern`${WORD_START}(?<times>\d+) (?<nouns>${NOUNS}),? (?:of|x|each(?: of| for| gets?)?) (?<length>${LENGTH})(?: each)?`,
-  pattern`${WORD_START}(?<times>\d+) (?<nouns>${NOUNS}),? (?:\( |at |for |get )?(?<length>${LENGTH}) (?:each|per \w+)(?: \))?`,
+  pattern`${WORD_START}(?<times>\d+) (?<nouns>${NOUNS}(?: of [a-z]+)?),? (?:\( |at |for |get )?(?<length>${LENGTH}) (?:each|per \w+)(?: \))?`,
+  pattern`${WORD_START}(?<times>\d+) (?<nouns>(?:[a-z]+ )?${NOUNS}),? (?<length>${LENGTH}) apart`,
   pattern`${WORD_START}(?<times>\d+) (?<length>${LENGTH}) (?<nouns>${NOUNS})`,
 ];
 
@@ -58,7 +59,7 @@ export function markCountedNouns(text: string): string {
     (result, form) =>
       result.replace(everywhere(form), (words) => {
         const { times, length, nouns = '' } = form.exec(words)?.groups ?? {};
-        return `${mark('count', `${times} x`)} ${length} ${singular(nouns)}`;
+        return `${mark('count', `${times} x`)} ${length} ${nouns.split(' of ').map(singular).join(' of ')}`;
       }),
     text
   );
@@ -77,6 +78,10 @@ export function readCountMark(countMark: string): Count {
     copies: things !== undefined,
     points: direction(words),
   };
+}
+
+export function countsCopies(text: string): boolean {
+  return readCountMark(COUNT.exec(text)?.[0] ?? '').copies;
 }
 
 function direction(words: string): Count['points'] {

@@ -5,6 +5,7 @@ import { CLAUSE_END, LENGTH, mark, markAll, unmark } from './marks';
 const FOR_LENGTH = /\{for_[^}]*\}/;
 
 const EVERY_FOR = pattern`\bevery (${LENGTH})([^,.{\n]*),? (${FOR_LENGTH})`;
+const LATER = pattern`(${LENGTH}) later\b`;
 const ASIDES = pattern`(?<=\b(?:every|(?:the|at) (?:last|first)) )${LENGTH}`;
 
 const SPANS = [
@@ -23,7 +24,7 @@ export function markSpans(text: string): string {
       return `${mark('count', `${times} x`)} ${each}${between}`;
     }
   );
-  return markAll(counted, 'count', SPANS).replace(everywhere(ASIDES), unmark);
+  return markAll(counted, 'count', SPANS).replace(everywhere(LATER), 'wait $1, then').replace(everywhere(ASIDES), unmark);
 }
 
 function seconds(lengthMark: string): number {

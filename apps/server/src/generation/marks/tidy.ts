@@ -22,11 +22,12 @@ const ABBREVIATIONS: Rewrite[] = [
   [/\b([a-z])\. (?=coli|aureus|cerevisiae|subtilis|elegans)/i, '$1.'],
   [/\b(tbsp|tsp|oz|lbs?|dr|mrs?|vs|e\.?g)\.(?= )/i, '$1'],
   [/\bw\/o\b/i, 'without '],
-  [/\bw\//i, 'with '],
+  [/\bw\/|(?<=[a-z] )w /i, 'with '],
   [/\bb\/w\b|\bbtwn?\b|\binbetween\b/i, 'between'],
   [/\bq ?(?:&|and) ?a\b/i, 'Q&A'],
   [/ [&+] | '?n'? /, ' and '],
   [/@/, ' at '],
+  [/\bppl\b/i, 'people'],
   [/\b(?:12 )?(?:noon|midday)\b/i, '12pm'],
   [/\bmidnight\b/i, '12am'],
   [/\btwice\b(?!-)/i, '2 times'],
@@ -35,7 +36,7 @@ const ABBREVIATIONS: Rewrite[] = [
 const SPACING: Rewrite[] = [
   [/(?<=\d)x(?=\d)/i, ' x '],
   [/[;|]/, '; '],
-  [/(?<=^[^\d,:\n-]+) - (?=[a-z]|\d+ (?:x|rounds|sets))/im, ': '],
+  [/(?<=^[^\d,:\n-]+(?:at \d[\d:]* ?(?:[ap]m)?)?) - (?=[a-z]|\d+ (?:x|rounds|sets))/i, ': '],
   [/(?<!\d)([,:])|([,:])(?!\d)/, '$1$2 '],
   [/(?<=[a-z])\/(?=\d)/i, ' / '],
   [/[()]/, ' $& '],
@@ -54,7 +55,8 @@ const NUMBER_IN_WORDS = pattern`
 /** One spelling for each thing that people type in several ways. Lines are kept. */
 export function tidy(prompt: string): string {
   const rules = [...CHARACTERS, ...LIST_MARKERS, ...ABBREVIATIONS, ...SPACING];
-  return inFigures(rewrite(cleanText(prompt), rules)).trim();
+  const isShouted = !/[a-z]/.test(prompt);
+  return inFigures(rewrite(cleanText(isShouted ? prompt.toLowerCase() : prompt), rules)).trim();
 }
 
 function inFigures(text: string): string {

@@ -22,7 +22,7 @@ const OTHER_NAMES: [RegExp, string][] = [
 
 const HAVE = pattern`(?:${anyOf(`i've we've i we there's there is are have has got only just with using use
   share sharing on in and but all`)} )`;
-const OPENING = pattern`(?:${HAVE}+|(?<=^|[,.;:(\n] ?))`;
+const OPENING = pattern`(?:${HAVE}+|(?<=^|[,.;:(\n] ?|${NAME} ))`;
 const CLOSING = pattern`(?: only| available| free| to share)?(?:${CLAUSE_END}|(?= (?:and|so|but|for|with|at|\d)))`;
 const AT_A_TIME = / (?:at a time|at once)/;
 

@@ -1,17 +1,20 @@
 import type { Choosing } from '../choosing/named-entries';
 import { type Clause, NEW_SENTENCE, THEN } from '../clauses/clause';
 import { stepName } from '../clauses/step-name';
+import { countsCopies } from '../marks/counts';
 import { lengthIn } from '../marks/lengths';
 import { CLOCK, COUNT, LENGTH } from '../marks/marks';
+import { isAction } from '../words/actions';
 import { everywhere, pattern } from '../words/pattern';
 import { VERB } from '../words/vocabulary';
 import { singular } from '../words/words';
-import { isAction } from './actions';
 
 type Headed = { title?: string; wantedSec?: number; clauses: Clause[] };
 
 /** "Sam mows the lawn", "my partner does the dishes", "I vacuum". */
 const PERSON = /^(?!it |that )((?:my )?[a-z]+)('ll| will)? ([a-z]+) /i;
+
+const EVERYONE = /^(?:we|they|both|everyone)\b/i;
 
 /** Finds the prompt's title, and notes in each clause the heading or person that it stands under. */
 export function readHeadings(clauses: Clause[], choosing: Choosing): Headed {
@@ -41,7 +44,8 @@ function isTitle(first: Clause, rest: Clause[], { finder, category }: Choosing):
   }
   const standsApart = NEW_SENTENCE.test(lead) || (lead === ',' && category !== 'cooking');
   const isStep = LENGTH.test(first.text) || isAction(stepName(first.text)) || THEN.test(lead);
-  return spellsOutSteps && standsApart && !isStep;
+  const namesCopies = countsCopies(first.text) && !LENGTH.test(first.text);
+  return spellsOutSteps && (namesCopies || (standsApart && !isStep));
 }
 
 /** The named clauses that introduce steps with a colon or a bracket. */
@@ -71,7 +75,7 @@ function withOwners(clauses: Clause[]): Clause[] {
       owner = stepName(clause.text);
       return onlyFigures(clause);
     }
-    if (hasPeople) owner = personIn(clause) ?? owner;
+    if (hasPeople) owner = EVERYONE.test(clause.text) ? undefined : (personIn(clause) ?? owner);
     return { ...clause, owner };
   });
 }

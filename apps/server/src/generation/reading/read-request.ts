@@ -1,93 +1,80 @@
-import { type Category, MINUTE_SEC } from '@meanwhile/core';
-import { SECTION_TRAITS } from '../../catalog/sections';
 import type { EntryFinder } from '../choosing/entry-finder';
 import type { Choosing } from '../choosing/named-entries';
 import { chooseDishes, type OpenChoice, takeOpenChoices } from '../choosing/open-choices';
 import { takeWishes } from '../choosing/wishes';
+import { MEANWHILE } from '../clauses/clause';
 import { withImpliedLengths } from '../clauses/implied-lengths';
 import { splitClauses } from '../clauses/split-clauses';
+import { withWarmUpFirst } from '../clauses/warm-up';
 import { markFigures } from '../marks/mark-figures';
 import { CLOCK } from '../marks/marks';
 import { tidy } from '../marks/tidy';
-import { entryTask, type Remarks, type Request, type StatedTime, type Task } from '../request';
-import { minutesUntil } from '../time-of-day';
-import { guessCategory } from '../words/category';
+import { linkTasks } from '../ordering/link-tasks';
+import { innerFirst } from '../ordering/nesting';
+import { readRepeats } from '../ordering/repeats';
+import { placeRestsBetween } from '../ordering/rests-between';
+import { Wording } from '../ordering/wording';
+import { entryTask, type Remarks, type Request, type Task } from '../request';
 import { MEAL } from '../words/vocabulary';
 import { inWords } from '../words/words';
 import { takeEquipment } from './equipment';
+import { fillTime, ownUpToGuesses } from './fill-time';
 import { readHeadings } from './headings';
-import { linkTasks } from './link-tasks';
-import { readRepeats } from './repeats';
-import { isInside, placeRestsBetween } from './rests-between';
+import { readSubject } from './subject';
 import { tailorEntries } from './tailor-entries';
 import { TaskReader } from './tasks';
-import { readTimes, settleClocks } from './times';
+import { readTimes, secondsBetween, settleClocks } from './times';
 import { takeTiming } from './timing';
 import { inSentence, titleFor } from './title';
-import { Wording } from './wording';
 
 /** Reads a prompt. What it assumes or can't place on the way goes into `remarks`. */
 export function readRequest(prompt: string, finder: EntryFinder, remarks: Remarks): Request {
   const text = tidy(prompt);
-  const category = categoryOf(text, finder);
+  const subject = readSubject(text, finder);
+  const { category } = subject;
 
   // What is said of the whole is taken out first, which leaves a list of things to do.
   const { equipment, rest: unequipped } = takeEquipment(text, category);
-  const marked = settleClocks(markFigures(unequipped, category), category, remarks);
-  const { together, wantedSec, rest: untimed } = takeTiming(marked, finder);
+  const marked = settleClocks(markFigures(unequipped, category), subject, remarks);
+  const { together, wantedSec, staggerSec, rest: untimed } = takeTiming(marked, finder);
   const { wishes, rest: unwished } = takeWishes(untimed);
-  const { choices, rest } = takeOpenChoices(unwished, category);
+  const { choices, rest: list } = takeOpenChoices(unwished, category);
   const choosing = { finder, wishes, category };
 
-  const written = withImpliedLengths(splitClauses(rest));
-  const { title, clauses, wantedSec: titledSec } = readHeadings(written, choosing);
+  const written = withImpliedLengths(splitClauses(list));
+  const headed = readHeadings(written, choosing);
+  const clauses = category === 'workout' ? withWarmUpFirst(headed.clauses) : headed.clauses;
   const named = new TaskReader(clauses, choosing, remarks).read();
   const listed = [...named, ...chosenTasks(text, named, choices, choosing, remarks)];
+
   const repeats = readRepeats(new Wording(clauses, listed), category);
   const tasks = placeRestsBetween(listed, repeats);
-
   const wording = new Wording(clauses, tasks);
-  const isMeal = MEAL.test(text) || CLOCK.test(marked);
-  const isShared =
-    repeats.length === 0 &&
-    equipment.some(({ units, holds = 1 }) => units * holds > 1 || category === 'cooking');
-  linkTasks(wording, { category, together, isMeal, isShared });
+  const hasRoomToShare = equipment.some(({ units, holds = 1 }) => units * holds > 1);
+  linkTasks(wording, {
+    category,
+    together,
+    isMeal: MEAL.test(text) || CLOCK.test(marked),
+    isShared:
+      repeats.length === 0 && (category === 'cooking' ? equipment.length > 0 : hasRoomToShare),
+  });
 
   const times = readTimes(written, tasks, category);
-  const depthOf = (repeat: (typeof repeats)[number]): number =>
-    repeats.filter((other) => isInside(repeat, other, repeats)).length;
   const request: Request = {
-    title: title ?? titleFor(tasks, category),
+    title: headed.title ?? titleFor(tasks, category),
     category,
-    together: together || (category === 'cooking' && listsDishes(tasks, text)),
+    together: together || (category === 'cooking' && listsDishes(tasks, list)),
     tasks,
-    repeats: repeats.toSorted((a, b) => depthOf(b) - depthOf(a)),
+    repeats: innerFirst(repeats),
+    staggerSec,
     equipment,
     times,
-    wantedSec: wantedSec ?? titledSec ?? secondsBetween(times),
+    wantedSec: wantedSec ?? headed.wantedSec ?? secondsBetween(times),
   };
   tailorEntries(request, wording, wishes, remarks);
+  fillTime(request);
+  ownUpToGuesses(tasks, remarks);
   return request;
-}
-
-function categoryOf(text: string, finder: EntryFinder): Category {
-  const entries = text
-    .split(/[,.:;\n]/)
-    .flatMap((part) => finder.phrasesIn(part))
-    .flatMap(({ entry, choices }) => (entry && !choices ? entry : []));
-  const [first] = entries;
-  // A party with pizza is a party, but a dinner party with pizza is a meal.
-  if (
-    first?.section === 'events' &&
-    first.kind === 'party' &&
-    !MEAL.test(first.title) &&
-    !/\b(?:bake|make|cook)/i.test(text)
-  )
-    return 'event';
-  return guessCategory(
-    text,
-    entries.map(({ section }) => SECTION_TRAITS[section].category)
-  );
 }
 
 function chosenTasks(
@@ -99,12 +86,11 @@ function chosenTasks(
 ): Task[] {
   const hasOwnSteps = tasks.some(({ length }) => length);
   if (choosing.category !== 'cooking' || (hasOwnSteps && choices.length === 0)) return [];
-  const dishes = chooseDishes(
-    text,
-    tasks.flatMap(({ entry }) => entry ?? []),
-    choices,
-    choosing
-  );
+  const named = tasks.flatMap(({ entry }) => entry ?? []);
+  const asksUsToChoose = choices.length + choosing.wishes.diets.length > 0;
+  // "Moussaka for dinner" asks for a dish that we lack, and not for any dinner at all.
+  if (named.length === 0 && remarks.unrecognised.some((words) => !MEAL.test(words)) && !asksUsToChoose) return [];
+  const dishes = chooseDishes(text, named, choices, choosing);
   if (dishes.length > 0)
     remarks.assumptions.push(`Chose ${inWords(dishes.map(({ title }) => inSentence(title)))}.`);
   return dishes.map((dish) => entryTask(dish, { lead: 'and', text: '' }));
@@ -113,13 +99,5 @@ function chosenTasks(
 /** Dishes that are merely listed finish together. Where the user says "meanwhile", that holds. */
 function listsDishes(tasks: Task[], text: string): boolean {
   const strands = new Set(tasks.map(({ track }) => track)).size;
-  return (
-    tasks.some(({ entry }) => entry) || (strands > 1 && !/while|same time|meantime/i.test(text))
-  );
-}
-
-function secondsBetween(times: StatedTime[]): number | undefined {
-  const start = times.find(({ kind }) => kind === 'start');
-  const finish = times.findLast(({ kind }) => kind === 'finish');
-  return start && finish && minutesUntil(start.minutes, finish.minutes) * MINUTE_SEC;
+  return tasks.some(({ entry }) => entry) || (strands > 1 && !MEANWHILE.test(text));
 }

@@ -7,9 +7,9 @@ import { clashes } from '../choosing/suits';
 import type { Wishes } from '../choosing/wishes';
 import { type Count, readCountMark } from '../marks/counts';
 import { COUNT } from '../marks/marks';
+import type { Wording } from '../ordering/wording';
 import type { Remarks, Request, Task } from '../request';
 import { inWords } from '../words/words';
-import type { Wording } from './wording';
 
 /** Adapts the catalogue's entries to what the prompt asks, and owns up where they can't be. */
 export function tailorEntries(
@@ -37,7 +37,9 @@ export function tailorEntries(
   if (
     wishes.diners &&
     request.tasks.some(
-      ({ entry }) => entry?.role && Number.parseInt(entry.makes ?? '', 10) !== wishes.diners
+      ({ entry }) =>
+        ['main', 'side'].includes(entry?.role ?? '') &&
+        Number.parseInt(entry?.makes ?? '', 10) !== wishes.diners
     )
   ) {
     remarks.assumptions.push(

@@ -1,4 +1,3 @@
-import { formatLength } from '@meanwhile/core';
 import type { Entry } from '../../catalog/entry';
 import { SECTION_TRAITS } from '../../catalog/sections';
 import { withStatedLength } from '../choosing/adjust-entry';
@@ -6,24 +5,25 @@ import { type Choosing, nameEntries } from '../choosing/named-entries';
 import { type Clause, MEANWHILE, THEN } from '../clauses/clause';
 import { namesSlot } from '../clauses/implied-lengths';
 import { stepName } from '../clauses/step-name';
+import { countsCopies } from '../marks/counts';
 import { lengthIn } from '../marks/lengths';
 import { CLOCK, COUNT, LENGTH } from '../marks/marks';
 import { entryTask, ownStep, type Remarks, type StepLength, type Task } from '../request';
+import { guessLength, isAction, isActivity } from '../words/actions';
 import { pattern } from '../words/pattern';
-import { ACTIVITY } from '../words/vocabulary';
-import { inWords, stemsOf } from '../words/words';
-import { guessLength, isAction, isActivity } from './actions';
+import { ACTIVITY, ARRIVAL, DEADLINE } from '../words/vocabulary';
+import { stemsOf } from '../words/words';
 import { inSentence } from './title';
 
 /** Words that only say more about the step before: "at 200 °C", "stirring often". */
 const DETAIL =
   /^(?:at|in|on|until|covered|uncovered|\w+ing (?:once|often|every|halfway|occasionally)|\d+ ?°?[cf])\b/i;
+const ABOUT_THE_TIME = pattern`${DEADLINE}|${ARRIVAL}`;
 const BETWEEN_ACTIVITIES = pattern` and (?=(?:do |the |\d+ )*${ACTIVITY})`;
 
 /** Turns clauses into the user's own steps and the catalogue entries that they name. */
 export class TaskReader {
   private readonly tasks: Task[] = [];
-  private readonly guessed: string[] = [];
   private readonly timed: Clause[];
 
   constructor(
@@ -40,11 +40,6 @@ export class TaskReader {
       const length = lengthIn(clause.text);
       if (length) this.readTimed(clause, name, length);
       else if (stemsOf(name).length > 0 || isActivity(name)) this.readUntimed(clause, name);
-    }
-    if (this.guessed.length > 0) {
-      this.remarks.assumptions.push(
-        `Guessed the length of ${inWords([...new Set(this.guessed)])}.`
-      );
     }
     // One guess and nothing else is no schedule.
     const isCounted = this.clauses.some(({ text }) => COUNT.test(text));
@@ -84,16 +79,14 @@ export class TaskReader {
       this.tasks.push(...entries.map((entry) => entryTask(entry, clause)));
       this.remarks.assumptions.push(...naming.assumptions);
     } else if (this.isStep(clause, name)) {
-      name.split(BETWEEN_ACTIVITIES).forEach((part) => this.guess(stepName(part), clause));
+      for (const part of name.split(this.timed.length > 0 ? BETWEEN_ACTIVITIES : ' and ').map(stepName).filter(Boolean)) {
+        this.tasks.push(ownStep(part, guessLength(part, this.choosing.category), clause));
+      }
       return;
     }
+    const explainsTime = this.timed.length > 0 || ABOUT_THE_TIME.test(name);
+    if (entries.length === 0 && CLOCK.test(clause.text) && explainsTime) return;
     this.remarks.unrecognised.push(...naming.unrecognised.map((words) => asTyped(words, clause)));
-  }
-
-  private guess(name: string, clause: Clause): void {
-    const length = guessLength(name, this.choosing.category);
-    if (length.variable) this.guessed.push(`"${name}" (${formatLength(length.durationSec)})`);
-    this.tasks.push(ownStep(name, length, clause));
   }
 
   /** Among the user's own steps, "add the rice" is one more of them and "cake" is a slot. */
@@ -110,9 +103,12 @@ export class TaskReader {
   }
 
   private isStep(clause: Clause, name: string): boolean {
+    if (countsCopies(clause.text)) return false;
     const place = this.clauses.indexOf(clause);
     const places = this.timed.map((other) => this.clauses.indexOf(other));
     const isAmongSteps = places.some((at) => at < place) && places.some((at) => at > place);
+    const endsList =
+      places.length > 1 && places.at(-1) === place - 1 && /^[,\n]$/.test(clause.lead);
     if (CLOCK.test(clause.text)) {
       const endsAgenda = this.timed.filter(({ text }) => CLOCK.test(text)).length > 1;
       return namesSlot(clause.text) && (isAmongSteps || endsAgenda);
@@ -124,9 +120,17 @@ export class TaskReader {
         (THEN.test(clause.lead) || MEANWHILE.test(clause.lead) || clause.relation !== undefined)
       );
     if (this.timed.length > 0)
-      return isActivity(name) || isAmongSteps || THEN.test(clause.lead) || COUNT.test(clause.text);
+      return (
+        isActivity(name) ||
+        isAmongSteps ||
+        endsList ||
+        THEN.test(clause.lead) ||
+        COUNT.test(clause.text)
+      );
     const isKitchenOrLab = ['cooking', 'lab'].includes(this.choosing.category);
-    return isKitchenOrLab ? isAction(name) : isActivity(name) || this.guessed.length > 1;
+    return isKitchenOrLab
+      ? isAction(name)
+      : isActivity(name) || (this.tasks.length > 0 && /^[,\n]/.test(clause.lead));
   }
 }
 

@@ -1,22 +1,25 @@
-import type { Category } from '@meanwhile/core';
+import { type Category, MINUTE_SEC } from '@meanwhile/core';
 import type { Clause } from '../clauses/clause';
 import { stepName } from '../clauses/step-name';
 import { type Clock, readClockMark } from '../marks/clocks';
 import { CLOCK, LENGTH, mark, unmark } from '../marks/marks';
 import type { Remarks, StatedTime, Task } from '../request';
-import { HALF_DAY_MINUTES, timeOfDay } from '../time-of-day';
+import { HALF_DAY_MINUTES, minutesUntil, timeOfDay } from '../time-of-day';
 import { anyOf, everywhere, pattern } from '../words/pattern';
+import { ARRIVAL, DEADLINE, EVENT_SLOT } from '../words/vocabulary';
+import { stemsOf } from '../words/words';
+import type { Subject } from './subject';
 
-const MORNING = anyOf('morning breakfast brunch wake school pancakes porridge commute');
+const MORNING = anyOf('morning breakfast brunch wake school commute');
 const EVENING = anyOf('tonight evening night dinner supper bed bedtime gig concert lights-out');
 
-const STARTS = pattern`<from|(?<!school |work |class )${anyOf('start(?:s|ing)? begin(?:s|ning)? kick-off wake')}`;
-const FINISHES = pattern`<(?:by|before|until|til)|${anyOf(`ready done finish(?:es|ed|ing)? end(?:s|ing)?
-  leave leaving out-the-door out-of lights-out bed asleep be-at school bus train flight`)}`;
-const ARRIVES = anyOf('arrives? arriving coming come get-here');
+const STARTS = pattern`<from|(?<!school |work |class )${anyOf('start(?:s|ing)? begin(?:s|ning)?')}`;
+const KICK_OFF = anyOf('kick-off wake');
+const FINISHES = pattern`<(?:by|before|until|til)|${DEADLINE}`;
+const STEP_IS_DUE = /<(?:by|before)|\b(?:ready|done) </i;
 
 /** Rewrites every time of day so that it says which half of the day it is in. */
-export function settleClocks(text: string, category: Category, remarks: Remarks): string {
+export function settleClocks(text: string, subject: Subject, remarks: Remarks): string {
   let latest: number | undefined;
   const settle = (clock: Clock, next?: Clock): string => {
     const minutes = clock.sure ? clock.minutes : likelyMinutes(clock.minutes, next);
@@ -31,7 +34,7 @@ export function settleClocks(text: string, category: Category, remarks: Remarks)
     const afternoon = morning + HALF_DAY_MINUTES;
     if (latest !== undefined) return morning >= latest - 180 ? morning : afternoon;
     if (next?.sure) return afternoon < next.minutes || morning > next.minutes ? afternoon : morning;
-    return isMorning(Math.floor(morning / 60), text, category) ? morning : afternoon;
+    return isMorning(Math.floor(morning / 60), text, subject) ? morning : afternoon;
   }
 
   return text.replace(everywhere(CLOCK), (clockMark) => {
@@ -41,9 +44,10 @@ export function settleClocks(text: string, category: Category, remarks: Remarks)
   });
 }
 
-function isMorning(hour: number, text: string, category: Category): boolean {
+function isMorning(hour: number, text: string, { category, isBreakfast }: Subject): boolean {
   if (hour < 5) return false;
-  if (MORNING.test(text) !== EVENING.test(text)) return MORNING.test(text);
+  const suggestsMorning = isBreakfast || MORNING.test(text);
+  if (suggestsMorning !== EVENING.test(text)) return suggestsMorning;
   const earliestHour = { cooking: 10, event: 9, lab: 7, workout: 6, other: 7 };
   return hour >= earliestHour[category];
 }
@@ -63,21 +67,32 @@ export function readTimes(clauses: Clause[], tasks: Task[], category: Category):
       endsPrompt && category !== 'event'
         ? undefined
         : tasks.find((other) => other.length && other.clause.text.includes(clockMark));
-    const followsSteps = clauses
+    const earlier = clauses
       .slice(0, clauses.indexOf(clause))
-      .some(({ text }) => LENGTH.test(text));
+      .filter(({ text }) => LENGTH.test(text));
+    const isDue = clauses[clauses.indexOf(clause) + 1]?.relation?.kind === 'before' || STEP_IS_DUE.test(clause.text);
+    if (isDue && !STARTS.test(clause.text)) return [{ kind: 'finish', minutes: from.minutes, words }];
     const kind =
-      task && !/<(?:by|before)|\b(?:ready|done) </i.test(clause.text)
-        ? 'start'
-        : kindOf(clause.text, category, followsSteps);
+      task ? 'start' : kindOf(clause, earlier, category);
     return [{ kind, minutes: from.minutes, task, words }, ...finish];
   });
 }
 
-function kindOf(text: string, category: Category, followsSteps: boolean): StatedTime['kind'] {
+function kindOf({ text }: Clause, earlierSteps: Clause[], category: Category): StatedTime['kind'] {
+  // "Hair, make-up, ceremony at 2": the steps lead up to the occasion, and aren't its programme.
+  const leadsUp =
+    earlierSteps.length > 0 && !earlierSteps.some((step) => EVENT_SLOT.test(step.text));
+  const namesOccasion = ['event', 'other'].includes(category) && stemsOf(stepName(text).replace(KICK_OFF, '')).length > 0;
+  if (leadsUp && namesOccasion && !LENGTH.test(text)) return 'finish';
   if (STARTS.test(text)) return 'start';
-  if (category === 'event' && !followsSteps) {
+  if (category === 'event' && !leadsUp) {
     return FINISHES.test(text.replace(/school/i, '')) ? 'finish' : 'start';
   }
-  return category === 'cooking' || FINISHES.test(text) || ARRIVES.test(text) ? 'finish' : 'start';
+  return category === 'cooking' || FINISHES.test(text) || ARRIVAL.test(text) ? 'finish' : 'start';
+}
+
+export function secondsBetween(times: StatedTime[]): number | undefined {
+  const start = times.find(({ kind }) => kind === 'start');
+  const finish = times.findLast(({ kind }) => kind === 'finish');
+  return start && finish && minutesUntil(start.minutes, finish.minutes) * MINUTE_SEC;
 }

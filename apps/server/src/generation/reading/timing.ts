@@ -1,4 +1,5 @@
 import type { EntryFinder, Phrase } from '../choosing/entry-finder';
+import { countsCopies } from '../marks/counts';
 import { lengthIn } from '../marks/lengths';
 import { CLAUSE_END, COUNT, LENGTH, withoutMarks } from '../marks/marks';
 import { anyOf, countMatches, pattern } from '../words/pattern';
@@ -23,17 +24,21 @@ const LONE_TOTALS = [
   pattern`${LENGTH}(?= (?:\w+ ){0,2}${MEAL})`,
 ];
 
-type Timing = { together: boolean; wantedSec?: number; rest: string };
+const STAGGER = pattern`\bstagger\w*(?: them| the \w+| starts)?(?: by)? ${LENGTH}(?: apart)?|(?:\bstart\w*(?: them| each)? |(?<=\],? ))${LENGTH} apart`;
+
+type Timing = { together: boolean; wantedSec?: number; staggerSec?: number; rest: string };
 
 /** Takes "all ready together" and "I have 45 minutes" out of a marked prompt. */
 export function takeTiming(prompt: string, finder: EntryFinder): Timing {
   const loneForms = namesProgramme(prompt, finder) ? [LENGTH] : LONE_TOTALS;
   const forms = countMatches(prompt, LENGTH) === 1 ? [...TOTALS, ...loneForms] : TOTALS;
   const total = forms.map((form) => form.exec(prompt)?.[0]).find(Boolean) ?? '';
+  const stagger = (countsCopies(prompt) && STAGGER.exec(prompt)?.[0]) || '';
   return {
+    staggerSec: lengthIn(stagger)?.durationSec,
     together: TOGETHER.test(prompt),
     wantedSec: lengthIn(total)?.durationSec,
-    rest: prompt.replace(total, '').replace(TOGETHER, ', ready'),
+    rest: prompt.replace(total, '').replace(stagger, '').replace(TOGETHER, ', ready'),
   };
 }
 
@@ -46,5 +51,5 @@ function namesProgramme(prompt: string, finder: EntryFinder): boolean {
   const isProgramme = ({ entry, choices, words: name }: Phrase): boolean =>
     (entry?.section === 'workouts' || entry?.section === 'events') &&
     (!choices || !/run|swim/i.test(name));
-  return !COUNT.test(prompt) && !/ then /.test(prompt) && finder.phrasesIn(words).some(isProgramme);
+  return !COUNT.test(prompt) && !/ (?:then|each) /.test(prompt) && finder.phrasesIn(words).some(isProgramme);
 }

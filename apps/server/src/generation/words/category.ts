@@ -1,6 +1,6 @@
 import type { Category } from '@meanwhile/core';
 import { anyOf, countMatches, pattern } from './pattern';
-import { EVENT_SLOT, EXERCISE, HOUSE_VERBS, KITCHEN_VERBS, LAB_VERBS } from './vocabulary';
+import { CUISINE, EVENT_SLOT, EXERCISE, HOUSE_VERBS, KITCHEN_VERBS, LAB_VERBS } from './vocabulary';
 
 export const FOOD = anyOf(`chicken turkey beef pork lamb ham duck steaks? sausages? bacon burgers?
   ribs brisket wings fish salmon cod prawns shrimp tofu eggs? rice pasta spaghetti noodles quinoa
@@ -18,17 +18,17 @@ const LAB = anyOf(
   LAB_VERBS,
   `samples? cells? antibody primary secondary pbs tbst q?pcr dna rna gels? buffer enzyme pellet tubes?
   supernatant ethanol incubation denaturation annealing extension thermocycler rpm slides? stain
-  substrate assay elisa culture reagents? membrane protocol microscope lab xylene`
+  substrate assay elisa culture reagents? membrane protocol microscope lab xylene staining od\\d* plate-reader wells?`
 );
 
 const WORKOUT =
   anyOf(`workout warm-up cool-down rounds? sets reps intervals? circuit tabata hiit emom
   amrap jog run running swim freestyle bike rowing treadmill yoga stretch(?:es|ing)? cardio gym tempo
-  exercises? training boxing sparring pace pose bench`);
+  exercises? training boxing sparring pace pose bench hard`);
 
 const EVENT =
   anyOf(`meetup meeting conference wedding party birthday gig concert show agenda webinar
-  guests speakers? stand-up retro band dj florist gala rehearsal hackathon quiz`);
+  guests speakers? stand-up retro band dj florist gala rehearsal hackathon quiz set-up teardown drinks venue act-\\d curtain baby-shower gifts arrivals decorat(?:e|ions)`);
 
 /** On a tie, the earlier wins. */
 const SIGNS: [Category, RegExp][] = [
@@ -36,7 +36,7 @@ const SIGNS: [Category, RegExp][] = [
   ['lab', LAB],
   [
     'cooking',
-    pattern`${FOOD}|${anyOf(KITCHEN_VERBS, 'ovens? dinner brunch supper meal recipe vegan vegetarian dessert thanksgiving \\d-course')}`,
+    pattern`${FOOD}|${CUISINE}|${anyOf(KITCHEN_VERBS, 'ovens? dinner(?!-\\d+-[hm]) brunch supper meal recipe vegan vegetarian dessert thanksgiving \\d-course')}`,
   ],
   ['event', pattern`${EVENT}|${EVENT_SLOT}`],
   ['workout', pattern`${WORKOUT}|${EXERCISE}`],

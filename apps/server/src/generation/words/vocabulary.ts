@@ -72,6 +72,17 @@ export const ACTIVITY = pattern`${WARM_UP}|${WIND_DOWN}|${VERB}|${EXERCISE}|${EV
 
 export const MEAL = anyOf('breakfast brunch lunch dinner supper meal feast menu');
 
+export const CUISINE = anyOf(
+  'italian mexican indian chinese thai japanese greek spanish mediterranean asian bbq barbecue'
+);
+
+/** Beside a time of day, these make it the time to be finished by. */
+export const DEADLINE =
+  anyOf(`ready done finish(?:es|ed|ing)? end(?:s|ing)? leave leaving out-the-door
+  out-of lights-out bed asleep be-at school bus train flight curfew`);
+
+export const ARRIVAL = anyOf('arrives? arriving coming comes? gets?-(?:here|home)');
+
 /** Begins a step that needs all that went before it. */
 export const GATHERING = pattern`^${anyOf(
   'serve serving plate plating assemble combine toss eat dish-up leave'

@@ -11,7 +11,7 @@ export function stem(word: string): string {
   return word
     .replace(/(?<=..)ie[sd]?$/, 'y')
     .replace(/(?<=.[^s])s$/, '')
-    .replace(/(?<=...)(ing|ed)$/, '')
+    .replace(/(?<=...)(ing|ed|(?<=ris)en)$/, '')
     .replace(/(?<=...)e$/, '')
     .replace(/(?<=..)([a-z])\1$/, '$1');
 }

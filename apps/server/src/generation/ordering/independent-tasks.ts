@@ -1,11 +1,11 @@
 import type { Category } from '@meanwhile/core';
 import { AT_ONCE, FULL_STOP, MEANWHILE, THEN } from '../clauses/clause';
 import type { Task } from '../request';
+import { isAction } from '../words/actions';
 import { FOOD } from '../words/category';
 import { anyOf, everywhere, pattern } from '../words/pattern';
 import { GATHERING, HEATING_VERB } from '../words/vocabulary';
 import { countShared, stem } from '../words/words';
-import { isAction } from './actions';
 import { namedTasks } from './named-tasks';
 import type { Wording } from './wording';
 
@@ -20,6 +20,8 @@ export type Setting = {
 };
 
 const INGREDIENT = anyOf('onions? garlic mushrooms dough batter');
+const SWITCHES_ON = /^(?:put .* on$|start the |run the dishwasher)/i;
+const FOLLOWS_A_WASH = anyOf('dry dryer hang fold unload');
 const COOKS = pattern`^(?:${HEATING_VERB}|make)`;
 
 /** The tasks that needn't wait for the one listed before them, though no "meanwhile" says so. */
@@ -37,7 +39,8 @@ export function independentTasks(wording: Wording, setting: Setting): Set<Task> 
       if (atOnce.includes(task) || joined.includes(task)) return true;
       if (task.entry ?? previous.entry) return standsAlone(task, previous);
       if (setting.category === 'cooking') return isNewDish(task, wording, setting);
-      return setting.together || setting.isShared;
+      const leftRunning = SWITCHES_ON.test(previous.name) && !FOLLOWS_A_WASH.test(task.name);
+      return setting.together || setting.isShared || (leftRunning && setting.category === 'other');
     })
   );
 }

@@ -1,4 +1,4 @@
-import { capitalised } from '@meanwhile/core';
+import { capitalised, OVEN } from '@meanwhile/core';
 import { MEANWHILE, NEW_SENTENCE, THEN } from '../clauses/clause';
 import type { Task } from '../request';
 import { anyOf, pattern } from '../words/pattern';
@@ -133,6 +133,7 @@ function following(after: Task[], task: Task, earlier: Task[]): Place {
 }
 
 function ownTrack(task: Task): string {
+  if (/^preheat/i.test(task.name)) return OVEN;
   return task.entry ? task.name : capitalised(dishOf(task) ?? task.name);
 }
 

@@ -1,12 +1,13 @@
 import { type Category, MINUTE_SEC, startsWithAction } from '@meanwhile/core';
 import type { StepLength } from '../request';
-import { anyOf, pattern } from '../words/pattern';
-import { ACTIVITY, EXERCISE, LOOSE_VERB, MEAL, WARM_UP, WIND_DOWN } from '../words/vocabulary';
+import { anyOf, pattern } from './pattern';
+import { ACTIVITY, EXERCISE, LOOSE_VERB, MEAL, WARM_UP, WIND_DOWN } from './vocabulary';
 
 const DISTANCE = /([\d.]+) ?(metres|meters|km|k|miles?)\b/i;
 const OPENS_WITH_ACTIVITY = pattern`^(?:\d+ )?${ACTIVITY}|${EXERCISE}|${DISTANCE}`;
 const SAYS_NO_MORE = pattern`^(?:${LOOSE_VERB}|${MEAL})`;
 const MOMENT = pattern`^${anyOf('serve eat enjoy leave go bed lights-out')}$|${anyOf('arrives? arriving')}`;
+const BRIEF = pattern`^${anyOf('add drain rinse aspirate discard decant vortex flip season')}`;
 
 const USUAL_MINUTES = { cooking: 5, lab: 5, workout: 1, event: 30, other: 15 };
 const SEC_PER_METRE = { run: 0.36, swim: 1.2 };
@@ -24,6 +25,7 @@ export function isActivity(name: string): boolean {
 /** A length for a step that was given none. It is variable, so the run waits for Done. */
 export function guessLength(name: string, category: Category): StepLength {
   if (MOMENT.test(name)) return { durationSec: 0, variable: false };
+  if (BRIEF.test(name)) return { durationSec: MINUTE_SEC, variable: true };
   const effortSec = category === 'workout' ? guessEffortSec(name) : undefined;
   return {
     durationSec: Math.round(effortSec ?? USUAL_MINUTES[category] * MINUTE_SEC),

@@ -3,7 +3,7 @@ import { type Clause, FULL_STOP, THEN } from '../clauses/clause';
 import { stepName } from '../clauses/step-name';
 import { type Count, readCountMark } from '../marks/counts';
 import { COUNT } from '../marks/marks';
-import type { Repeat, Task } from '../request';
+import { type Repeat, type Task, totalSec } from '../request';
 import { anyOf, everywhere, pattern } from '../words/pattern';
 import { EASY_SPELL, REST, WARM_UP, WIND_DOWN } from '../words/vocabulary';
 import { isBetween } from './rests-between';
@@ -23,8 +23,8 @@ export function readRepeats(wording: Wording, category: Category): Repeat[] {
       const count = readCountMark(countMark);
       const scope = { wording, category, count, steps, repeats };
       const tasks = countedTasks(clause, countMark, scope);
-      const roundSec = tasks.reduce((sum, { length }) => sum + (length?.durationSec ?? 0), 0);
-      const times = count.spanSec ? Math.floor(count.spanSec / Math.max(roundSec, 1)) : count.times;
+      const roundSec = Math.max(totalSec(tasks), 1);
+      const times = count.spanSec ? Math.floor(count.spanSec / roundSec) : count.times;
       const { unit, copies } = count;
       if (tasks.length > 0 && times > 1)
         repeats.push({ tasks, times, unit, copies, dropLastRest: false });
@@ -92,17 +92,21 @@ function ahead(steps: Task[], scope: Scope): Task[] {
 }
 
 function endsRounds(step: Task, round: Task[], { wording, count }: Scope): boolean {
+  const [first = step] = round;
+  const last = round.at(-1) ?? step;
+  if (CLOSES_ROUNDS.test(step.name) || step.name === last.name) return true;
+  if (wording.hasCount(step) || step.clause.owner !== first.clause.owner) return true;
+
   const lead = wording.leadOf(step);
-  const hasRested = round.length > 1 && EASY_SPELL.test(round.at(-1)?.name ?? '');
-  const isAwaitedRest = !hasRested && (round.length === 1 ? EASY_SPELL : REST).test(step.name);
-  if (CLOSES_ROUNDS.test(step.name) || step.name === round.at(-1)?.name) return true;
-  if (wording.hasCount(step) || step.clause.owner !== round[0]?.clause.owner) return true;
-  if (BREAK.test(lead)) return !isAwaitedRest;
-  if (!THEN.test(lead))
-    return hasRested && count.unit === 'x' && !round[0]?.clause.lead.includes(':');
+  const hasRested = round.length > 1 && EASY_SPELL.test(last.name);
+  if (!hasRested && (round.length === 1 ? EASY_SPELL : REST).test(step.name)) return false;
+  if (BREAK.test(lead)) return true;
+
+  const followsColon = first.clause.lead.includes(':');
+  if (!THEN.test(lead)) return hasRested && count.unit === 'x' && !followsColon;
+  // "3 rounds: A then B then C" has no other word to join its steps with.
   const linksWithThen = round.slice(1).every((task) => THEN.test(wording.leadOf(task)));
-  const isIntroduced = round[0]?.clause.lead.includes(':') || !lead.includes(',');
-  return !isAwaitedRest && !(linksWithThen && !hasRested && isIntroduced && count.unit !== 'x');
+  return hasRested || count.unit === 'x' || !linksWithThen || (lead.includes(',') && !followsColon);
 }
 
 /** "…, repeat 3 times": back to the warm-up, the last "then" or the start of the sentence. */

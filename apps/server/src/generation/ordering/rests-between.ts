@@ -1,6 +1,7 @@
 import type { Repeat, Task } from '../request';
 import { anyOf } from '../words/pattern';
 import { singular } from '../words/words';
+import { isInside } from './nesting';
 
 const BETWEEN = / ?\b(?:in )?(between|after each|after every)\b(.*)$/i;
 const EACH_STEP = anyOf('exercises? moves? stations? steps? tasks? each$ them');
@@ -59,14 +60,4 @@ function partedSteps(earlier: Task[], repeats: Repeat[], tasks: Task[]): Task[] 
   if (!round || tasks.filter(isBetween).length > 1) return steps.slice(0, -1);
   round.dropLastRest = true;
   return steps;
-}
-
-/** Of two counts of the same steps, "3 sets of 8 rounds", the sets and samples are the outer. */
-export function isInside(inner: Repeat, outer: Repeat, repeats: Repeat[]): boolean {
-  if (inner === outer || !inner.tasks.every((task) => outer.tasks.includes(task))) return false;
-  if (inner.tasks.length < outer.tasks.length) return true;
-  const breadth = (repeat: Repeat): number =>
-    (repeat.copies ? 3 : ['round', 'set', 'circuit'].indexOf(repeat.unit)) -
-    repeats.indexOf(repeat) / repeats.length;
-  return breadth(inner) < breadth(outer);
 }

@@ -1,0 +1,37 @@
+import { MINUTE_SEC } from '@meanwhile/core';
+import { LENGTH } from '../marks/marks';
+import { type Remarks, type Request, type Task, totalSec } from '../request';
+import { WARM_UP, WIND_DOWN } from '../words/vocabulary';
+import { inWords } from '../words/words';
+
+/** Spends the time that the user has on their own steps: in rounds, or on those given no length. */
+export function fillTime({ tasks, repeats, category, wantedSec }: Request): void {
+  if (!wantedSec || repeats.length > 0 || tasks.some(({ entry }) => entry)) return;
+  const open = tasks.filter(category === 'workout' ? isMainSet : isGuessed);
+  const spareSec = wantedSec - totalSec(tasks) + totalSec(open);
+
+  if (category === 'workout') {
+    const times = Math.floor(spareSec / Math.max(totalSec(open), 1));
+    if (open.length > 0 && times > 1) {
+      repeats.push({ tasks: open, times, unit: 'round', copies: false, dropLastRest: false });
+    }
+    return;
+  }
+  const minutesEach = Math.floor(spareSec / open.length / MINUTE_SEC);
+  for (const { length } of open) {
+    if (length && minutesEach > 0) length.durationSec = minutesEach * MINUTE_SEC;
+  }
+}
+
+export function ownUpToGuesses(tasks: Task[], remarks: Remarks): void {
+  const names = new Set(tasks.filter(isGuessed).map(({ name }) => `"${name}"`));
+  if (names.size > 0) remarks.assumptions.push(`Guessed the length of ${inWords([...names])}.`);
+}
+
+function isGuessed({ length, clause }: Task): boolean {
+  return length?.variable === true && !LENGTH.test(clause.text);
+}
+
+function isMainSet({ name }: Task): boolean {
+  return !WARM_UP.test(name) && !WIND_DOWN.test(name);
+}

@@ -1,0 +1,24 @@
+import type { Category } from '@meanwhile/core';
+import { SECTION_TRAITS } from '../../catalog/sections';
+import type { EntryFinder } from '../choosing/entry-finder';
+import { guessCategory } from '../words/category';
+import { MEAL } from '../words/vocabulary';
+
+export type Subject = { category: Category; isBreakfast: boolean };
+
+/** What a prompt is about, at a first glance: it decides how the rest is read. */
+export function readSubject(text: string, finder: EntryFinder): Subject {
+  const entries = text
+    .split(/[,.:;\n]/)
+    .flatMap((part) => finder.phrasesIn(part))
+    .flatMap(({ entry, choices }) => (entry && !choices ? entry : []));
+  const [first] = entries;
+  // A party with pizza is a party, but a dinner party with pizza is a meal.
+  const isParty =
+    first?.kind === 'party' && !MEAL.test(first.title) && !/\b(?:bake|make|cook)/i.test(text);
+  const named = entries.map(({ section }) => SECTION_TRAITS[section].category);
+  return {
+    category: isParty ? 'event' : guessCategory(text, named),
+    isBreakfast: first?.role === 'breakfast',
+  };
+}
