@@ -7,4 +7,4 @@ create table ai_requests (
   -- When it succeeded, which decides the day that it counts against.
   counted_at timestamptz
 );
-create index on ai_requests (user_id, counted_at);
+create index on ai_requests (user_id);

@@ -4,10 +4,12 @@ import { createEntryFinder } from './choosing/entry-finder';
 import type { Attempt, ScheduleGenerator } from './generator';
 import { readRequest } from './reading/read-request';
 import type { Remarks } from './request';
+import { anyOf, pattern } from './words/pattern';
 
-/** A question or a request for something else, though it may name a dish. */
-const OFF_TOPIC =
-  /^(?:who|where|why|which|is|are|what(?:'s| is| are| was)|tell me|write|translate|explain|how (?:many|much))\b(?!.*\b(?:plan|schedule|time|timings?|timeline|order|start|ready|min(?:ute)?s?|hours?|\d+[hm])\b)/is;
+/** A question or an errand is refused, though it may name a dish, unless it is about timing. */
+const OTHER_BUSINESS = pattern`^${anyOf(`who where why which is are what's what-is what-are tell-me
+  write translate explain how-many how-much buy book order`)}`;
+const ABOUT_TIMING = pattern`\d|${anyOf('plan schedule time timings? timeline start ready minutes? hours? tonight')}`;
 
 const NOT_UNDERSTOOD: Attempt = { ok: false, faults: ['The prompt names nothing to do.'] };
 
@@ -16,7 +18,7 @@ export function builtInGenerator(catalog: Entry[]): ScheduleGenerator {
   const finder = createEntryFinder(catalog);
   return {
     async draft({ prompt }) {
-      if (OFF_TOPIC.test(prompt)) return NOT_UNDERSTOOD;
+      if (OTHER_BUSINESS.test(prompt) && !ABOUT_TIMING.test(prompt)) return NOT_UNDERSTOOD;
       const remarks: Remarks = { assumptions: [], unrecognised: [] };
       const request = readRequest(prompt, finder, remarks);
       return request.tasks.length > 0 ? buildDraft(request, remarks) : NOT_UNDERSTOOD;

@@ -5,7 +5,7 @@ import { withPreheats } from '../../catalog/preheat';
 import { type Attempt, invalidAttempt } from '../generator';
 import type { Remarks, Request, Task } from '../request';
 import { timeOfDay } from '../time-of-day';
-import { capacitiesOf, spreadOverOvens } from './equipment';
+import { capacitiesOf, spreadOverOvens, unusedEquipment } from './equipment';
 import { asMeal, assumedKitchen } from './meal';
 import { withRepeats } from './repeat';
 import { anchoringTime, keepAppointments, keyAt } from './stated-times';
@@ -43,11 +43,12 @@ export function buildDraft(request: Request, remarks: Remarks): Attempt {
     return stepId ? { stepId, minutes: stated.minutes } : [];
   });
   const schedule = keepAppointments(repeated.schedule, appointments, remarks);
+  remarks.assumptions.push(...assumedKitchen(request, steps), ...unusedEquipment(request, steps));
   return {
     ok: true,
     draft: {
       schedule,
-      assumptions: [...new Set([...remarks.assumptions, ...assumedKitchen(request, steps)])],
+      assumptions: [...new Set(remarks.assumptions)],
       unrecognised: [...new Set(remarks.unrecognised)],
       wantedSec: request.wantedSec,
       anchoredStepId: time?.kind === 'finish' ? undefined : appointments[0]?.stepId,

@@ -28,6 +28,13 @@ export function usesOf(stepName: string, equipment: Equipment[]): OutlineUse[] {
   }));
 }
 
+export function unusedEquipment({ equipment }: Request, steps: OutlineStep[]): string[] {
+  const used = new Set(steps.flatMap(({ uses }) => uses.map(({ resource }) => resource)));
+  return equipment
+    .filter(({ name }) => name !== HANDS && !used.has(name))
+    .map(({ name }) => `Found no step that uses the ${name.toLowerCase()}.`);
+}
+
 function needs(stepName: string, name: string): boolean {
   const isBareOvenDish = name === OVEN && !isAction(stepName) && OVEN_FOOD.test(stepName);
   return isBareOvenDish || usesEquipment(stepName, name);

@@ -2,6 +2,7 @@ import { lookUp, MINUTE_SEC, planSchedule, type Schedule, timesByStepId } from '
 import { stepsNamed } from '../choosing/adjust-entry';
 import type { Remarks, Request, StatedTime } from '../request';
 import { minutesUntil, timeOfDay } from '../time-of-day';
+import { ARRIVAL } from '../words/vocabulary';
 import { countShared, stemsOf } from '../words/words';
 import { keyOf } from './task-steps';
 
@@ -23,7 +24,7 @@ export function keyAt(stated: StatedTime, request: Request): string | undefined 
   if (!first.entry) return stated === request.times[0] ? keyOf(first, request) : undefined;
   const { title, otherNames } = first.entry;
   const namesTheWhole = countShared(stemsOf(words), stemsOf([title, ...otherNames].join(' '))) > 0;
-  const [step] = namesTheWhole ? [] : stepsNamed(first.entry, words);
+  const [step] = namesTheWhole || ARRIVAL.test(words) ? [] : stepsNamed(first.entry, words);
   const stepId = step?.id ?? first.entry.opensWith;
   return stepId && keyOf(first, request, stepId);
 }

@@ -6,7 +6,9 @@ import { countShared, stemsOf } from '../words/words';
 /** The steps whose names have most of these words. */
 export function stepsNamed({ steps }: Entry, words: string): EntryStep[] {
   const wanted = stemsOf(words);
-  const scores = steps.map(({ id, name, uses }) => countShared(wanted, stemsOf([id, name, ...uses].join(' '))));
+  const scores = steps.map(({ id, name, uses }) =>
+    countShared(wanted, stemsOf([id, name, ...uses].join(' ')))
+  );
   const best = Math.max(...scores, Math.ceil(wanted.length / 2), 1);
   return steps.filter((_step, index) => scores[index] === best);
 }

@@ -17,7 +17,8 @@ export type Phrase = {
 export type EntryFinder = { entries: Entry[]; phrasesIn(text: string): Phrase[] };
 
 const LONGEST_NAME_WORDS = 5;
-const JOINER = pattern`^${anyOf('a an and the of with in on for plus or')}$`;
+/** No name begins or ends with one of these. */
+const JOINER = pattern`^(?:\d+|${anyOf('i a an and the of with in on for plus or')})$`;
 const LOOSE_NAME = pattern`^(?:${FOOD}|${anyOf('workout run swim stretch party tart pudding sandwich(?:es)? biscuits')})$`;
 
 export function createEntryFinder(entries: Entry[]): EntryFinder {

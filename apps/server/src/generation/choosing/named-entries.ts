@@ -21,6 +21,9 @@ const IDLE = pattern`${LOOSE_VERB}|${MEAL}|${CUISINE}|${anyOf(`bake baking hosti
   start starting sides? dessert starter mains? course batch loaf loaves dozen products? samples?
   agenda order eat eating arrives? arriving coming finish(?:ed|ing)? sit down healthy light cheap romantic food kick-off`)}`;
 
+/** Any pie will do for "a pie", but not for "key lime pie". */
+const KIND_OF_DISH = anyOf('sauce soup pies? cakes? tart pudding sandwich(?:es)? casserole');
+
 export function nameEntries(text: string, choosing: Choosing, earlier: Entry[]): Naming {
   const naming: Naming = { entries: [], assumptions: [], unrecognised: [] };
   for (const thing of listedThings(choosing.finder.phrasesIn(text))) {
@@ -35,7 +38,7 @@ export function nameEntries(text: string, choosing: Choosing, earlier: Entry[]):
       (phrase, index) => phrase.choices ?? phrase.entry !== entries[index]
     );
 
-    naming.entries.push(...entries.filter((entry) => !known.includes(entry)));
+    naming.entries.push(...new Set(entries.filter((entry) => !known.includes(entry))));
     if (entries.length === 0 && saysMore) naming.unrecognised.push(words);
     if (entries.length > 0 && (saysMore || isLoose)) {
       naming.assumptions.push(
@@ -58,8 +61,10 @@ function listedThings(phrases: Phrase[]): Phrase[][] {
 /** A dish's last word says what it is: "lamb tagine" is no roast lamb, and "prawn tacos" are tacos. */
 function namingPhrases(thing: Phrase[], category: Category): Phrase[] {
   const exact = thing.filter(({ entry, choices }) => entry && !choices);
-  const named = thing.filter(({ entry, choices }) => {
+  const isDescribed = thing.filter(({ words }) => addsTo([], words)).length > 1;
+  const named = thing.filter(({ words, entry, choices }) => {
     if (!entry || !choices) return entry;
+    if (isDescribed && KIND_OF_DISH.test(words)) return false;
     return (
       SECTION_TRAITS[entry.section].category === category && (entry.role ?? exact.length === 0)
     );
@@ -67,7 +72,7 @@ function namingPhrases(thing: Phrase[], category: Category): Phrase[] {
   const last = named.at(-1);
   if (!last?.entry?.role) return named;
   const following = thing[thing.indexOf(last) + 1];
-  if (following && addsTo([last.entry], following.words)) return [];
+  if (following && !last.words.includes(' ') && addsTo([last.entry], following.words)) return [];
   const [first] = named;
   const isOneDish = named.length === 2 && (first?.choices ?? last.entry.role === 'main');
   return isOneDish ? [last] : named;
@@ -91,9 +96,16 @@ function choose(phrase: Phrase, { finder, wishes }: Choosing, known: Entry[]): E
 /** Whether words ask for something that these entries don't already have. */
 function addsTo(entries: Entry[], words: string): boolean {
   const stems = IDLE.test(words) ? [] : stemsOf(words);
-  if (stems.length === 0) return false;
-  const covered = entries.flatMap(({ title, otherNames, tags, steps }) =>
-    stemsOf([title, ...otherNames, ...tags, ...steps.map(({ name }) => name)].join(' '))
-  );
-  return stems.some((stem) => !covered.includes(stem));
+  return stems.some((stem) => !entries.some((entry) => vocabularyOf(entry).has(stem)));
+}
+
+const vocabularies = new WeakMap<Entry, Set<string>>();
+
+function vocabularyOf(entry: Entry): Set<string> {
+  const { title, otherNames, tags, steps } = entry;
+  const vocabulary =
+    vocabularies.get(entry) ??
+    new Set(stemsOf([title, ...otherNames, ...tags, ...steps.map(({ name }) => name)].join(' ')));
+  vocabularies.set(entry, vocabulary);
+  return vocabulary;
 }

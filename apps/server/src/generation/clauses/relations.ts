@@ -43,11 +43,9 @@ export function withRelations(clauses: Clause[]): Clause[] {
       read.push({ ...clause, text: [main, ...figures].join(' '), relation });
     } else if (LENGTH.test(other)) {
       const step = { ...clause, text: other };
-      read.push(
-        ...(opensSentence
-          ? inOrder(relation, step, waiting.shift())
-          : reordered(relation, read.pop(), step))
-      );
+      if (opensSentence) read.push(...inOrder(relation, step, waiting.shift()));
+      else if (relation.kind === 'after') putAhead(step, read);
+      else read.push({ ...step, lead: relation.kind === 'during' ? 'while' : 'then' });
     } else if (neighbour) {
       neighbour.relation = { ...relation, lagSec: lengthIn(main)?.durationSec };
       if (opensSentence) neighbour.lead = clause.lead;
@@ -77,20 +75,20 @@ function looksAhead({ lead }: Clause, next?: Clause): boolean {
 /** "While A, B", "after A, B" or "before A, B", where A is a step too. */
 function inOrder({ kind }: Relation, a: Clause, b?: Clause): Clause[] {
   if (!b) return [a];
-  if (kind === 'before') return swapped(a, b);
+  if (kind === 'before')
+    return [
+      { ...b, lead: a.lead },
+      { ...a, lead: 'then' },
+    ];
   return [a, { ...b, lead: kind === 'during' ? 'meanwhile' : 'then' }];
 }
 
-/** "A while B", "A after B" or "A before B", where B is a step too. */
-function reordered({ kind }: Relation, a: Clause | undefined, b: Clause): Clause[] {
-  if (!a) return [b];
-  if (kind === 'after') return swapped(a, b);
-  return [a, { ...b, lead: kind === 'during' ? 'while' : 'then' }];
-}
-
-function swapped(a: Clause, b: Clause): Clause[] {
-  return [
-    { ...b, lead: a.lead },
-    { ...a, lead: 'then' },
-  ];
+/** "A and B after C": C goes ahead of both. */
+function putAhead(step: Clause, clauses: Clause[]): void {
+  const place = Math.max(
+    0,
+    clauses.findLastIndex(({ lead }) => !/^(?:and|with|\/|)$/i.test(lead))
+  );
+  const [displaced = step] = clauses.splice(place, 1);
+  clauses.splice(place, 0, { ...step, lead: displaced.lead }, { ...displaced, lead: 'then' });
 }

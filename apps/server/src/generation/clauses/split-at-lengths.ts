@@ -18,7 +18,7 @@ const LINKS = [
 
 /** One length, but two things: "squats with 60 s rest", "bake 20 min and serve". */
 const ONE_LENGTH_CUTS = [
-  pattern` (with|and|plus) (?=(?:an? )?(?:${COUNT} )?${LENGTH} \w)`,
+  pattern`(?<!start|begin|finish|end) (with|and|plus) (?=(?:an? )?(?:${COUNT} )?${LENGTH} \w)`,
   pattern`(?<=${LENGTH}) (and) `,
   pattern`(?<=\d|metres|km|miles?|reps)() (?=${LENGTH} ${EASY_SPELL}|${REST} ${LENGTH})`,
   pattern`(?<=\d [a-z -]+)() (?=${LENGTH} ${REST}|${REST} ${LENGTH})`,

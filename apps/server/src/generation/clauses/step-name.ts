@@ -1,5 +1,5 @@
 import { capitalised } from '@meanwhile/core';
-import { LENGTH, withoutMarks } from '../marks/marks';
+import { CLOCK, LENGTH, withoutMarks } from '../marks/marks';
 import { anyOf, pattern, type Rewrite, rewrite } from '../words/pattern';
 import { VERB } from '../words/vocabulary';
 import { AT_ONCE } from './clause';
@@ -7,12 +7,13 @@ import { AT_ONCE } from './clause';
 const TAKES = pattern`(?:${anyOf("which that that'll it'll each will should usually only")} )*
   ${anyOf('takes? taking needs? lasts? lasting is are gets')}`;
 
-const AROUND_LENGTHS: Rewrite[] = [
+const AROUND_FIGURES: Rewrite[] = [
   [pattern`(?:^(?:it|this|they) )?${TAKES}(?: me| us)? (?=${LENGTH})`, ''],
   [pattern`(?<=${LENGTH}) (?:each(?! side| leg| arm| way)|long(?! \w)|apiece)\b`, ''],
   [pattern`(?<=${LENGTH} )on(?! \w)`, 'work'],
   [pattern`(?<=${LENGTH} )off(?! \w)`, 'rest'],
   [pattern`\ba (?=${LENGTH}$)`, ''],
+  [pattern`${anyOf('starts? starting begins? beginning')} (?=${CLOCK})`, ''],
   [AT_ONCE, ''],
 ];
 
@@ -25,7 +26,7 @@ const OPENING =
 
 const CLOSING =
   anyOf(`for of and at with each is are (?:with|for|and)-a an the to first too as-well total please
-  thanks in-total starts? starting begins? which that afterwards at-the-end to-finish to-start ready`);
+  thanks in-total which that afterwards at-the-end to-finish to-start ready`);
 
 const ENDS: Rewrite[] = [
   [/^(break|gap|rest)s$/i, '$1'],
@@ -36,5 +37,5 @@ const ENDS: Rewrite[] = [
 
 /** A clause without its figures and the words around them: "I need to mop for 15 min" is "Mop". */
 export function stepName(text: string): string {
-  return capitalised(rewrite(withoutMarks(rewrite(text, AROUND_LENGTHS)), ENDS));
+  return capitalised(rewrite(withoutMarks(rewrite(text, AROUND_FIGURES)), ENDS));
 }

@@ -1,5 +1,5 @@
 import { anyOf, everywhere, pattern, type Rewrite, rewrite } from '../words/pattern';
-import { markAll, unmark, WORD_START } from './marks';
+import { CLAUSE_END, markAll, unmark, WORD_START } from './marks';
 
 export type Clock = {
   /** Since midnight. Where `sure` is false it may mean twelve hours later. */
@@ -31,6 +31,7 @@ const FORMS = [
   pattern`${WORD_START}(?:from ${LOOSE}${TO}${LOOSE}|(?:at )?(?:${LOOSE}${TO}${PLAIN}|${PLAIN}${TO}${LOOSE}))`,
   pattern`${WORD_START}(?:(?:at|by|for|from|before|${UNTIL}) )?(?:about |around )?${PLAIN}`,
   pattern`${WORD_START}(?:${NO_SETTING}at|by|before|around|${UNTIL}|(?<=ready )for) (?:about |around )?${LOOSE}`,
+  pattern`(?<=\b(?:starts?|starting) )${LOOSE}${CLAUSE_END}`,
   // Once one time has been given, an agenda's others need less to go on.
   pattern`(?<=>[^]*\b(?:curfew|ends?|finish|close) )${LOOSE}`,
   pattern`(?<=>[^]*[,\n] ?)${LOOSE}${TO}${LOOSE}`,

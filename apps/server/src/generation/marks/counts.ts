@@ -46,7 +46,7 @@ const COUNTED_NOUNS = [
 /** "4 pizzas, each: stretch 5 min, bake 8 min". */
 const COPIES_OF_ANYTHING = [
   pattern`${WORD_START}(?:for )?each of (?:the |my )?\d+ ${NOUNS}`,
-  pattern`${WORD_START}\d+ ${NOUNS}(?=[,.:]? (?:for )?each\b)`,
+  pattern`${WORD_START}\d+ ${NOUNS}(?=[,.: ]+(?:for )?each\b)`,
 ];
 
 export function markCounts(text: string): string {

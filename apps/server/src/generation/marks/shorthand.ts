@@ -3,9 +3,15 @@ import { type Rewrite, rewrite } from '../words/pattern';
 
 const ANYWHERE: Rewrite[] = [
   [/\b(\d+) pomodoros\b(?! of|.*\b(?:work|focus|break)\b)/i, '$1 x ( focus 25 min, break 5 min )'],
-  [/\b(\d) (?:tabatas|(?:x|sets of) tabata)\b|\btabata x ?(\d)\b/i, '$1$2 sets of 8 rounds of 20 sec work, 10 sec rest'],
+  [
+    /\b(\d) (?:tabatas|(?:x|sets of) tabata)\b|\btabata x ?(\d)\b/i,
+    '$1$2 sets of 8 rounds of 20 sec work, 10 sec rest',
+  ],
   [/(?<=\d)'(?! ?end|\w)/i, ' min'],
-  [/(?:[,.]| and| with) ([a-z ]+) (?:for|in|during) the last (\d+ ?[a-z]+)/i, ' while $1 for $2, ready together'],
+  [
+    /(?:[,.]| and| with) ([a-z ]+) (?:for|in|during) the last (\d+ ?[a-z]+)/i,
+    ' while $1 for $2, ready together',
+  ],
   // "Talk 1 - 20 min" is no range.
   [
     /(?<=\b(?:talk|act|part|day|sample|round|session|speaker|chapter|task|zone) \d) - (?=\d)/i,

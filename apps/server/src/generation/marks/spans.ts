@@ -24,7 +24,9 @@ export function markSpans(text: string): string {
       return `${mark('count', `${times} x`)} ${each}${between}`;
     }
   );
-  return markAll(counted, 'count', SPANS).replace(everywhere(LATER), 'wait $1, then').replace(everywhere(ASIDES), unmark);
+  return markAll(counted, 'count', SPANS)
+    .replace(everywhere(LATER), 'wait $1, then')
+    .replace(everywhere(ASIDES), unmark);
 }
 
 function seconds(lengthMark: string): number {

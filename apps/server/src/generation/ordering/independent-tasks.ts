@@ -100,7 +100,8 @@ function listedAtOnce(wording: Wording): Task[] {
     lists.at(-1)?.push(task);
   }
   const saysSo = (task: Task): boolean =>
-    AT_ONCE.test(task.clause.text) || pattern`${AT_ONCE}.*:`.test(wording.leadOf(task));
+    (AT_ONCE.test(task.clause.text) && !task.name.includes(' and ')) ||
+    pattern`${AT_ONCE}.*:`.test(wording.leadOf(task));
   const ofEverything = wording.clauses.some(
     (clause) => AT_ONCE.test(clause.text) && !wording.tasks.some((task) => task.clause === clause)
   );

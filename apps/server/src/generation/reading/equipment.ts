@@ -10,7 +10,7 @@ const NAME = anyOf(
     .map((name) => `${name.replaceAll(' ', '-')}s?`)
     .join(' '),
   `hobs? (?:hob-)?rings? stoves? pans? pots? washers? dryers? bathrooms? showers? treadmills? rowers?
-  barbells? projectors? printers?`
+  barbells? \\w+(?:ator|ometer|izer)s? projectors? printers?`
 );
 
 const OTHER_NAMES: [RegExp, string][] = [
@@ -22,7 +22,7 @@ const OTHER_NAMES: [RegExp, string][] = [
 
 const HAVE = pattern`(?:${anyOf(`i've we've i we there's there is are have has got only just with using use
   share sharing on in and but all`)} )`;
-const OPENING = pattern`(?:${HAVE}+|(?<=^|[,.;:(\n] ?|${NAME} ))`;
+const OPENING = pattern`(?:${HAVE}{1,6}|(?<=^|[,.;:(\n] ?|${NAME} ))`;
 const CLOSING = pattern`(?: only| available| free| to share)?(?:${CLAUSE_END}|(?= (?:and|so|but|for|with|at|\d)))`;
 const AT_A_TIME = / (?:at a time|at once)/;
 
@@ -34,9 +34,9 @@ const OWNED = pattern`${OPENING}(?:(?<units>\d+)|(?:an? |the )?(?:single|(?<doub
 
 const STATEMENTS = [
   pattern`${OWNED}(?:${HOLDS}|${CLOSING})`,
-  pattern`${HAVE}*(?:the |my |our )?(?<name>${NAME})${HOLDS}`,
-  pattern`${HAVE}*(?:can only \w+ |room for )?(?<holds>\d+)(?: [a-z]+){1,4}? (?:in|on|use) the (?<name>${NAME})${AT_A_TIME}`,
-  pattern`${HAVE}*(?:(?:it )?(?:only )?(?:fits|holds|takes) )?(?<holds>\d+)(?: [a-z]+)?${AT_A_TIME}`,
+  pattern`${HAVE}{0,6}(?:the |my |our )?(?<name>${NAME})${HOLDS}`,
+  pattern`${HAVE}{0,6}(?:can only \w+ |room for )?(?<holds>\d+)(?: [a-z]+){1,4}? (?:in|on|use) the (?<name>${NAME})${AT_A_TIME}`,
+  pattern`${HAVE}{0,6}(?:(?:it )?(?:only )?(?:fits|holds|takes) )?(?<holds>\d+)(?: [a-z]+)?${AT_A_TIME}`,
 ];
 
 const WORKERS = anyOf(`cooks? chefs? bakers? techs? technicians? cleaners? pairs?-of-hands
@@ -45,7 +45,7 @@ const PEOPLE = anyOf('people person of-us adults');
 const ALONE = anyOf(
   `(?:it's-)?(?:just|only)-me(?:-cooking)? (?:i'm-)?(?:cooking-|working-)?(?:by-myself|on-my-own|alone|solo)`
 );
-const HELPERS = pattern`${HAVE}*(?:(?<helpers>\d+) helpers?|a helper|my \w+ (?:is |can |will )?help(?:s|ing)?\b)`;
+const HELPERS = pattern`${HAVE}{0,6}(?:(?<helpers>\d+) helpers?|a helper|my \w+ (?:is |can |will )?help(?:s|ing)?\b)`;
 
 /** Takes what is said of equipment and workers out of a tidied prompt. */
 export function takeEquipment(
@@ -73,7 +73,7 @@ export function takeEquipment(
   // At a meal or an event, people are guests; at a workout they all join in.
   const workers = ['lab', 'other'].includes(category) ? pattern`${WORKERS}|${PEOPLE}` : WORKERS;
   rest = rest
-    .replace(pattern`${HAVE}*(?:for )?(?:the )?(\d+) ${workers}`, (_words, count: string) =>
+    .replace(pattern`${HAVE}{0,6}(?:for )?(?:the )?(\d+) ${workers}`, (_words, count: string) =>
       note(HANDS, { units: positive(count) })
     )
     .replace(HELPERS, (_words, helpers = '1') => note(HANDS, { units: Number(helpers) + 1 }))

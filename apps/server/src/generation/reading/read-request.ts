@@ -89,7 +89,12 @@ function chosenTasks(
   const named = tasks.flatMap(({ entry }) => entry ?? []);
   const asksUsToChoose = choices.length + choosing.wishes.diets.length > 0;
   // "Moussaka for dinner" asks for a dish that we lack, and not for any dinner at all.
-  if (named.length === 0 && remarks.unrecognised.some((words) => !MEAL.test(words)) && !asksUsToChoose) return [];
+  if (
+    named.length === 0 &&
+    remarks.unrecognised.some((words) => !MEAL.test(words)) &&
+    !asksUsToChoose
+  )
+    return [];
   const dishes = chooseDishes(text, named, choices, choosing);
   if (dishes.length > 0)
     remarks.assumptions.push(`Chose ${inWords(dishes.map(({ title }) => inSentence(title)))}.`);

@@ -1,4 +1,4 @@
-import { formatLength, LIMITS } from '@meanwhile/core';
+import { DAY_SEC, formatLength, LIMITS } from '@meanwhile/core';
 import type { Entry } from '../../catalog/entry';
 import { SECTION_TRAITS } from '../../catalog/sections';
 import { stepsNamed, withoutSteps, withRounds } from '../choosing/adjust-entry';
@@ -10,6 +10,7 @@ import { COUNT } from '../marks/marks';
 import type { Wording } from '../ordering/wording';
 import type { Remarks, Request, Task } from '../request';
 import { inWords } from '../words/words';
+import { inSentence } from './title';
 
 /** Adapts the catalogue's entries to what the prompt asks, and owns up where they can't be. */
 export function tailorEntries(
@@ -28,7 +29,7 @@ export function tailorEntries(
         request.repeats.push({ ...count, tasks: [task], copies: true, dropLastRest: false });
       const faults = clashes(task.entry, wishes);
       if (faults.length > 0)
-        remarks.assumptions.push(`${task.name} ${inWords(faults)}, so adapt it.`);
+        remarks.assumptions.push(`The recipe for ${inSentence(task.name)} ${inWords(faults)}.`);
     } else {
       remarks.assumptions.push(protocolCaution(task.entry, count));
       remarks.unrecognised.push(...wishes.excluded.map((thing) => `without ${thing}`));
@@ -77,7 +78,7 @@ function tailorProgramme(
   );
   // One past the limit is enough to be refused, and costs nothing to write out.
   if (count) return withRounds(trimmed, Math.max(1, Math.min(count.times, LIMITS.steps + 1)));
-  if (!wantedSec || tasks.length > 1) return trimmed;
+  if (!wantedSec || wantedSec >= DAY_SEC || tasks.length > 1) return trimmed;
   remarks.assumptions.push(`Fitted the usual outline to ${formatLength(wantedSec)}.`);
   return fitEntry(trimmed, wantedSec);
 }

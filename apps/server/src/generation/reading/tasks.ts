@@ -69,7 +69,12 @@ export class TaskReader {
 
   private readUntimed(clause: Clause, name: string): void {
     const previous = this.tasks.at(-1);
-    if (previous?.length && DETAIL.test(clause.text) && /^[,(]$/.test(clause.lead)) {
+    if (
+      previous?.length &&
+      DETAIL.test(clause.text) &&
+      !CLOCK.test(clause.text) &&
+      /^[,(]$/.test(clause.lead)
+    ) {
       previous.name += `, ${inSentence(name)}`;
       return;
     }
@@ -79,7 +84,10 @@ export class TaskReader {
       this.tasks.push(...entries.map((entry) => entryTask(entry, clause)));
       this.remarks.assumptions.push(...naming.assumptions);
     } else if (this.isStep(clause, name)) {
-      for (const part of name.split(this.timed.length > 0 ? BETWEEN_ACTIVITIES : ' and ').map(stepName).filter(Boolean)) {
+      for (const part of name
+        .split(this.timed.length > 0 ? BETWEEN_ACTIVITIES : ' and ')
+        .map(stepName)
+        .filter(Boolean)) {
         this.tasks.push(ownStep(part, guessLength(part, this.choosing.category), clause));
       }
       return;

@@ -12,9 +12,10 @@ import type { Subject } from './subject';
 
 const MORNING = anyOf('morning breakfast brunch wake school commute');
 const EVENING = anyOf('tonight evening night dinner supper bed bedtime gig concert lights-out');
+const SOCIAL = anyOf('party show doors drinks quiz gala meetup curtain');
 
 const STARTS = pattern`<from|(?<!school |work |class )${anyOf('start(?:s|ing)? begin(?:s|ning)?')}`;
-const KICK_OFF = anyOf('kick-off wake');
+const KICK_OFF = anyOf('kick-off curtain wake');
 const FINISHES = pattern`<(?:by|before|until|til)|${DEADLINE}`;
 const STEP_IS_DUE = /<(?:by|before)|\b(?:ready|done) </i;
 
@@ -48,7 +49,13 @@ function isMorning(hour: number, text: string, { category, isBreakfast }: Subjec
   if (hour < 5) return false;
   const suggestsMorning = isBreakfast || MORNING.test(text);
   if (suggestsMorning !== EVENING.test(text)) return suggestsMorning;
-  const earliestHour = { cooking: 10, event: 9, lab: 7, workout: 6, other: 7 };
+  const earliestHour = {
+    cooking: 10,
+    event: SOCIAL.test(text) ? 10 : 8,
+    lab: 7,
+    workout: 6,
+    other: 7,
+  };
   return hour >= earliestHour[category];
 }
 
@@ -70,10 +77,12 @@ export function readTimes(clauses: Clause[], tasks: Task[], category: Category):
     const earlier = clauses
       .slice(0, clauses.indexOf(clause))
       .filter(({ text }) => LENGTH.test(text));
-    const isDue = clauses[clauses.indexOf(clause) + 1]?.relation?.kind === 'before' || STEP_IS_DUE.test(clause.text);
-    if (isDue && !STARTS.test(clause.text)) return [{ kind: 'finish', minutes: from.minutes, words }];
-    const kind =
-      task ? 'start' : kindOf(clause, earlier, category);
+    const isDue =
+      clauses[clauses.indexOf(clause) + 1]?.relation?.kind === 'before' ||
+      STEP_IS_DUE.test(clause.text);
+    if (isDue && !STARTS.test(clause.text))
+      return [{ kind: 'finish', minutes: from.minutes, words }];
+    const kind = task ? 'start' : kindOf(clause, earlier, category);
     return [{ kind, minutes: from.minutes, task, words }, ...finish];
   });
 }
@@ -82,7 +91,9 @@ function kindOf({ text }: Clause, earlierSteps: Clause[], category: Category): S
   // "Hair, make-up, ceremony at 2": the steps lead up to the occasion, and aren't its programme.
   const leadsUp =
     earlierSteps.length > 0 && !earlierSteps.some((step) => EVENT_SLOT.test(step.text));
-  const namesOccasion = ['event', 'other'].includes(category) && stemsOf(stepName(text).replace(KICK_OFF, '')).length > 0;
+  const namesOccasion =
+    ['event', 'other'].includes(category) &&
+    stemsOf(stepName(text).replace(KICK_OFF, '')).length > 0;
   if (leadsUp && namesOccasion && !LENGTH.test(text)) return 'finish';
   if (STARTS.test(text)) return 'start';
   if (category === 'event' && !leadsUp) {

@@ -7,7 +7,7 @@ import { MEAL } from '../words/vocabulary';
 
 const WHOLE = anyOf(`i we want need so and that them it they all both everything should must to be
   is are have get with`);
-const TOGETHER = pattern`(?:${WHOLE} )*
+const TOGETHER = pattern`(?:${WHOLE} ){0,6}
   ${anyOf('ready done finish(?:es|ed|ing)? end(?:s|ing)? served? hot comes?-out on-the-table')}
   [ ](?:all |everything )?${anyOf('together at-the-same-time at-once')}`;
 
@@ -51,5 +51,9 @@ function namesProgramme(prompt: string, finder: EntryFinder): boolean {
   const isProgramme = ({ entry, choices, words: name }: Phrase): boolean =>
     (entry?.section === 'workouts' || entry?.section === 'events') &&
     (!choices || !/run|swim/i.test(name));
-  return !COUNT.test(prompt) && !/ (?:then|each) /.test(prompt) && finder.phrasesIn(words).some(isProgramme);
+  return (
+    !COUNT.test(prompt) &&
+    !/ (?:then|each) /.test(prompt) &&
+    finder.phrasesIn(words).some(isProgramme)
+  );
 }

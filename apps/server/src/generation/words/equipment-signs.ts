@@ -11,6 +11,8 @@ const SIGNS = new Map(
     Centrifuge: 'spin pellet',
     Thermocycler: 'pcr cycling',
     Incubator: 'incubate',
+    Sonicator: 'sonicate sonication',
+    'Gel tank': 'run',
     Microscope: 'image scope',
     'Plate reader': 'read',
     Washer: 'wash',
@@ -25,6 +27,8 @@ const SIGNS = new Map(
   }).map(([name, words]) => [name, stemsOf(words)])
 );
 
+const NEARBY_WORDS = 10;
+
 export function usesEquipment(text: string, name: string): boolean {
   const stems = stemsOf(text);
   const isNamed = stemsOf(name).every((stem) => stems.includes(stem));
@@ -34,8 +38,7 @@ export function usesEquipment(text: string, name: string): boolean {
 /** The equipment that a text speaks of last. */
 export function equipmentUsedBy(text: string): string | undefined {
   const names = [...SIGNS.keys()];
-  return text
-    .split(' ')
-    .map((word) => names.find((name) => usesEquipment(word, name)))
+  return stemsOf(text.split(' ').slice(-NEARBY_WORDS).join(' '))
+    .map((stem) => names.find((name) => usesEquipment(stem, name)))
     .findLast(Boolean);
 }

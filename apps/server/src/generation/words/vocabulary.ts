@@ -8,7 +8,7 @@ export const FILLER = anyOf(`
   have has had got get getting do does doing go going gonna want wants wanna need needs like please
   pls thanks thank hi hey hello ok okay lets just only all both each every everything else other
   then first make makes making made cook cooking prepare preparing plan planning schedule timeline
-  timer timings timing time help create build give show how what when work ready done serve served
+  timer timings timing time help create build give show how what whats when work ready done serve served
   serving having today tonight tomorrow now morning afternoon evening night day weekend weeknight
   monday tuesday wednesday thursday friday saturday sunday quick easy simple nice good big small
   little basic classic standard usual typical traditional proper homemade fresh whole full few
