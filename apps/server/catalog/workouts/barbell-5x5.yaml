@@ -1,5 +1,14 @@
 title: Barbell strength, 5×5
-otherNames: [5x5, five by five, strength training, strength workout, weightlifting, gym workout]
+otherNames:
+  [
+    5x5,
+    five by five,
+    barbell strength,
+    strength training,
+    strength workout,
+    weightlifting,
+    gym workout,
+  ]
 kind: strength
 tags: [strength, weights, gym]
 makes: 5 sets each of 3 lifts

@@ -1,7 +1,11 @@
 import type { Entry, EntryStep } from './entry';
 
 /** What is wrong with how an entry's steps point at each other, in words for its author. */
-export function linkFaults({ steps, repeat }: Pick<Entry, 'steps' | 'repeat'>): string[] {
+export function linkFaults({
+  steps,
+  repeat,
+  opensWith,
+}: Pick<Entry, 'steps' | 'repeat' | 'opensWith'>): string[] {
   const ids = steps.map((step) => step.id);
   const awaited = new Set(steps.flatMap((step) => step.after));
   const looseEnds = ids.slice(0, -1).filter((id) => !awaited.has(id));
@@ -11,6 +15,9 @@ export function linkFaults({ steps, repeat }: Pick<Entry, 'steps' | 'repeat'>): 
     // Finishing together would move a loose end to the very end of the schedule.
     ...looseEnds.map((id) => `No step waits for "${id}"`),
     ...strangers.map((id) => `The repeated step "${id}" doesn't exist`),
+    ...(opensWith && !ids.includes(opensWith)
+      ? [`The opening step "${opensWith}" doesn't exist`]
+      : []),
   ];
 }
 

@@ -1,7 +1,6 @@
-import { MINUTE_SEC, type OutlineStep, OVEN } from '@meanwhile/core';
+import { MINUTE_SEC, type OutlineStep, OVEN, PREHEAT_SEC } from '@meanwhile/core';
 import { leadLinks } from './lead-links';
 
-const PREHEAT_SEC = 15 * MINUTE_SEC;
 /** The longest step that the oven is switched on ahead of. */
 const LONGEST_IDLE_SEC = 30 * MINUTE_SEC;
 

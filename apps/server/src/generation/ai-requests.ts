@@ -5,9 +5,6 @@ import { Refusal } from '../http/refusal';
 
 type AiRequest = { userId: string; prompt: string };
 
-/** Failures cost a person nothing, but a script can't keep the server busy with them for ever. */
-const FAILURES_PER_DAY = 300;
-
 /**
  * Runs `generate` as one of the user's generations of the day. A request takes its place only once
  * it has succeeded, so one that fails or is cut off never keeps another out.
@@ -51,20 +48,16 @@ function countSuccess(database: Pool, userId: string, id: string): Promise<void>
 }
 
 async function refuseAtLimit(database: Queryable, userId: string): Promise<void> {
-  const counted = await database.query<{ used: number; failed: number; retryAt: number }>(
-    `select count(*) filter (where status = 'ok')::int as used,
-            count(*) filter (where status = 'failed')::int as failed,
+  const counted = await database.query<{ used: number; retryAt: number }>(
+    `select count(*)::int as used,
             epoch_ms(date_trunc('day', now(), 'UTC') + interval '24 hours') as "retryAt"
      from ai_requests
-     where user_id = $1 and coalesce(counted_at, created_at) >= date_trunc('day', now(), 'UTC')`,
+     where user_id = $1 and counted_at >= date_trunc('day', now(), 'UTC')`,
     [userId]
   );
-  const { used, failed, retryAt } = onlyRow(counted);
+  const { used, retryAt } = onlyRow(counted);
   if (used >= GENERATIONS_PER_DAY) {
     const message = `The limit of ${GENERATIONS_PER_DAY} a day resets at midnight UTC.`;
     throw new Refusal('dailyLimit', message, { retryAt });
-  }
-  if (failed >= FAILURES_PER_DAY) {
-    throw new Refusal('tooManyTries', 'Too many prompts have failed today.', { retryAt });
   }
 }

@@ -21,4 +21,6 @@ export const renderItinerary = handlebars.compile<Itinerary & { linkId: string }
   readTemplate('itinerary.hbs')
 );
 export const renderInactiveLink = handlebars.compile<void>(readTemplate('inactive-link.hbs'));
-export const renderPrivacy = handlebars.compile<{ contact: string }>(readTemplate('privacy.hbs'));
+export const renderPrivacy = handlebars.compile<{ contact: string; hasModel: boolean }>(
+  readTemplate('privacy.hbs')
+);

@@ -17,7 +17,9 @@ export function pageRoutes(services: Services): Router {
   });
 
   router.get('/privacy', (_request, response) => {
-    response.send(renderPrivacy({ contact: settings.MAIL_FROM }));
+    response.send(
+      renderPrivacy({ contact: settings.MAIL_FROM, hasModel: settings.MODEL_URL !== undefined })
+    );
   });
 
   return router;

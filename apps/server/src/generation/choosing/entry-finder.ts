@@ -1,6 +1,6 @@
 import type { Entry } from '../../catalog/entry';
 import { createNameLookup } from '../../catalog/name-lookup';
-import { keywords } from '../../catalog/words';
+import { isSpellingOf, keywords } from '../../catalog/words';
 import { FOOD } from '../words/category';
 import { anyOf, pattern } from '../words/pattern';
 import { ACTIVITY } from '../words/vocabulary';
@@ -18,7 +18,7 @@ export type EntryFinder = { entries: Entry[]; phrasesIn(text: string): Phrase[] 
 
 const LONGEST_NAME_WORDS = 5;
 /** No name begins or ends with one of these. */
-const JOINER = pattern`^(?:\d+|${anyOf('i a an and the of with in on for plus or')})$`;
+const JOINER = pattern`^${anyOf('i a an and the of with in on for plus or')}$`;
 const LOOSE_NAME = pattern`^(?:${FOOD}|${anyOf('workout run swim stretch party tart pudding sandwich(?:es)? biscuits')})$`;
 
 export function createEntryFinder(entries: Entry[]): EntryFinder {
@@ -26,19 +26,14 @@ export function createEntryFinder(entries: Entry[]): EntryFinder {
   const nameWords = new Map(
     entries.map((entry) => [entry, [entry.title, ...entry.otherNames].map(keywords)])
   );
-  const knownWords = new Set([...nameWords.values()].flat(2));
-
-  /** An everyday word is never a slip for another: "chill" is not "chilli". */
-  function isMistaken(words: string[]): boolean {
-    const [word = ''] = words;
-    const isEveryday = isFiller(word) || ACTIVITY.test(word) || word.length < 6;
-    return words.length === 1 && isEveryday && !keywords(word).every((key) => knownWords.has(key));
-  }
+  const shortDishNames = [...nameWords].flatMap(([entry, names]) =>
+    names.flatMap(([name, second]) => (entry.role && name && !second ? { name, entry } : []))
+  );
 
   function longestName(words: string[]): Phrase | undefined {
     for (let count = Math.min(words.length, LONGEST_NAME_WORDS); count > 0; count -= 1) {
       const name = words.slice(0, count);
-      if ([name[0], name.at(-1)].some((end = '') => JOINER.test(end)) || isMistaken(name)) continue;
+      if ([name[0], name.at(-1)].some((end = '') => JOINER.test(end))) continue;
       const entry = findByName(name.join(' '));
       if (entry) return { words: name.join(' '), entry };
     }
@@ -63,11 +58,20 @@ export function createEntryFinder(entries: Entry[]): EntryFinder {
     return entries.filter((entry) => nameWords.get(entry)?.some(isShortFor));
   }
 
+  /** "Piza" is too short for the lookup to forgive, but among dishes it can only be one thing. */
+  function misspelt(word: string): Entry[] {
+    const [typed = ''] = keywords(word);
+    if (isFiller(word) || ACTIVITY.test(typed)) return [];
+    return shortDishNames.filter(({ name }) => isSpellingOf(typed, name)).map(({ entry }) => entry);
+  }
+
   function phrasesIn(text: string): Phrase[] {
     const words = text.split(/[\s()]+/).filter((word) => /[\p{L}\d]/u.test(word));
     const phrases: Phrase[] = [];
     while (words[0]) {
-      const choices = LOOSE_NAME.test(words[0]) ? endingIn(words[0]) : doneToCells(words[0]);
+      const choices = LOOSE_NAME.test(words[0])
+        ? endingIn(words[0])
+        : [...doneToCells(words[0]), ...misspelt(words[0])];
       const phrase = longestName(words) ?? { words: words[0], entry: choices[0], choices };
       phrases.push(phrase);
       words.splice(0, phrase.words.split(' ').length);

@@ -2,9 +2,9 @@ import type { Category } from '@meanwhile/core';
 import type { Entry } from '../../catalog/entry';
 import { SECTION_TRAITS } from '../../catalog/sections';
 import type { Remarks } from '../request';
-import { anyOf, pattern } from '../words/pattern';
+import { anyOf, everywhere, pattern } from '../words/pattern';
 import { CUISINE, LOOSE_VERB, MEAL } from '../words/vocabulary';
-import { stemsOf } from '../words/words';
+import { inSentence, inWords, stemsOf } from '../words/words';
 import type { EntryFinder, Phrase } from './entry-finder';
 import { suits } from './suits';
 import type { Wishes } from './wishes';
@@ -17,9 +17,11 @@ export type Naming = Remarks & { entries: Entry[] };
 const SEPARATOR = pattern`^${anyOf('and with plus on for of from to in or over using')}$`;
 
 /** Beside a name, these say nothing more about what is wanted. */
-const IDLE = pattern`${LOOSE_VERB}|${MEAL}|${CUISINE}|${anyOf(`bake baking hosting throwing running organi[sz]e set
+const IDLE = everywhere(
+  pattern`${LOOSE_VERB}|${MEAL}|${CUISINE}|${anyOf(`bake baking hosting throwing running organi[sz]e set
   start starting sides? dessert starter mains? course batch loaf loaves dozen products? samples?
-  agenda order eat eating arrives? arriving coming finish(?:ed|ing)? sit down healthy light cheap romantic food kick-off`)}`;
+  agenda order eat eating arrives? arriving coming finish(?:ed|ing)? sit down healthy light cheap romantic food kick-off`)}`
+);
 
 /** Any pie will do for "a pie", but not for "key lime pie". */
 const KIND_OF_DISH = anyOf('sauce soup pies? cakes? tart pudding sandwich(?:es)? casserole');
@@ -31,8 +33,9 @@ export function nameEntries(text: string, choosing: Choosing, earlier: Entry[]):
     const words = thing.map((phrase) => phrase.words).join(' ');
     const named = namingPhrases(thing, choosing.category);
     const entries = named.flatMap((phrase) => choose(phrase, choosing, known) ?? []);
+    const covering = [...new Set([...known, ...entries])];
     const saysMore = thing.some(
-      (phrase) => !named.includes(phrase) && addsTo([...known, ...entries], phrase.words)
+      (phrase) => !named.includes(phrase) && addsTo(covering, phrase.words)
     );
     const isLoose = named.some(
       (phrase, index) => phrase.choices ?? phrase.entry !== entries[index]
@@ -42,7 +45,7 @@ export function nameEntries(text: string, choosing: Choosing, earlier: Entry[]):
     if (entries.length === 0 && saysMore) naming.unrecognised.push(words);
     if (entries.length > 0 && (saysMore || isLoose)) {
       naming.assumptions.push(
-        `Took "${words}" as ${entries.map(({ title }) => title).join(', ')}.`
+        `Took "${words}" as ${inWords(entries.map(({ title }) => inSentence(title)))}.`
       );
     }
   }
@@ -94,8 +97,8 @@ function choose(phrase: Phrase, { finder, wishes }: Choosing, known: Entry[]): E
 }
 
 /** Whether words ask for something that these entries don't already have. */
-function addsTo(entries: Entry[], words: string): boolean {
-  const stems = IDLE.test(words) ? [] : stemsOf(words);
+export function addsTo(entries: Entry[], words: string): boolean {
+  const stems = stemsOf(words.replace(IDLE, ''));
   return stems.some((stem) => !entries.some((entry) => vocabularyOf(entry).has(stem)));
 }
 

@@ -27,6 +27,11 @@ export const MEANWHILE = pattern`${anyOf('meanwhile in-the-meantime separately w
 export const FULL_STOP = /[.!?]/;
 export const NEW_SENTENCE = /[.!?;\n]/;
 
+/** Whether a clause is placed in time against another, rather than only listed. */
+export function movesOn({ lead, relation }: Clause): boolean {
+  return THEN.test(lead) || MEANWHILE.test(lead) || relation !== undefined;
+}
+
 /** Passes the leads of dropped clauses on to the next, so that no "then" or full stop is lost. */
 export function withoutClauses(
   clauses: Clause[],

@@ -12,7 +12,7 @@ const AROUND_FIGURES: Rewrite[] = [
   [pattern`(?<=${LENGTH}) (?:each(?! side| leg| arm| way)|long(?! \w)|apiece)\b`, ''],
   [pattern`(?<=${LENGTH} )on(?! \w)`, 'work'],
   [pattern`(?<=${LENGTH} )off(?! \w)`, 'rest'],
-  [pattern`\ba (?=${LENGTH}$)`, ''],
+  [pattern`(?<= )a (?=${LENGTH}$)`, ''],
   [pattern`${anyOf('starts? starting begins? beginning')} (?=${CLOCK})`, ''],
   [AT_ONCE, ''],
 ];

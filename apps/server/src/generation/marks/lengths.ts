@@ -1,7 +1,8 @@
 import { findLengths, readLength } from '@meanwhile/core';
 import type { StepLength } from '../request';
+import { isAction } from '../words/actions';
 import { anyOf, countMatches, everywhere, pattern } from '../words/pattern';
-import { ACTIVITY, LOOSE_VERB, MEAL } from '../words/vocabulary';
+import { MEAL } from '../words/vocabulary';
 import { CLAUSE_END, LENGTH, mark, markAll, unmark } from './marks';
 
 const QUALIFIER = anyOf(`about around roughly approximately maybe like at-least up-to another
@@ -58,12 +59,8 @@ function markBareNumbers(text: string): string {
 /** "Lasagne for 6", unlike "mop for 15". */
 function countsDiners(before: string): boolean {
   const clause = before.split(/[,.;:\n}]/).at(-1) ?? '';
-  const action = clause.replace(everywhere(pattern`${LOOSE_VERB}|${MEAL}`), '');
-  return (
-    / for $/i.test(clause) &&
-    !(LENGTH.test(before) && (ACTIVITY.test(action) || !MEAL.test(clause))) &&
-    !pattern`^\W*${ACTIVITY} for $`.test(action)
-  );
+  if (!/ for $/i.test(clause)) return false;
+  return LENGTH.test(before) ? MEAL.test(clause) : !isAction(clause.trim());
 }
 
 function unitFor(number: string, before: string): string {

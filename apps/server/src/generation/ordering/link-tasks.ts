@@ -1,28 +1,29 @@
-import { capitalised, OVEN } from '@meanwhile/core';
-import { MEANWHILE, NEW_SENTENCE, THEN } from '../clauses/clause';
+import { AT_ONCE, MEANWHILE, NEW_SENTENCE, THEN } from '../clauses/clause';
 import type { Task } from '../request';
 import { anyOf, pattern } from '../words/pattern';
 import { GATHERING, WARM_UP, WIND_DOWN } from '../words/vocabulary';
-import { dishOf, independentTasks, type Setting } from './independent-tasks';
-import { EVERYTHING, namedTasks, waitsFor } from './named-tasks';
+import { independentTasks, type Setting } from './independent-tasks';
+import { namedTasks, waitsFor } from './named-tasks';
+import { beside, following, hostFor, looseEnds, type Place, strandStart } from './strands';
 import type { Wording } from './wording';
 
-type Place = Pick<Task, 'after' | 'track'>;
+type Context = Setting & { wording: Wording; earlier: Task[]; lead: string };
 
 /** Headings such as these follow one another. Others, such as people or dishes, run side by side. */
 const PHASE = pattern`${WARM_UP}|${WIND_DOWN}|${anyOf('day part phase block morning afternoon evening prep')}`;
+const EVERYTHING = anyOf('both all everything everyone those these');
 
-/** Gives each task its track and the tasks that it waits for. */
+/** Gives each task its track and the tasks that it waits for. The plainest wording decides. */
 export function linkTasks(wording: Wording, setting: Setting): void {
   const { tasks } = wording;
   const independent = independentTasks(wording, setting);
   for (const [index, task] of tasks.entries()) {
     const earlier = tasks.slice(0, index);
+    const context = { ...setting, wording, earlier, lead: wording.leadOf(task) };
     const { after, track } =
-      byRelation(task, earlier, wording) ??
-      byOwner(task, earlier, wording, setting) ??
-      (independent.has(task) ? beside(strandStart(earlier), task) : undefined) ??
-      byLead(task, earlier, wording, setting);
+      byRelation(task, context) ??
+      byOwner(task, context) ??
+      (independent.has(task) ? beside(strandStart(earlier), task) : byLead(task, context));
     task.after = after.filter((other) => other !== task && !waitsFor(other, task));
     task.track = track;
   }
@@ -32,7 +33,8 @@ export function linkTasks(wording: Wording, setting: Setting): void {
   }
 }
 
-function byRelation(task: Task, earlier: Task[], wording: Wording): Place | undefined {
+/** "Once the dough has risen", "while it bakes", "after both". */
+function byRelation(task: Task, { wording, earlier }: Context): Place | undefined {
   const { relation } = task.clause;
   if (!relation || relation.kind === 'before') return undefined;
   const named = namedTasks(relation.words, task, wording.tasks);
@@ -41,105 +43,51 @@ function byRelation(task: Task, earlier: Task[], wording: Wording): Place | unde
   return named.length > 0 ? following(named, task, earlier) : undefined;
 }
 
-function byOwner(
-  task: Task,
-  earlier: Task[],
-  wording: Wording,
-  { category }: Setting
-): Place | undefined {
+/** "Sam: mow, weed. Alex: dust, mop": each works down their own list. */
+function byOwner(task: Task, { earlier, lead, category }: Context): Place | undefined {
   const { owner } = task.clause;
-  const lead = wording.leadOf(task);
   if (!owner || category === 'workout' || PHASE.test(owner)) return undefined;
   if (NEW_SENTENCE.test(lead) && GATHERING.test(task.name)) return undefined;
-  const own = earlier.filter((other) => other.clause.owner === owner);
-  if (own.length > 0)
-    return own.at(-1) === earlier.at(-1) && MEANWHILE.test(lead)
-      ? undefined
-      : { after: own.slice(-1), track: owner };
-  const before = THEN.test(lead) ? earlier : earlier.filter((other) => !other.clause.owner);
-  return {
-    after: MEANWHILE.test(lead)
-      ? (earlier.at(-1)?.after ?? []).filter((other) => !other.clause.owner)
-      : looseEnds(before),
-    track: owner,
-  };
+
+  const ownLast = earlier.findLast((other) => other.clause.owner === owner);
+  const branchesOff = ownLast && ownLast === earlier.at(-1) && MEANWHILE.test(lead);
+  if (branchesOff) return undefined;
+  if (ownLast) return { after: [ownLast], track: owner };
+  const common = earlier.filter((other) => !other.clause.owner);
+  return { after: looseEnds(THEN.test(lead) ? earlier : common), track: owner };
 }
 
-function byLead(task: Task, earlier: Task[], wording: Wording, setting: Setting): Place {
+function byLead(task: Task, context: Context): Place {
+  const { earlier, lead } = context;
   const previous = earlier.at(-1);
-  if (!previous) return beside(undefined, task);
-  if (MEANWHILE.test(wording.leadOf(task))) return beside(hostFor(task, earlier), task);
+  if (!previous || MEANWHILE.test(lead)) return beside(hostFor(task, earlier), task);
+  return following(awaitedBy(task, previous, context), task, earlier);
+}
+
+function awaitedBy(task: Task, previous: Task, context: Context): Task[] {
+  const { earlier, lead, category } = context;
   const ends = looseEnds(earlier);
-  if (GATHERING.test(task.name)) return following(ends, task, earlier);
+  if (ends.length === 1 || GATHERING.test(task.name)) return ends;
 
   // "Hang the laundry" waits for the laundry's strand, wherever it comes in the list.
   const [kin] = namedTasks(task.name.replace(/^\S+ (?=\S)/, ''), task, earlier);
   const kinEnd = ends.find((end) => end.track === kin?.track && end !== previous);
-  if (kinEnd)
-    return following(
-      THEN.test(wording.leadOf(task)) || setting.category !== 'cooking'
-        ? [kinEnd, previous]
-        : [kinEnd],
-      task,
-      earlier
-    );
-  return following(rejoins(task, previous, wording, setting) ? ends : [previous], task, earlier);
+  if (kinEnd) return category === 'cooking' && !THEN.test(lead) ? [kinEnd] : [kinEnd, previous];
+  return rejoins(task, previous, context) ? ends : [previous];
 }
 
-/** Whether "then" means after all that is under way, rather than after the last thing said. */
-function rejoins(
-  task: Task,
-  previous: Task,
-  wording: Wording,
-  { category, together }: Setting
-): boolean {
-  const lead = wording.leadOf(task);
-  if (/finally|lastly/i.test(lead) || /\bwhile\b/.test(wording.leadOf(previous))) return true;
+/** Whether a task comes after all that is under way, rather than after the last thing said. */
+function rejoins(task: Task, previous: Task, context: Context): boolean {
+  const { wording, lead, category, together } = context;
+  const previousLead = wording.leadOf(previous);
+  const followsPair = /\bwhile\b/.test(previousLead) || AT_ONCE.test(previous.clause.text);
+  if (followsPair || /finally|lastly/i.test(lead)) return true;
   if (NEW_SENTENCE.test(lead)) return THEN.test(lead) || !together;
-  const closesPair =
-    previous.clause.relation?.kind === 'during' ||
-    /and/.test(wording.leadOf(previous)) ||
-    MEANWHILE.test(previous.clause.text);
-  const isLast = task === wording.tasks.at(-1);
-  return (
-    /, (?:and )?then/i.test(lead) &&
-    !together &&
-    (MEANWHILE.test(previous.clause.text) || (category !== 'other' && (isLast || closesPair)))
-  );
-}
 
-/** "Meanwhile" means during the last step, or during a longer one before it if that is too short. */
-function hostFor(task: Task, earlier: Task[]): Task | undefined {
-  const strand = earlier.filter(({ track }) => track === earlier.at(-1)?.track).slice(-3);
-  const seconds = ({ length }: Task): number => length?.durationSec ?? Number.MAX_SAFE_INTEGER;
-  const longestSec = Math.max(...strand.map(seconds));
-  return strand.findLast((other) => seconds(other) >= Math.min(seconds(task), longestSec));
-}
-
-function strandStart(earlier: Task[]): Task | undefined {
-  const strand = earlier.filter(({ track }) => track === earlier.at(-1)?.track);
-  return strand.find(({ name }) => !/^preheat/i.test(name));
-}
-
-function beside(host: Task | undefined, task: Task): Place {
-  const track = ownTrack(task);
-  return { after: host?.after ?? [], track: track === host?.track ? task.name : track };
-}
-
-function following(after: Task[], task: Task, earlier: Task[]): Place {
-  const continued = after.find((other) => looseEnds(earlier).includes(other));
-  const keepsTrack = continued?.length && task.length;
-  return { after, track: keepsTrack ? continued.track : ownTrack(task) };
-}
-
-function ownTrack(task: Task): string {
-  if (/^preheat/i.test(task.name)) return OVEN;
-  return task.entry ? task.name : capitalised(dishOf(task) ?? task.name);
-}
-
-function looseEnds(tasks: Task[]): Task[] {
-  const awaited = new Set(tasks.flatMap(({ after }) => after));
-  return tasks.filter((task) => !awaited.has(task));
+  // A recipe's strands meet at its end, but chores have no end to meet at.
+  if (together || category === 'other' || !/, (?:and )?then/i.test(lead)) return false;
+  const followsAside = previous.clause.relation?.kind === 'during' || /and/.test(previousLead);
+  return followsAside || task === wording.tasks.at(-1);
 }
 
 function putBefore(task: Task, later: Task): void {

@@ -1,8 +1,5 @@
 import type { Task } from '../request';
-import { anyOf } from '../words/pattern';
 import { countShared, stemsOf } from '../words/words';
-
-export const EVERYTHING = anyOf('both all everything everyone those these');
 
 /** The tasks that words such as "the dough has risen and the oven is hot" speak of. */
 export function namedTasks(words: string, speaker: Task, tasks: Task[]): Task[] {

@@ -3,6 +3,9 @@ import { anyOf } from '../words/pattern';
 import { singular } from '../words/words';
 import { isInside } from './nesting';
 
+/** A rest is taken after `step`, in each of these repeats. */
+type Slot = { step: Task; repeats: Repeat[] };
+
 const BETWEEN = / ?\b(?:in )?(between|after each|after every)\b(.*)$/i;
 const EACH_STEP = anyOf('exercises? moves? stations? steps? tasks? each$ them');
 
@@ -13,34 +16,39 @@ export function isBetween({ name, length }: Task): boolean {
 /** Moves each "rest between" to where it is taken: into the rounds that it parts, or between steps. */
 export function placeRestsBetween(tasks: Task[], repeats: Repeat[]): Task[] {
   const placed = [...tasks];
-  for (const rest of tasks.filter(isBetween)) {
-    const [, word = '', things = ''] = BETWEEN.exec(rest.name) ?? [];
-    const earlier = tasks.slice(0, tasks.indexOf(rest)).filter((task) => !isBetween(task));
-    const parted = partedRounds(things, earlier, repeats);
-    const ends =
-      parted.length > 0
-        ? parted.flatMap((repeat) => repeat.tasks.slice(-1))
-        : partedSteps(earlier, repeats, tasks);
-    if (ends.length === 0) continue;
+  const rests = tasks.filter(isBetween);
+  const rested = new Set(rests);
+  for (const rest of rests) {
+    const earlier = tasks.slice(0, tasks.indexOf(rest));
+    const unrested = earlier.filter((task) => !rested.has(task));
+    const slots = betweenRounds(rest, earlier, repeats) ?? betweenSteps(unrested, repeats, rests);
+    if (slots.length > 0) placed.splice(placed.indexOf(rest), 1);
 
-    placed.splice(placed.indexOf(rest), 1);
-    for (const [index, end] of ends.entries()) {
+    for (const slot of slots) {
       const name = singular(rest.name.replace(BETWEEN, '')) || 'Rest';
-      const copy = { ...rest, name, clause: end.clause };
-      placed.splice(placed.indexOf(end) + 1, 0, copy);
-      const own = parted[index];
-      for (const repeat of repeats.filter((other) => other.tasks.includes(end))) {
-        if (!own || !isInside(repeat, own, repeats))
-          repeat.tasks = repeat.tasks.toSpliced(repeat.tasks.indexOf(end) + 1, 0, copy);
+      const copy = { ...rest, name, clause: slot.step.clause };
+      for (const list of [placed, ...slot.repeats.map((repeat) => repeat.tasks)]) {
+        list.splice(list.indexOf(slot.step) + 1, 0, copy);
       }
+      rested.add(slot.step);
     }
-    const last = parted.at(-1);
-    if (last) last.dropLastRest = word.toLowerCase() === 'between';
   }
   return placed;
 }
 
-function partedRounds(things: string, earlier: Task[], repeats: Repeat[]): Repeat[] {
+function betweenRounds(rest: Task, earlier: Task[], repeats: Repeat[]): Slot[] | undefined {
+  const [, word = '', things = ''] = BETWEEN.exec(rest.name) ?? [];
+  const parted = roundsCalled(things, earlier, repeats);
+  const last = parted.at(-1);
+  if (!last) return undefined;
+  last.dropLastRest = word.toLowerCase() === 'between';
+  return parted.flatMap((rounds) => {
+    const outer = repeats.filter((other) => isInside(rounds, other, repeats));
+    return rounds.tasks.slice(-1).map((step) => ({ step, repeats: [rounds, ...outer] }));
+  });
+}
+
+function roundsCalled(things: string, earlier: Task[], repeats: Repeat[]): Repeat[] {
   const rounds = repeats.filter(({ copies, dropLastRest }) => !copies && !dropLastRest);
   const begun = rounds.filter(({ tasks }) => tasks.some((task) => earlier.includes(task)));
   const named = begun.filter(({ unit }) => anyOf(`${unit}s?`).test(things));
@@ -48,16 +56,19 @@ function partedRounds(things: string, earlier: Task[], repeats: Repeat[]): Repea
   const singles = begun.filter(({ tasks }) => tasks.length === 1);
   if (/\bsets?\b/i.test(things) && singles.length > 0) return singles;
   const outermost = begun.filter(
-    (repeat) => !begun.some((other) => isInside(repeat, other, repeats))
+    (inner) => !begun.some((other) => isInside(inner, other, repeats))
   );
   return (EACH_STEP.test(things) ? singles : outermost).slice(-1);
 }
 
 /** In rounds, the last step rests before the first comes round again, unless another rest is there. */
-function partedSteps(earlier: Task[], repeats: Repeat[], tasks: Task[]): Task[] {
-  const round = repeats.findLast((repeat) => repeat.tasks.some((task) => earlier.includes(task)));
-  const steps = earlier.filter((task) => !round || round.tasks.includes(task));
-  if (!round || tasks.filter(isBetween).length > 1) return steps.slice(0, -1);
-  round.dropLastRest = true;
-  return steps;
+function betweenSteps(earlier: Task[], repeats: Repeat[], rests: Task[]): Slot[] {
+  const rounds = repeats.findLast(({ tasks }) => tasks.some((task) => earlier.includes(task)));
+  const steps = earlier.filter((task) => !rounds || rounds.tasks.includes(task));
+  const partsRoundsToo = rounds && rests.length === 1;
+  if (partsRoundsToo) rounds.dropLastRest = true;
+  return (partsRoundsToo ? steps : steps.slice(0, -1)).map((step) => ({
+    step,
+    repeats: repeats.filter(({ tasks }) => tasks.includes(step)),
+  }));
 }

@@ -16,7 +16,7 @@ import { placeRestsBetween } from '../ordering/rests-between';
 import { Wording } from '../ordering/wording';
 import { entryTask, type Remarks, type Request, type Task } from '../request';
 import { MEAL } from '../words/vocabulary';
-import { inWords } from '../words/words';
+import { inSentence, inWords } from '../words/words';
 import { takeEquipment } from './equipment';
 import { fillTime, ownUpToGuesses } from './fill-time';
 import { readHeadings } from './headings';
@@ -25,7 +25,7 @@ import { tailorEntries } from './tailor-entries';
 import { TaskReader } from './tasks';
 import { readTimes, secondsBetween, settleClocks } from './times';
 import { takeTiming } from './timing';
-import { inSentence, titleFor } from './title';
+import { titleFor } from './title';
 
 /** Reads a prompt. What it assumes or can't place on the way goes into `remarks`. */
 export function readRequest(prompt: string, finder: EntryFinder, remarks: Remarks): Request {
@@ -89,12 +89,7 @@ function chosenTasks(
   const named = tasks.flatMap(({ entry }) => entry ?? []);
   const asksUsToChoose = choices.length + choosing.wishes.diets.length > 0;
   // "Moussaka for dinner" asks for a dish that we lack, and not for any dinner at all.
-  if (
-    named.length === 0 &&
-    remarks.unrecognised.some((words) => !MEAL.test(words)) &&
-    !asksUsToChoose
-  )
-    return [];
+  if (named.length === 0 && remarks.unrecognised.length > 0 && !asksUsToChoose) return [];
   const dishes = chooseDishes(text, named, choices, choosing);
   if (dishes.length > 0)
     remarks.assumptions.push(`Chose ${inWords(dishes.map(({ title }) => inSentence(title)))}.`);

@@ -9,8 +9,7 @@ import { type Count, readCountMark } from '../marks/counts';
 import { COUNT } from '../marks/marks';
 import type { Wording } from '../ordering/wording';
 import type { Remarks, Request, Task } from '../request';
-import { inWords } from '../words/words';
-import { inSentence } from './title';
+import { inSentence, inWords } from '../words/words';
 
 /** Adapts the catalogue's entries to what the prompt asks, and owns up where they can't be. */
 export function tailorEntries(

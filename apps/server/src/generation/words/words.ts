@@ -1,4 +1,7 @@
+import { anyOf, pattern } from './pattern';
 import { FILLER } from './vocabulary';
+
+const PROPER = pattern`^${anyOf('yorkshire greek irish french thai victoria gibson gram bradford coomassie')}`;
 
 /** Lower-case words without accents: "Jalapeño push-ups" is jalapeno, push, ups. */
 export function wordsOf(text: string): string[] {
@@ -41,4 +44,11 @@ export function singular(noun: string): string {
 
 export function inWords(items: string[]): string {
   return new Intl.ListFormat('en-GB').format(items);
+}
+
+/** "Roast potatoes" as it is written in the middle of a sentence. */
+export function inSentence(name: string): string {
+  return PROPER.test(name)
+    ? name
+    : name.replace(/^[A-Z](?=[a-z])/, (letter) => letter.toLowerCase());
 }

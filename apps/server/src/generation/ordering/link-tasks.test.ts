@@ -1,0 +1,82 @@
+import { draftOf } from '../../../test/drafts';
+
+test.each([
+  ['a list is done in order', 'sweep 5 min, mop 10 min', 'Sweep 0-5, Mop 5-15'],
+  [
+    '"meanwhile" starts beside the last step',
+    'chop 5 min, simmer 30 min, meanwhile wash up 10 min',
+    'Chop 0-5, Simmer 5-35, Wash up 5-15',
+  ],
+  [
+    '"meanwhile" looks past a step that is too short for it',
+    'roast 60 min, rest 10 min. Meanwhile boil 20 min',
+    'Roast 0-60, Rest 60-70, Boil 0-20',
+  ],
+  [
+    '"while" finds the step that it names',
+    'soak 30 min, scrub 5 min. While it soaks dust 10 min',
+    'Soak 0-30, Scrub 30-35, Dust 0-10',
+  ],
+  [
+    '"then" carries on within a "while"',
+    'While the paint dries for 1 h, sweep 10 min and then mop 15 min',
+    'Paint dries 0-60, Sweep 0-10, Mop 10-25',
+  ],
+  [
+    'a new sentence waits for everything under way',
+    'Digest 60 min, meanwhile pour 20 min. Then image 5 min',
+    'Digest 0-60, Pour 0-20, Image 60-65',
+  ],
+  [
+    'serving waits for every strand',
+    'bake 30 min, meanwhile whip 5 min, serve 2 min',
+    'Bake 0-30, Whip 0-5, Serve 30-32',
+  ],
+  [
+    '"after" two steps means that they run side by side',
+    'A takes 10 min. B takes 20 min. C takes 5 min after A and B',
+    'A 0-10, B 0-20, C 20-25',
+  ],
+  [
+    '"after" puts the later words first',
+    'stretch 5 min after a 20 min run',
+    'Run 0-20, Stretch 20-25',
+  ],
+  [
+    '"before" puts a step ahead of the one that it names',
+    'intro 5 min, demo 20 min. Sound check 15 min before the intro',
+    'Intro 15-20, Demo 20-40, Sound check 0-15',
+  ],
+  [
+    '"at the same time" covers the list before it',
+    'dust 10 min and sweep 15 min at the same time, then mop 5 min',
+    'Dust 0-10, Sweep 0-15, Mop 15-20',
+  ],
+  [
+    'each heading has a list of its own',
+    'Sam: mow 30 min, rake 10 min. Alex: dust 20 min',
+    'Mow 0-30, Rake 30-40, Dust 0-20',
+  ],
+  [
+    'each person has a list of their own',
+    'Sam mows 30 min, Alex dusts 20 min then mops 5 min',
+    'Sam mows 0-30, Alex dusts 0-20, Mops 20-25',
+  ],
+  [
+    'listed dishes finish together',
+    'chicken 45 min, rice 20, peas 5',
+    'Chicken 0-45, Rice 25-45, Peas 40-45',
+  ],
+  [
+    "one dish's ingredients go in one after another",
+    'fry the chicken 8 min, add the rice 2 min',
+    'Fry the chicken 0-8, Add the rice 8-10',
+  ],
+  [
+    '"for the last" ends with the step before',
+    'stew 2 h, dumplings for the last 20 min',
+    'Stew 0-120, Dumplings 100-120',
+  ],
+])('%s', async (_behaviour, prompt, timeline) => {
+  expect((await draftOf(prompt)).timeline).toBe(timeline);
+});

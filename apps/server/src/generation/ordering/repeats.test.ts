@@ -1,0 +1,90 @@
+import { draftOf } from '../../../test/drafts';
+
+async function stepsOf(prompt: string) {
+  const { names } = await draftOf(prompt);
+  return names.map((name) => name.replace(/ \(.*/, '').toLowerCase()).join(' ');
+}
+
+test.each([
+  '2 rounds of 1 min sprint, 30 s rest',
+  '2 x (sprint 1 min, rest 30s)',
+  'sprint 1:00 rest 0:30 x2',
+  'sprint for a minute, rest 30 seconds, repeat twice',
+  'Two sets:\n- sprint 60s\n- rest 30s',
+  'alternate 1 min sprint and 30 s rest for 3 minutes',
+])('"%s" is two rounds that keep their last rest', async (prompt) => {
+  expect(await stepsOf(prompt)).toBe('sprint rest sprint rest');
+});
+
+test.each([
+  [
+    'a rest between rounds is not taken after the last',
+    '2 rounds of 3 min boxing with 1 min rest between',
+    'boxing rest boxing',
+  ],
+  [
+    'a break between steps parts each from the next',
+    'maths 30 min, art 20 min, music 20 min, 5 min breaks in between',
+    'maths break art break music',
+  ],
+  [
+    '"then" ends the rounds',
+    '2 rounds of 1 min row, 1 min rest, then plank 1 min',
+    'row rest row rest plank',
+  ],
+  [
+    'the warm-up and cool-down are done once',
+    'warmup 5 min, run 3 min, walk 1 min, repeat 2 times, cooldown 5 min',
+    'warmup run walk run walk cooldown',
+  ],
+  [
+    'a warm-up that is said last is done first',
+    '2 x 4 min run with a 10 min warmup',
+    'warmup run run',
+  ],
+  [
+    'a count within a step repeats only that step',
+    'fix 10 min, wash 3 x 5 min, block 1 h',
+    'fix wash wash wash block',
+  ],
+  [
+    'rounds nest in sets',
+    '2 sets of 2 rounds of 20 s work, 1 min rest between sets',
+    'work work rest work work',
+  ],
+  [
+    '"each" gives one length to a whole list',
+    'squats, lunges and dips 45 s each',
+    'squats lunges dips',
+  ],
+  [
+    'spells of work and rest apply to each exercise',
+    '40 on 20 off: burpees, squats',
+    'burpees rest squats rest',
+  ],
+  [
+    'a circuit is repeated to fill the time given',
+    '3 minute circuit: squats 1 min, plank 30 s',
+    'squats plank squats plank',
+  ],
+])('%s', async (_behaviour, prompt, steps) => {
+  expect(await stepsOf(prompt)).toBe(steps);
+});
+
+test('each sample has a track of its own', async () => {
+  const { tracks } = await draftOf('3 samples, each: thaw 5 min, vortex 1 min');
+
+  expect(tracks).toEqual(['Sample 1', 'Sample 2', 'Sample 3']);
+});
+
+test('staggered samples start that far apart', async () => {
+  const { step } = await draftOf('3 samples staggered by 2 min: treat 10 min, quench 1 min');
+
+  expect(step('Treat (3)').start).toBe(4);
+});
+
+test('loads take turns at each step', async () => {
+  const { timeline } = await draftOf('2 loads: wash 40 min, dry 60 min');
+
+  expect(timeline).toBe('Wash (1) 0-40, Dry (1) 40-100, Wash (2) 40-80, Dry (2) 100-160');
+});

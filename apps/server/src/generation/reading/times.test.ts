@@ -1,0 +1,47 @@
+import { draftOf } from '../../../test/drafts';
+
+test.each([
+  ['lasagne for dinner at 7', 'finish', '19:00'],
+  ['pancakes for four at 9', 'finish', '09:00'],
+  ['risotto by half past six', 'finish', '18:30'],
+  ['focaccia, starting at noon', 'start', '12:00'],
+  ['Stand-up at 9.30am: updates 10 min, demos 15 min', 'start', '09:30'],
+  ['shower 10 min, dress 5 min, leave at 8', 'finish', '08:00'],
+  ['hair 1 h, make-up 45 min, the ceremony is at 2', 'finish', '14:00'],
+])('"%s" has its %s at %s', async (prompt, kind, time) => {
+  expect((await draftOf(prompt)).schedule.anchor).toEqual({ kind, time });
+});
+
+test('a temperature is no time of day', async () => {
+  expect((await draftOf('incubate overnight at 4')).schedule.anchor).toBeUndefined();
+});
+
+test("an event's setting up comes before its stated time", async () => {
+  const { assumptions } = await draftOf("children's party at 2pm");
+
+  expect(assumptions).toEqual(['Starts at 13:20, so that "Welcome the children" is at 14:00.']);
+});
+
+test("a time on one of the user's steps moves the start back from it", async () => {
+  const { schedule } = await draftOf('set-up 1 h, speeches at 7pm for 20 min, dancing 2 h');
+
+  expect(schedule.anchor).toEqual({ kind: 'start', time: '18:00' });
+});
+
+test("an agenda's slots last until the next begins", async () => {
+  const { timeline } = await draftOf('9:00 welcome\n9:15 keynote\n10:00 end');
+
+  expect(timeline).toBe('Welcome 0-15, Keynote 15-60');
+});
+
+test("an agenda's gaps are kept", async () => {
+  const { timeline } = await draftOf('9-10am keynote, 11am-12pm panel');
+
+  expect(timeline).toBe('Keynote 0-60, Panel 120-180');
+});
+
+test('a time that earlier steps overrun is reported', async () => {
+  const { assumptions } = await draftOf('talks 2 h at 9am, panel 1 h at 10am');
+
+  expect(assumptions).toEqual([`"Panel" couldn't be placed at 10:00.`]);
+});
