@@ -1,4 +1,4 @@
-import { planSchedule } from '@meanwhile/core';
+import { lookUp, planSchedule, timesByStepId } from '@meanwhile/core';
 import { loadEntries } from '../src/catalog/load-entries';
 import { builtInGenerator } from '../src/generation/built-in-generator';
 import { generateSchedule } from '../src/generation/generate-schedule';
@@ -9,11 +9,11 @@ export const builtIn = builtInGenerator(loadEntries());
 export async function draftOf(prompt: string) {
   const reply = await generateSchedule(builtIn, { prompt });
   const plan = planSchedule(reply.schedule);
-  const steps = plan.steps.map(({ startSec, endSec }, index) => ({
-    ...reply.schedule.steps[index]!,
-    start: startSec / 60,
-    end: endSec / 60,
-  }));
+  const times = timesByStepId(plan.steps);
+  const steps = reply.schedule.steps.map((planned) => {
+    const { startSec, endSec } = lookUp(times, planned.id);
+    return { ...planned, start: startSec / 60, end: endSec / 60 };
+  });
 
   function step(words: string) {
     const found = steps.find(({ name }) => name.includes(words));

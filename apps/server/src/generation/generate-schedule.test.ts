@@ -49,7 +49,7 @@ test('a draft is optimized', async () => {
 
 test('other work gets a turn while a draft is optimized', async () => {
   const otherWork = jest.fn();
-  setImmediate(otherWork);
+  setImmediate(() => otherWork());
 
   await generateSchedule(drafting(badlyOrdered), { prompt });
 

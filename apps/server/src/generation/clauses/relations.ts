@@ -22,36 +22,43 @@ const MISSING_COMMA = pattern`
 /** "10 min after the cake comes out" is a wait, and not how long anything takes. */
 const LAG = pattern`^(?:start(?:ing)? )?${LENGTH}$`;
 
+const LEADS = { during: 'while', before: 'then' };
+
 /** Reads "while", "after", "once" and "before": into a clause's relation, or into the order of two. */
 export function withRelations(clauses: Clause[]): Clause[] {
   const waiting = clauses.flatMap(withMissingComma);
   const read: Clause[] = [];
   for (let clause = waiting.shift(); clause; clause = waiting.shift()) {
-    const { main = '', keyword, other = '' } = RELATED.exec(clause.text)?.groups ?? {};
-    if (!keyword) {
-      read.push(clause);
-      continue;
-    }
-    const relation: Relation = { kind: kindOf(keyword), words: withoutMarks(other) };
-    const opensSentence = read.length === 0 || looksAhead(clause, waiting[0]);
-    const neighbour = opensSentence ? waiting[0] : read.at(-1);
-
-    if (CLOCK.test(other) && !LENGTH.test(other)) {
-      read.push({ ...clause, text: main }, { lead: ',', text: `ready ${CLOCK.exec(other)?.[0]}` });
-    } else if (main && !LAG.test(main)) {
-      const figures = other.match(everywhere(ANY_MARK)) ?? [];
-      read.push({ ...clause, text: [main, ...figures].join(' '), relation });
-    } else if (LENGTH.test(other)) {
-      const step = { ...clause, text: other };
-      if (opensSentence) read.push(...inOrder(relation, step, waiting.shift()));
-      else if (relation.kind === 'after') putAhead(step, read);
-      else read.push({ ...step, lead: relation.kind === 'during' ? 'while' : 'then' });
-    } else if (neighbour) {
-      neighbour.relation = { ...relation, lagSec: lengthIn(main)?.durationSec };
-      if (opensSentence) neighbour.lead = clause.lead;
-    }
+    readRelation(clause, read, waiting);
   }
   return read;
+}
+
+/** Adds a clause to those `read`. One that is only a relation belongs to the one before or after. */
+function readRelation(clause: Clause, read: Clause[], waiting: Clause[]): void {
+  const [, main = '', keyword, other = ''] = RELATED.exec(clause.text) ?? [];
+  if (!keyword) {
+    read.push(clause);
+    return;
+  }
+  const relation: Relation = { kind: kindOf(keyword), words: withoutMarks(other) };
+  const figures = (other.match(everywhere(ANY_MARK)) ?? []).join(' ');
+  const opensSentence = read.length === 0 || looksAhead(clause, waiting[0]);
+  const neighbour = opensSentence ? waiting[0] : read.at(-1);
+
+  if (CLOCK.test(other) && !LENGTH.test(other)) {
+    read.push({ ...clause, text: main }, { lead: ',', text: `ready ${figures}` });
+  } else if (main && !LAG.test(main)) {
+    read.push({ ...clause, text: `${main} ${figures}`.trim(), relation });
+  } else if (LENGTH.test(other)) {
+    const step = { ...clause, text: other };
+    if (opensSentence) read.push(...inOrder(relation, step, waiting.shift()));
+    else if (relation.kind === 'after') putAhead(step, read);
+    else read.push({ ...step, lead: LEADS[relation.kind] });
+  } else if (neighbour) {
+    neighbour.relation = { ...relation, lagSec: lengthIn(main)?.durationSec };
+    if (opensSentence) neighbour.lead = clause.lead;
+  }
 }
 
 function withMissingComma(clause: Clause): Clause[] {
