@@ -9,18 +9,16 @@ import { CardBody } from './CardBody';
 import { stateBadge } from './state-badge';
 import { StepButtons } from './StepButtons';
 import { StepProgress, StepTimer } from './StepClocks';
-import { FactsLine, TrackLine } from './StepLines';
+import { FactsLine } from './StepLines';
 
 /** A step that is running or ready, below the top card. */
 export function ActiveCard({ controls, onOpen, ...props }: CardProps): ReactNode {
   const { run, stepStatus } = props;
   const { step, state, overdue } = stepStatus;
   return (
-    <Card className="gap-3 p-md">
+    <Card className="gap-2.5 px-md py-3">
       <CardBody notes={step.notes} onOpen={onOpen}>
-        <TrackLine {...props}>
-          {overdue && <Badge {...stateBadge(statusOf(run), stepStatus)} />}
-        </TrackLine>
+        {overdue && <Badge {...stateBadge(statusOf(run), stepStatus)} />}
         <View className="flex-row items-center gap-md">
           <Text variant="heading" className="flex-1">
             {step.name}

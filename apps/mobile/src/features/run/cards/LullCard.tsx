@@ -8,6 +8,7 @@ import { Text } from '../../../components/Text';
 import { t } from '../../../i18n';
 import { formatMoment, formatTimer } from '../../../i18n/time';
 import { useSecond } from '../../../runtime/clock';
+import { describeWhen } from '../wording';
 
 /** Stands in for the top card before the run starts, and whenever every step is waiting. */
 export function LullCard({ status, untilAt }: { status: RunStatus; untilAt: number }): ReactNode {
@@ -15,8 +16,7 @@ export function LullCard({ status, untilAt }: { status: RunStatus; untilAt: numb
   const isScheduled = status.state === 'scheduled';
   const isPaused = status.state === 'paused';
   const fromAt = isPaused ? status.at : Math.max(status.at, now);
-  const time = formatMoment(untilAt, now);
-  const until = t(isScheduled ? 'run.lull.scheduled' : 'run.lull.free', { time });
+  const until = isScheduled ? t('run.lull.scheduled', { when: describeWhen(untilAt, now) }) : t('run.lull.free', { time: formatMoment(untilAt, now) });
   return (
     <Card className="items-center gap-xs p-lg">
       <Icon icon={isScheduled ? CalendarClock : Coffee} tone="primary" size={28} />

@@ -17,8 +17,10 @@ type TimerProps = StepProps & { variant: 'countdown' | 'title' };
 export function StepTimer({ run, stepStatus, variant }: TimerProps): ReactNode {
   const status = statusOf(run);
   const { remainingSec, overdueSec } = stepClock(status, stepStatus, useSecond());
-  const { overdue } = stepStatus;
-  const tone = overdue || status.state === 'paused' ? stateBadge(status, stepStatus).tone : 'ink';
+  const { state, overdue } = stepStatus;
+  const isCounting = state === 'running' && status.state === 'running';
+  const calmTone = isCounting ? 'ink' : 'muted';
+  const tone = overdue ? stateBadge(status, stepStatus).tone : calmTone;
   return (
     <Text role="timer" variant={variant} tone={tone} tabular numberOfLines={1} adjustsFontSizeToFit>
       {overdue ? t('run.step.over', { timer: formatTimer(overdueSec) }) : formatTimer(remainingSec)}

@@ -7,50 +7,40 @@ import { t } from '../../../i18n';
 import { formatMoment } from '../../../i18n/time';
 import { useMinute } from '../../../runtime/clock';
 import { statusOf } from '../../../runtime/runs';
-import { describeUse } from '../../editor/wording';
+import { describeUse, joinFacts } from '../../editor/wording';
 import { trackOf } from '../track-of';
 import { describeRange, describeWait } from '../wording';
 import type { StepProps } from './card-props';
 
-/** The step's track, with whatever stands at the end of that line. */
-export function TrackLine({
-  run,
-  stepStatus,
-  children,
-}: StepProps & { children?: ReactNode }): ReactNode {
-  const track = trackOf(run, stepStatus.step);
+/** The step's track and length, and what it uses. */
+export function FactsLine({ run, stepStatus: { step } }: StepProps): ReactNode {
+  const track = trackOf(run, step);
+  const uses = joinFacts(step.resources.map((use) => describeUse(use, run.schedule.resources)));
   return (
-    <View className="flex-row items-center gap-sm">
-      <TrackDot color={track.color} />
-      <Text variant="label" tone="muted" numberOfLines={1} className="flex-1">
-        {track.name}
+    <View className="flex-row gap-sm">
+      <View className="pt-[5px]">
+        <TrackDot color={track.color} />
+      </View>
+      <Text variant="detail" tone="muted" className="flex-1">
+        {joinFacts([track.name, describeRange(step)])}
+        {uses !== '' && <Text variant="label">{` · ${uses}`}</Text>}
       </Text>
-      {children}
     </View>
-  );
-}
-
-/** The step's length, and what it uses. */
-export function FactsLine({ run, stepStatus }: StepProps): ReactNode {
-  const { step } = stepStatus;
-  const resources = step.resources.map((use) => describeUse(use, run.schedule.resources));
-  return (
-    <Text variant="detail" tone="muted">
-      {describeRange(step)}
-      {resources.length > 0 && <Text variant="label">{` · ${resources.join(' · ')}`}</Text>}
-    </Text>
   );
 }
 
 /** When a step under Up next should start, and why it hasn't yet. */
 export function WaitLine({ run, stepStatus }: StepProps): ReactNode {
   const now = useMinute();
-  const { step, startAt } = stepStatus;
-  const time = formatMoment(startAt, now);
+  const reason = waitReason(statusOf(run), stepStatus);
+  const namesItsTime = reason.kind === 'lag' || reason.kind === 'resource';
   return (
-    <Text variant="label" tone="primary" tabular>
-      {step.manualStart ? t('run.step.manual', { time }) : time}
-      {` · ${describeWait(waitReason(statusOf(run), stepStatus), now)}`}
+    <Text variant="label" tabular numberOfLines={2}>
+      {joinFacts([
+        !namesItsTime && formatMoment(stepStatus.startAt, now),
+        stepStatus.step.manualStart && t('run.step.manual'),
+        describeWait(reason, now),
+      ])}
     </Text>
   );
 }

@@ -13,7 +13,7 @@ import type { StepProps } from './card-props';
 import { stateBadge } from './state-badge';
 import { StepButtons } from './StepButtons';
 import { StepProgress, StepTimer } from './StepClocks';
-import { FactsLine, TrackLine, WaitLine } from './StepLines';
+import { FactsLine, WaitLine } from './StepLines';
 
 type Props = StepProps & { controls: RunControls; onClose: () => void };
 
@@ -33,9 +33,7 @@ export function StepSheet({ controls, onClose, ...props }: Props): ReactNode {
   return (
     <Sheet title={t('run.step.title')} onClose={onClose} footer={buttons}>
       <View className="gap-sm">
-        <TrackLine {...props}>
-          <Badge {...stateBadge(statusOf(run), stepStatus)} />
-        </TrackLine>
+        <Badge {...stateBadge(statusOf(run), stepStatus)} />
         <Text variant="heading">{step.name}</Text>
         <FactsLine {...props} />
         <Timing {...props} />

@@ -10,7 +10,10 @@ import { CardBody } from './CardBody';
 import { stateBadge } from './state-badge';
 import { StepButtons } from './StepButtons';
 import { StepProgress, StepTimer } from './StepClocks';
-import { FactsLine, TrackLine } from './StepLines';
+import { FactsLine } from './StepLines';
+
+/** A longer name, such as a recipe's whole sentence, is set smaller to keep the buttons in view. */
+const TITLE_CHARS = 40;
 
 const FRAMES: Partial<Record<Tone, string>> = {
   primary: 'border-primary bg-primarySoft',
@@ -27,18 +30,18 @@ export function TopCard({ controls, onOpen, ...props }: CardProps): ReactNode {
   return (
     <View testID="top-card" className={cx('gap-md rounded-card border p-md', FRAMES[badge.tone])}>
       <CardBody onOpen={onOpen}>
-        <TrackLine {...props}>
-          <Badge {...badge} />
-        </TrackLine>
-        <Text variant="title" numberOfLines={3}>
-          {step.name}
-        </Text>
+        <Badge {...badge} />
+        <Text variant={step.name.length > TITLE_CHARS ? 'heading' : 'title'}>{step.name}</Text>
         <FactsLine {...props} />
-        {step.notes ? <Text numberOfLines={4}>{step.notes}</Text> : null}
         <StepTimer {...props} variant="countdown" />
         {state === 'running' && <StepProgress {...props} />}
       </CardBody>
       <StepButtons stepStatus={stepStatus} calmVariant="primary" onTap={controls.tapStep} />
+      {step.notes ? (
+        <CardBody onOpen={onOpen}>
+          <Text numberOfLines={4}>{step.notes}</Text>
+        </CardBody>
+      ) : null}
     </View>
   );
 }

@@ -8,15 +8,15 @@ import { t } from '../../../i18n';
 import { describeAction } from '../wording';
 import type { CardProps } from './card-props';
 import { CardBody } from './CardBody';
-import { FactsLine, TrackLine, WaitLine } from './StepLines';
+import { FactsLine, WaitLine } from './StepLines';
 
 export function UpNextCard({ controls, onOpen, ...props }: CardProps): ReactNode {
   const { stepStatus } = props;
   const { step } = stepStatus;
   return (
-    <Card className="flex-row items-center gap-sm py-3 pl-md pr-sm">
-      <CardBody notes={step.notes} onOpen={onOpen} className="flex-1">
-        <TrackLine {...props} />
+    <Card className="flex-row items-center gap-sm py-sm pl-md pr-sm">
+      <CardBody notes={step.notes} onOpen={onOpen} className="flex-1 py-xs">
+        
         <Text variant="strong">{step.name}</Text>
         <WaitLine {...props} />
         <FactsLine {...props} />

@@ -9,6 +9,7 @@ import { Sheet } from '../../../components/Sheet';
 import { Text } from '../../../components/Text';
 import { t } from '../../../i18n';
 import { statusOf } from '../../../runtime/runs';
+import { useIsTablet } from '../../../theme/use-is-tablet';
 import { ViewPanes } from '../../views/ViewPanes';
 import { CardList } from '../cards/CardList';
 import { StepSheet } from '../cards/StepSheet';
@@ -22,13 +23,15 @@ const HEIGHT_TO_PIN_CLOCKS = 600;
 export function LiveRun({ run, controls }: { run: Run; controls: RunControls }): ReactNode {
   const [openStepId, setOpenStepId] = useState<string>();
   const [showsNotes, setShowsNotes] = useState(false);
-  const { height, fontScale } = useWindowDimensions();
+  const { width, height, fontScale } = useWindowDimensions();
+  const isSideways = !useIsTablet() && width > height;
 
   const status = statusOf(run);
   const hasBegun = status.state !== 'scheduled';
   const openStep = status.steps.find(({ stepId }) => stepId === openStepId);
-  const pinsClocks = height / fontScale >= HEIGHT_TO_PIN_CLOCKS;
+  const pinsClocks = isSideways || height / fontScale >= HEIGHT_TO_PIN_CLOCKS;
   const clocks = <RunClocks status={status} />;
+  const bar = <RunBar run={run} controls={controls} onOpenNotes={() => setShowsNotes(true)} />;
 
   const sheets = (
     <>
@@ -58,14 +61,19 @@ export function LiveRun({ run, controls }: { run: Run; controls: RunControls }):
           onPress={hasBegun ? controls.end : controls.callOff}
         />
       </Header>
-      {pinsClocks && <View className="px-md">{clocks}</View>}
+<View className={isSideways ? 'flex-1 flex-row' : 'flex-1'}>
+<View className={isSideways ? 'w-[45%] justify-between' : ''}>
+{pinsClocks && <View className="px-md">{clocks}</View>}
+{isSideways && bar}
+</View>
       <ViewPanes label={t('run.tab')} schedule={run.schedule} run={run} onOpenStep={setOpenStepId}>
         <CardList run={run} controls={controls} onOpenStep={setOpenStepId}>
           {!pinsClocks && clocks}
         </CardList>
       </ViewPanes>
-      <RunBar run={run} controls={controls} onOpenNotes={() => setShowsNotes(true)} />
-    </Screen>
+</View>
+{!isSideways && bar}
+</Screen>
   );
 }
 

@@ -16,7 +16,9 @@ import { describeDifference } from './difference';
 
 export function Totals({ status, summary }: { status: RunStatus; summary: RunSummary }): ReactNode {
   const now = useMinute();
-  const { startedAt, endAt } = status;
+  const { endAt } = status;
+  // Skipping every step ends a scheduled run before its start.
+  const startedAt = Math.min(status.startedAt, endAt);
   const { plannedSec, actualSec, pausedSec, steps } = summary;
   const finished = status.state === 'finished';
   const start = formatDayAndClock(startedAt, now);

@@ -1,13 +1,16 @@
 import { formatLength } from '@meanwhile/core';
 import { spacing } from '@meanwhile/design-tokens';
 import { FlashList } from '@shopify/flash-list';
-import { type ReactNode, useState } from 'react';
+import { type ReactElement, type ReactNode, useState } from 'react';
+import { View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { Checkbox } from '../../../components/Checkbox';
 import { Sheet } from '../../../components/Sheet';
 import { Text } from '../../../components/Text';
 import { t } from '../../../i18n';
-import type { NewLengths } from './use-new-lengths';
+import type { LengthChange, NewLengths } from './use-new-lengths';
+
+const SHORT_LIST_ROWS = 10;
 
 type Props = NewLengths & { onClose: () => void };
 
@@ -42,30 +45,41 @@ export function UseTimesSheet({ changes, onApply, onClose }: Props): ReactNode {
       />
     </>
   );
+  const message = (
+    <Text tone="muted" className="pb-sm">
+      {t('run.useTimes.message')}
+    </Text>
+  );
+  const checkbox = ({ step, actualSec }: LengthChange): ReactElement => (
+    <Checkbox
+      key={step.id}
+      label={step.name}
+      detail={t('run.useTimes.change', {
+        before: formatLength(step.durationSec),
+        after: formatLength(actualSec),
+      })}
+      checked={chosenIds.includes(step.id)}
+      onChange={(chosen) => choose(step.id, chosen)}
+    />
+  );
+  const isLong = changes.length > SHORT_LIST_ROWS;
   return (
-    <Sheet fill title={t('run.useTimes.label')} onClose={onClose} footer={buttons}>
-      <FlashList
-        data={changes}
-        extraData={chosenIds}
-        keyExtractor={({ step }) => step.id}
-        ListHeaderComponent={
-          <Text tone="muted" className="py-sm">
-            {t('run.useTimes.message')}
-          </Text>
-        }
-        renderItem={({ item: { step, actualSec } }) => (
-          <Checkbox
-            label={step.name}
-            detail={t('run.useTimes.change', {
-              before: formatLength(step.durationSec),
-              after: formatLength(actualSec),
-            })}
-            checked={chosenIds.includes(step.id)}
-            onChange={(chosen) => choose(step.id, chosen)}
-          />
-        )}
-        contentContainerStyle={{ paddingHorizontal: spacing.md }}
-      />
+    <Sheet fill={isLong} title={t('run.useTimes.label')} onClose={onClose} footer={buttons}>
+      {isLong ? (
+        <FlashList
+          data={changes}
+          extraData={chosenIds}
+          keyExtractor={({ step }) => step.id}
+          ListHeaderComponent={message}
+          renderItem={({ item }) => checkbox(item)}
+          contentContainerStyle={{ paddingHorizontal: spacing.md }}
+        />
+      ) : (
+        <View>
+          {message}
+          {changes.map(checkbox)}
+        </View>
+      )}
     </Sheet>
   );
 }

@@ -12,7 +12,7 @@ import { t } from '../../../i18n';
 import { useRuntime } from '../../../runtime/use-runtime';
 import { useItem } from '../../../storage/use-collection';
 
-type LengthChange = { step: Step; actualSec: number };
+export type LengthChange = { step: Step; actualSec: number };
 
 export type NewLengths = { changes: LengthChange[]; onApply: (stepIds: string[]) => void };
 
