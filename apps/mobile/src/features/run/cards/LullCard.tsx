@@ -16,7 +16,9 @@ export function LullCard({ status, untilAt }: { status: RunStatus; untilAt: numb
   const isScheduled = status.state === 'scheduled';
   const isPaused = status.state === 'paused';
   const fromAt = isPaused ? status.at : Math.max(status.at, now);
-  const until = isScheduled ? t('run.lull.scheduled', { when: describeWhen(untilAt, now) }) : t('run.lull.free', { time: formatMoment(untilAt, now) });
+  const until = isScheduled
+    ? t('run.lull.scheduled', { when: describeWhen(untilAt, now) })
+    : t('run.lull.free', { time: formatMoment(untilAt, now) });
   return (
     <Card className="items-center gap-xs p-lg">
       <Icon icon={isScheduled ? CalendarClock : Coffee} tone="primary" size={28} />

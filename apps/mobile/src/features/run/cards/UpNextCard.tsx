@@ -16,7 +16,6 @@ export function UpNextCard({ controls, onOpen, ...props }: CardProps): ReactNode
   return (
     <Card className="flex-row items-center gap-sm py-sm pl-md pr-sm">
       <CardBody notes={step.notes} onOpen={onOpen} className="flex-1 py-xs">
-        
         <Text variant="strong">{step.name}</Text>
         <WaitLine {...props} />
         <FactsLine {...props} />

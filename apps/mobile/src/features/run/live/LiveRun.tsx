@@ -61,19 +61,24 @@ export function LiveRun({ run, controls }: { run: Run; controls: RunControls }):
           onPress={hasBegun ? controls.end : controls.callOff}
         />
       </Header>
-<View className={isSideways ? 'flex-1 flex-row' : 'flex-1'}>
-<View className={isSideways ? 'w-[45%] justify-between' : ''}>
-{pinsClocks && <View className="px-md">{clocks}</View>}
-{isSideways && bar}
-</View>
-      <ViewPanes label={t('run.tab')} schedule={run.schedule} run={run} onOpenStep={setOpenStepId}>
-        <CardList run={run} controls={controls} onOpenStep={setOpenStepId}>
-          {!pinsClocks && clocks}
-        </CardList>
-      </ViewPanes>
-</View>
-{!isSideways && bar}
-</Screen>
+      <View className={isSideways ? 'flex-1 flex-row' : 'flex-1'}>
+        <View className={isSideways ? 'w-[45%] justify-between' : ''}>
+          {pinsClocks && <View className="px-md">{clocks}</View>}
+          {isSideways && bar}
+        </View>
+        <ViewPanes
+          label={t('run.tab')}
+          schedule={run.schedule}
+          run={run}
+          onOpenStep={setOpenStepId}
+        >
+          <CardList run={run} controls={controls} onOpenStep={setOpenStepId}>
+            {!pinsClocks && clocks}
+          </CardList>
+        </ViewPanes>
+      </View>
+      {!isSideways && bar}
+    </Screen>
   );
 }
 

@@ -1,6 +1,12 @@
 import { buildSchedule } from '@meanwhile/core/test';
 import { act, screen } from '@testing-library/react-native';
-import { answerDialog, LAUNCH_AT, launchApp, passMinutes, press } from '../../../../test/launch-app';
+import {
+  answerDialog,
+  LAUNCH_AT,
+  launchApp,
+  passMinutes,
+  press,
+} from '../../../../test/launch-app';
 import { launchRun, topCard } from '../../../../test/launch-run';
 import type { Runtime } from '../../../runtime/create-runtime';
 
