@@ -10,7 +10,7 @@ export async function launchRun(schedule: Schedule, at = LAUNCH_AT) {
     schedules: [schedule],
     prepare: ({ runs }) => (runId = runs.start(schedule, { at })),
   });
-  act(() => router.push(`/run/${runId}`));
+  act(() => router.replace(`/run/${runId}`));
   await settle();
   return { ...app, runId };
 }

@@ -45,7 +45,7 @@ export function statusOf(run: Run): RunStatus {
 
 export function createRuns(saved: Collection<SavedRun>): Runs {
   let timer: ReturnType<typeof setTimeout> | undefined;
-  let caughtUpAt = 0;
+  const lastTicks = new WeakMap<Run, number>();
   const live = (): Run[] => saved.all().flatMap(({ run, outcome }) => (outcome ? [] : run));
   const liveOf: Runs['liveOf'] = (scheduleId) =>
     live().find((run) => run.schedule.id === scheduleId);
@@ -54,16 +54,19 @@ export function createRuns(saved: Collection<SavedRun>): Runs {
     void saved.put(run.id, { run, outcome: outcomeOf(statusOf(run)) });
   }
 
+  /** If the clock was set back, timers carry on from the last tick, not the last stored change. */
+  function atTime(run: Run, now: number): Run {
+    return observeClock(observeClock(run, lastTicks.get(run) ?? now), now);
+  }
+
   function catchUp(): void {
     const now = Date.now();
     for (const run of live()) {
       const { at, nextChangeAt = now } = statusOf(run);
-      const lastSeenAt = Math.max(at, caughtUpAt);
-      // If the clock was set back, timers carry on from the last tick, not the last stored change.
-      if (now < lastSeenAt) store(observeClock(observeClock(run, lastSeenAt), now));
-      else if (now >= nextChangeAt) store(observeClock(run, now));
+      const wasSetBack = now < (lastTicks.get(run) ?? at);
+      if (now >= nextChangeAt || wasSetBack) store(atTime(run, now));
+      else lastTicks.set(run, now);
     }
-    caughtUpAt = now;
     catchUpSoon();
   }
 
@@ -76,7 +79,7 @@ export function createRuns(saved: Collection<SavedRun>): Runs {
     const stored = saved.get(runId);
     if (!stored) return false;
     const now = Date.now();
-    const run = observeClock(stored.run, now);
+    const run = atTime(stored.run, now);
     const altered = alter(run, now);
     if (altered !== run) store(altered);
     return altered !== run;

@@ -1,6 +1,13 @@
 import { buildSchedule, largeSchedule } from '@meanwhile/core/test';
 import { screen, within } from '@testing-library/react-native';
-import { answerDialog, launchApp, passMinutes, press, settle } from '../../../test/launch-app';
+import {
+  answerDialog,
+  LAUNCH_AT,
+  launchApp,
+  passMinutes,
+  press,
+  settle,
+} from '../../../test/launch-app';
 import { launchRun, topCard } from '../../../test/launch-run';
 import * as textModule from '../../components/Text';
 
@@ -155,7 +162,7 @@ test('a killed app resumes with the steps that ran meanwhile behind it', async (
   await press('Done: Prep');
   kill();
 
-  await launchApp({ services, url: `/run/${runId}`, now: Date.now() + 22 * 60_000 });
+  await launchApp({ services, url: `/run/${runId}`, now: LAUNCH_AT + 22 * 60_000 });
 
   expect(topCard()).toHaveTextContent(/^RunningRest.*3:00/);
 });

@@ -29,10 +29,10 @@ export function useNewLengths(run: Run): NewLengths | undefined {
     changes,
     onApply(stepIds) {
       const updated = withActualLengths(schedule, run, stepIds);
-      void library.save(updated);
+      void library.save(updated, schedule);
       overlays.showToast({
         message: t('run.useTimes.applied', { count: stepIds.length }),
-        action: { label: t('common.undo'), onPress: () => void library.save(schedule) },
+        action: { label: t('common.undo'), onPress: () => void library.save(schedule, updated) },
       });
     },
   };
