@@ -126,6 +126,16 @@ test('a double tap leaves alone the card that slides under the finger', async ()
   expect(topCard()).toHaveTextContent(/^RunningRoast/);
 });
 
+test("a double tap on a dialog's button leaves alone the card behind it", async () => {
+  await launchRun(dinner);
+  await press('End run');
+
+  await answerDialog('Cancel');
+  await press('Done: Prep');
+
+  expect(topCard()).toHaveTextContent(/^RunningPrep/);
+});
+
 test('quick taps on +1 min all count', async () => {
   await launchRun(dinner);
 

@@ -33,19 +33,26 @@ export function useRunControls(runId: string): RunControls {
 }
 
 function createRunControls({ runs, overlays }: Runtime, runId: string): RunControls {
-  const counts = createTapGuard();
+  const admitTap = createTapGuard();
   const guarded: RunControls['guarded'] = (onPress) => () => {
-    if (counts()) onPress();
+    if (admitTap()) onPress();
+  };
+
+  const confirm: typeof overlays.confirm = async (question) => {
+    const answer = await overlays.confirm(question);
+    // The answer is a tap too, and it uncovers the cards.
+    admitTap();
+    return answer;
   };
 
   async function tapStep(kind: StepAction['kind'], { step, conflicts }: StepStatus): Promise<void> {
-    if (!counts(kind === 'extend' ? step.id : undefined)) return;
+    if (!admitTap(kind === 'extend' ? step.id : undefined)) return;
     void impactAsync();
     if (kind !== 'start' || conflicts.length === 0) {
       runs.act(runId, { kind, stepId: step.id, at: Date.now() });
       return;
     }
-    const force = await overlays.confirm({
+    const force = await confirm({
       title: t('run.force.title', { step: step.name }),
       message: conflicts.map((conflict) => describeConflict(conflict, Date.now())).join('\n'),
       confirmLabel: t('run.force.confirm'),
@@ -54,12 +61,12 @@ function createRunControls({ runs, overlays }: Runtime, runId: string): RunContr
   }
 
   function undo(run: Run): void {
-    if (!counts() || !runs.change(runId, undoLastAction)) return;
+    if (!admitTap() || !runs.change(runId, undoLastAction)) return;
     overlays.showToast({ message: t('run.undone', { action: describeLastAction(run) }) });
   }
 
   async function end(): Promise<void> {
-    const confirmed = await overlays.confirm({
+    const confirmed = await confirm({
       title: t('run.end.title'),
       message: t('run.end.message'),
       confirmLabel: t('run.action.end'),
@@ -69,10 +76,10 @@ function createRunControls({ runs, overlays }: Runtime, runId: string): RunContr
   }
 
   async function callOff(): Promise<void> {
-    const confirmed = await overlays.confirm({
-      title: t('run.cancel.title'),
-      message: t('run.cancel.message'),
-      confirmLabel: t('run.cancel.label'),
+    const confirmed = await confirm({
+      title: t('run.callOff.title'),
+      message: t('run.callOff.message'),
+      confirmLabel: t('run.callOff.label'),
       destructive: true,
     });
     if (!confirmed) return;

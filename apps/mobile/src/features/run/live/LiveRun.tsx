@@ -57,7 +57,7 @@ export function LiveRun({ run, controls }: { run: Run; controls: RunControls }):
       <Header title={run.schedule.title}>
         <Button
           variant="secondary"
-          label={t(hasBegun ? 'run.action.end' : 'run.cancel.label')}
+          label={t(hasBegun ? 'run.action.end' : 'run.callOff.label')}
           onPress={hasBegun ? controls.end : controls.callOff}
         />
       </Header>
