@@ -1,4 +1,7 @@
+import { createRecordingNotifier } from '../dev/recording-notifier';
+import { createTypedSpeech } from '../dev/typed-speech';
 import type { Services } from '../src/services';
+import { createFakeLockScreen } from './fake-lock-screen';
 import { FakeTimePicker } from './FakeTimePicker';
 import { createMemoryStorage, createMemoryTokenStore } from './memory-storage';
 
@@ -14,6 +17,9 @@ export function createFakeServices() {
       shareJsonFile: jest.fn(async () => {}),
       pickFile: jest.fn(),
     },
+    notifier: createRecordingNotifier(),
+    lockScreen: createFakeLockScreen(),
+    speech: createTypedSpeech(),
     TimePicker: FakeTimePicker,
   } satisfies Services;
 }

@@ -72,6 +72,7 @@ export async function launchApp({
   function kill() {
     app.unmount();
     jest.clearAllTimers();
+    services.lockScreen.loseApp();
   }
 
   async function setOnline(isConnected: boolean) {

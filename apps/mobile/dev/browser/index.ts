@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { Services } from '../../src/services';
 import { browserFiles } from './files';
+import { createHandsFreeStandIns } from './hands-free';
 import { BrowserTimePicker } from './TimePicker';
 import { browserTokenStore } from './token-store';
 
@@ -10,6 +11,7 @@ export function createBrowserServices(apiUrl: string): Services {
     storage: AsyncStorage,
     tokenStore: browserTokenStore,
     files: browserFiles,
+    ...createHandsFreeStandIns(),
     TimePicker: BrowserTimePicker,
   };
 }

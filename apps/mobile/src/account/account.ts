@@ -30,6 +30,8 @@ export type Account = StoreApi<AccountState> & {
   signOut: () => Promise<void>;
   /** Fails with an `ApiError`, and then changes nothing. */
   deleteAccount: () => Promise<void>;
+  /** Resolves once no change of account is under way. */
+  settled: () => Promise<void>;
 };
 
 type Parts = {
@@ -118,5 +120,6 @@ export function createAccount({ api, connection, disk, local, tokenStore }: Part
     signIn: (reply) => inTurn(() => signIn(reply)),
     signOut: () => inTurn(signOut),
     deleteAccount: () => inTurn(deleteAccount),
+    settled: () => inTurn(async () => {}),
   };
 }

@@ -2,7 +2,12 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { Platform } from 'react-native';
 import type { Services } from '../services';
 import { deviceFiles } from './files';
+import { createLiveActivities } from './lock-screen/live-activity';
+import { createOngoingNotifications } from './lock-screen/ongoing-notification';
+import { createAndroidNotifier } from './notifier/android-notifier';
+import { createIosNotifier } from './notifier/ios-notifier';
 import type { BuildSettings } from './settings';
+import { createDeviceSpeech } from './speech';
 import { AndroidTimePicker, IosTimePicker } from './TimePicker';
 import { secureTokenStore } from './token-store';
 
@@ -12,6 +17,9 @@ export function createDeviceServices({ apiUrl }: BuildSettings): Services {
     storage: AsyncStorage,
     tokenStore: secureTokenStore,
     files: deviceFiles,
+    notifier: Platform.OS === 'ios' ? createIosNotifier() : createAndroidNotifier(),
+    lockScreen: Platform.OS === 'ios' ? createLiveActivities() : createOngoingNotifications(),
+    speech: createDeviceSpeech(),
     TimePicker: Platform.OS === 'ios' ? IosTimePicker : AndroidTimePicker,
   };
 }

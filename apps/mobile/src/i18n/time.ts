@@ -1,4 +1,5 @@
 import { HOUR_SEC, MINUTE_SEC } from '@meanwhile/core';
+import { daysInWeek } from 'date-fns/constants';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { isSameDay } from 'date-fns/isSameDay';
 import { isSameYear } from 'date-fns/isSameYear';
@@ -12,6 +13,7 @@ export const uses24HourClock = getCalendars()[0].uses24hourClock ?? true;
 const DAY = { weekday: 'short', day: 'numeric', month: 'short' } as const;
 const dayFormat = new Intl.DateTimeFormat(languageTag, DAY);
 const dayAndYearFormat = new Intl.DateTimeFormat(languageTag, { ...DAY, year: 'numeric' });
+const weekdayFormat = new Intl.DateTimeFormat(languageTag, { weekday: DAY.weekday });
 const clockFormat = new Intl.DateTimeFormat(languageTag, {
   hour: 'numeric',
   minute: '2-digit',
@@ -43,6 +45,14 @@ export function formatDayAndClock(at: number, now: number): string {
 /** A clock time, with its day unless that is today. */
 export function formatMoment(at: number, now: number): string {
   return isSameDay(at, now) ? formatClock(at) : formatDayAndClock(at, now);
+}
+
+/** Like `formatMoment`, for text that may still be up after midnight, when "Tomorrow" is wrong. */
+export function formatLastingMoment(at: number, now: number): string {
+  const time = formatClock(at);
+  if (isSameDay(at, now)) return time;
+  const format = differenceInCalendarDays(at, now) < daysInWeek ? weekdayFormat : dayFormat;
+  return t('common.dayAndTime', { day: format.format(at), time });
 }
 
 /** A timer's face: "4:05" or "1:04:05". It is never negative. */

@@ -4,6 +4,7 @@ import { createQueryClient } from '../api/query-client';
 import { createOverlays, type Overlays } from '../components/overlays/overlay-store';
 import type { Services } from '../services';
 import { createDataLayer, type DataLayer } from './data-layer';
+import { createHandsFree, type HandsFree } from './hands-free';
 import { createRuns, type Runs } from './runs';
 
 /** The app's state and background work. It lives outside React, so it works with no screen up. */
@@ -12,6 +13,7 @@ export type Runtime = DataLayer & {
   overlays: Overlays;
   queries: QueryClient;
   runs: Runs;
+  handsFree: HandsFree;
   /** Resolves once what the device has stored is in memory. */
   loaded: Promise<void>;
 };
@@ -32,12 +34,14 @@ export function createRuntime(services: Services): Runtime {
     runs.catchUp();
   }
 
+  const loaded = load();
   return {
     ...data,
     services,
     overlays,
     queries,
     runs,
-    loaded: load(),
+    handsFree: createHandsFree({ ...data, services, overlays, runs, loaded }),
+    loaded,
   };
 }

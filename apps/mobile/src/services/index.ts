@@ -1,6 +1,9 @@
 import type { ComponentType } from 'react';
 import type { Files } from './files';
 import type { KeyValueStorage } from './key-value-storage';
+import type { LockScreen } from './lock-screen';
+import type { Notifier } from './notifier';
+import type { Speech } from './speech';
 import type { TimePickerProps } from './time-picker';
 import type { TokenStore } from './token-store';
 
@@ -10,5 +13,8 @@ export type Services = {
   storage: KeyValueStorage;
   tokenStore: TokenStore;
   files: Files;
+  notifier: Notifier;
+  lockScreen: LockScreen;
+  speech: Speech;
   TimePicker: ComponentType<TimePickerProps>;
 };

@@ -21,6 +21,8 @@ export type LocalData = {
   openGuest: () => Promise<void>;
   /** Goes from the guest's folder to an account's, and takes what the guest made along. */
   openAccount: (userId: string) => Promise<void>;
+  /** The runs in an account's folder, whether or not it is open. */
+  runIdsOf: (userId: string) => Promise<string[]>;
   /** Resolves to whether all of it went. */
   wipeAccount: (userId: string) => Promise<boolean>;
 };
@@ -40,6 +42,10 @@ export function createLocalData(disk: Disk): LocalData {
     },
     async openAccount(userId) {
       await Promise.all(collections.map((collection) => collection.moveTo(folderOf(userId))));
+    },
+    async runIdsOf(userId) {
+      const prefix = `${folderOf(userId)}/${RUN_RECORD.name}/`;
+      return (await disk.keys(prefix)).map((key) => key.slice(prefix.length));
     },
     async wipeAccount(userId) {
       const keys = await disk.keys(`${folderOf(userId)}/`);

@@ -6,6 +6,8 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { OverlayHost } from '../../components/overlays/OverlayHost';
 import { useRuntime } from '../../runtime/use-runtime';
 import { useTheme } from '../../theme/use-theme';
+import { AlertBanner } from '../hands-free/AlertBanner';
+import { useOpenTappedRun } from '../hands-free/use-open-tapped-run';
 import { CrashedScreen } from './CrashedScreen';
 import { useLaunch } from './use-launch';
 import { WriteFailureBanner } from './WriteFailureBanner';
@@ -14,6 +16,7 @@ export function RootLayout(): ReactNode {
   const { overlays } = useRuntime();
   const { colors, scheme } = useTheme();
   const launched = useLaunch();
+  useOpenTappedRun(launched);
 
   useEffect(() => {
     void setBackgroundColorAsync(colors.groundTop);
@@ -30,6 +33,7 @@ export function RootLayout(): ReactNode {
             unstable_screenErrorBoundary={CrashedScreen}
           />
           <WriteFailureBanner />
+          <AlertBanner />
         </OverlayHost>
       </ThemeProvider>
     </GestureHandlerRootView>
