@@ -25,7 +25,7 @@ export const importSearchQuerySchema = z.object({
 const importResultSchema = z.object({
   id: z.string(),
   title: z.string(),
-  /** The full address of a square SVG. */
+  /** The path of a square SVG on the server, which holds at whatever address a phone reaches it. */
   image: z.string(),
   /** Whom to credit. */
   source: z.string(),

@@ -6,7 +6,7 @@ import { entryOutline } from './entry-outline';
 import { entryNotes, numberedInstructions } from './entry-text';
 import { SECTION_TRAITS } from './sections';
 
-export function importResult(entry: Entry, picturesUrl: string): ImportResult {
+export function importResult(entry: Entry, picturesPath: string): ImportResult {
   const { id, title, kind, section } = entry;
   const { category, timing } = SECTION_TRAITS[section];
   const outline = entryOutline(entry);
@@ -15,7 +15,7 @@ export function importResult(entry: Entry, picturesUrl: string): ImportResult {
   return {
     id,
     title,
-    image: `${picturesUrl}/${kind}.svg`,
+    image: `${picturesPath}/${kind}.svg`,
     source: 'Meanwhile catalogue',
     instructions: numberedInstructions(outline),
     outline,

@@ -75,7 +75,7 @@ test("a result's image is an SVG that a phone may keep", async () => {
   const [{ image }] = await search('drinks', 'mojito');
 
   await server.guest
-    .get(image.replace(server.url, ''))
+    .get(image)
     .expect(200)
     .expect('Content-Type', /^image\/svg\+xml/)
     .expect('Cache-Control', 'public, max-age=86400');

@@ -13,9 +13,10 @@ export function catalogRoutes(services: Services): Router {
   return Router().get('/import/search', searchTabs(services)).use(PICTURES_PATH, servePictures());
 }
 
-function searchTabs({ catalog, settings }: Services): RequestHandler {
-  const picturesUrl = settings.PUBLIC_URL + PICTURES_PATH;
-  const resultsById = new Map(catalog.map((entry) => [entry.id, importResult(entry, picturesUrl)]));
+function searchTabs({ catalog }: Services): RequestHandler {
+  const resultsById = new Map(
+    catalog.map((entry) => [entry.id, importResult(entry, PICTURES_PATH)])
+  );
   const searches = new Map(
     IMPORT_TABS.map((tab) => [tab, createSearch(catalog.filter(({ section }) => section === tab))])
   );
