@@ -6,8 +6,9 @@ import type { Tone } from '../theme/use-theme';
 import { Glass } from './Glass';
 import { Icon } from './Icon';
 
-const button = cva('items-center justify-center rounded-full active:bg-line', {
+const button = cva('items-center justify-center rounded-full', {
   variants: {
+    filled: { true: 'bg-primary active:opacity-70', false: 'active:bg-line' },
     size: { usual: 'h-touch w-touch', large: 'h-glove w-glove' },
     disabled: { true: 'opacity-40', false: '' },
   },
@@ -18,8 +19,8 @@ type Props = {
   /** What screen readers say. */
   label: string;
   onPress: () => void;
-  /** Glass suits headers; plain suits rows and cards. */
-  variant?: 'glass' | 'plain';
+  /** Glass suits headers; plain suits rows and cards; primary is a screen's main action. */
+  variant?: 'glass' | 'plain' | 'primary';
   size?: 'usual' | 'large';
   tone?: Tone;
   disabled?: boolean;
@@ -34,15 +35,16 @@ export function IconButton({
   tone,
   disabled = false,
 }: Props): ReactNode {
+  const filled = variant === 'primary';
   const face = (
     <Pressable
       role="button"
       aria-label={label}
       disabled={disabled}
       onPress={() => onPress()}
-      className={button({ size, disabled })}
+      className={button({ filled, size, disabled })}
     >
-      <Icon icon={icon} tone={tone} size={size === 'large' ? 24 : 20} />
+      <Icon icon={icon} tone={filled ? 'onAccent' : tone} size={size === 'large' ? 24 : 20} />
     </Pressable>
   );
   return variant === 'glass' ? <Glass>{face}</Glass> : face;

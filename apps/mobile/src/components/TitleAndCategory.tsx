@@ -1,0 +1,49 @@
+import { CATEGORIES, LIMITS, type Schedule } from '@meanwhile/core';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { t } from '../i18n';
+import { Dropdown } from './Dropdown';
+import { TextField } from './TextField';
+
+const CATEGORY_OPTIONS = CATEGORIES.map((value) => ({
+  value,
+  label: t(`common.category.${value}`),
+}));
+
+type Props = Pick<Schedule, 'title' | 'category'> & {
+  placeholder: string;
+  error?: string;
+  autoFocus?: boolean;
+  onChangeTitle: (title: string) => void;
+  onChangeCategory: (category: Schedule['category']) => void;
+};
+
+export function TitleAndCategory({
+  title,
+  category,
+  onChangeTitle,
+  onChangeCategory,
+  ...titleField
+}: Props): ReactNode {
+  return (
+    <View className="flex-row items-start gap-sm">
+      <TextField
+        label={t('editor.title')}
+        value={title}
+        onChangeText={onChangeTitle}
+        maxLength={LIMITS.titleChars}
+        enterKeyHint="done"
+        className="flex-1"
+        {...titleField}
+      />
+      <View className="w-2/5">
+        <Dropdown
+          label={t('editor.category')}
+          options={CATEGORY_OPTIONS}
+          value={category}
+          onChange={onChangeCategory}
+        />
+      </View>
+    </View>
+  );
+}
