@@ -1,0 +1,54 @@
+import { type ErrorReply, GENERATIONS_PER_DAY } from '@meanwhile/contracts';
+import CloudAlert from 'lucide-react-native/icons/cloud-alert';
+import Hourglass from 'lucide-react-native/icons/hourglass';
+import MessageCircleQuestionMark from 'lucide-react-native/icons/message-circle-question-mark';
+import Sparkles from 'lucide-react-native/icons/sparkles';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import { type ReactNode, useEffect } from 'react';
+import { AccessibilityInfo } from 'react-native';
+import { Button } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
+import { t } from '../../i18n';
+import { locateProblem } from '../../i18n/problems';
+import { formatClock, formatDay } from '../../i18n/time';
+import { useMinute } from '../../runtime/clock';
+import { openSignIn, type RestingState } from './use-generation';
+
+const ICONS = {
+  ready: Sparkles,
+  signedOut: Sparkles,
+  offline: WifiOff,
+  notUnderstood: MessageCircleQuestionMark,
+  dailyLimit: Hourglass,
+  failed: CloudAlert,
+};
+const WORTH_RETRYING = new Set<RestingState>(['offline', 'notUnderstood', 'failed']);
+
+type Props = { state: RestingState; refusal?: ErrorReply; canRetry: boolean; onRetry: () => void };
+
+/** Invites a description, or says what stands in the way and what to do about it. */
+export function Status({ state, refusal, canRetry, onRetry }: Props): ReactNode {
+  const now = useMinute();
+  const title = t(`create.${state}.title`, { limit: GENERATIONS_PER_DAY });
+  const details = refusal?.code === state ? detailsOf(refusal, now) : undefined;
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(title);
+  }, [title]);
+
+  return (
+    <EmptyState icon={ICONS[state]} title={title} message={details ?? t(`create.${state}.message`)}>
+      {state === 'signedOut' && (
+        <Button label={t('create.signedOut.action')} onPress={openSignIn} />
+      )}
+      {WORTH_RETRYING.has(state) && (
+        <Button label={t('common.retry')} disabled={!canRetry} onPress={onRetry} />
+      )}
+    </EmptyState>
+  );
+}
+
+function detailsOf({ retryAt, problems = [] }: ErrorReply, now: number): string | undefined {
+  if (retryAt === undefined) return problems[0] && locateProblem(problems[0]);
+  const day = formatDay(retryAt, now).toLowerCase();
+  return t('create.dailyLimit.resets', { day, time: formatClock(retryAt) });
+}
