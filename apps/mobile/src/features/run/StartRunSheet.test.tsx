@@ -1,6 +1,7 @@
 import type { Anchor } from '@meanwhile/core';
 import { buildSchedule } from '@meanwhile/core/test';
 import { screen, within } from '@testing-library/react-native';
+import * as keepAwake from 'expo-keep-awake';
 import { answerDialog, launchApp, passMinutes, press, typeInto } from '../../../test/launch-app';
 import { topCard } from '../../../test/launch-run';
 
@@ -38,6 +39,17 @@ test('a scheduled run starts by itself', async () => {
   await passMinutes(16);
 
   expect(topCard()).toHaveTextContent(/^RunningRoast.*1:44:00/);
+});
+
+test('the screen stays awake once the run has begun, but not for its countdown', async () => {
+  const stayAwake = jest.spyOn(keepAwake, 'useKeepAwake');
+  await openSheet(forSeven);
+  await press('Start at 17:15');
+  expect(stayAwake).not.toHaveBeenCalled();
+
+  await passMinutes(15);
+
+  expect(stayAwake).toHaveBeenCalled();
 });
 
 test('a scheduled run can be started early', async () => {

@@ -26,7 +26,11 @@ type Props = {
 
 export function CardList({ run, controls, onOpenStep, children }: Props): ReactNode {
   function draw(row: CardRow): ReactNode {
-    if (row.kind === 'lull') return <LullCard status={statusOf(run)} untilAt={row.untilAt} />;
+    if (row.kind === 'lull') {
+      return (
+        <LullCard status={statusOf(run)} untilAt={row.untilAt} onStartNow={controls.startNow} />
+      );
+    }
     if (row.kind === 'missed') return <MissedWaits schedule={run.schedule} waits={row.waits} />;
     if (row.kind === 'heading') {
       return (

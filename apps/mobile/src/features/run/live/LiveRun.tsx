@@ -55,11 +55,9 @@ export function LiveRun({ run, controls }: { run: Run; controls: RunControls }):
     <Screen sheets={sheets}>
       {hasBegun && <StayAwake />}
       <Header title={run.schedule.title}>
-        <Button
-          variant="secondary"
-          label={t(hasBegun ? 'run.action.end' : 'run.callOff.label')}
-          onPress={hasBegun ? controls.end : controls.callOff}
-        />
+        {hasBegun && (
+          <Button variant="secondary" label={t('run.action.end')} onPress={controls.end} />
+        )}
       </Header>
       <View className={isSideways ? 'flex-1 flex-row' : 'flex-1'}>
         <View className={isSideways ? 'w-[45%] justify-between' : ''}>

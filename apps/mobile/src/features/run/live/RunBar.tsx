@@ -3,6 +3,7 @@ import NotebookText from 'lucide-react-native/icons/notebook-text';
 import Pause from 'lucide-react-native/icons/pause';
 import Play from 'lucide-react-native/icons/play';
 import Undo2 from 'lucide-react-native/icons/undo-2';
+import X from 'lucide-react-native/icons/x';
 import type { ComponentProps, ReactNode } from 'react';
 import { ActionBar } from '../../../components/ActionBar';
 import { Button } from '../../../components/Button';
@@ -35,10 +36,10 @@ export function RunBar({ run, controls, onOpenNotes }: Props): ReactNode {
 }
 
 function timerButton(run: Run, controls: RunControls): ComponentProps<typeof Button> {
-  const { startNow, resume, pause } = controls;
+  const { callOff, resume, pause } = controls;
   switch (statusOf(run).state) {
     case 'scheduled':
-      return { variant: 'primary', icon: Play, label: t('run.start.now'), onPress: startNow };
+      return { variant: 'secondary', icon: X, label: t('run.callOff.label'), onPress: callOff };
     case 'paused':
       return { variant: 'attention', icon: Play, label: t('run.action.resume'), onPress: resume };
     default:
