@@ -6,8 +6,10 @@ import type { Connection } from '../api/connection';
 import type { TokenStore } from '../services/token-store';
 import type { Disk } from '../storage/disk';
 import type { LocalData } from '../storage/local-data';
-import { createSingleRecord } from '../storage/single-record';
+import { GUEST_SETTINGS, type Preferences } from '../storage/preferences';
+import { createSingleRecord, type SingleRecord } from '../storage/single-record';
 import { takeTurns } from '../storage/take-turns';
+import type { Sync } from '../sync/sync';
 import { createStoredToken } from './stored-token';
 
 const shape = z.object({
@@ -39,12 +41,15 @@ type Parts = {
   connection: Connection;
   disk: Disk;
   local: LocalData;
+  preferences: SingleRecord<Preferences>;
+  sync: Sync;
   tokenStore: TokenStore;
 };
 
 type Session = SignInReply & { requests: AbortController };
 
-export function createAccount({ api, connection, disk, local, tokenStore }: Parts): Account {
+export function createAccount(parts: Parts): Account {
+  const { api, connection, disk, local, preferences, sync, tokenStore } = parts;
   const store = createStore<AccountState>(() => ({}));
   const record = createSingleRecord(disk, { name: 'account', format: 1, shape }, {});
   const storedToken = createStoredToken(tokenStore);
@@ -57,12 +62,14 @@ export function createAccount({ api, connection, disk, local, tokenStore }: Part
     const onExpired = (): void => void inTurn(() => expire(session));
     current = session;
     connection.authorize({ token, signal: session.requests.signal, onExpired });
+    sync.start(user.id);
     store.setState({ user, expired: undefined });
   }
 
   async function leave({ requests }: Session, expired?: User): Promise<void> {
     requests.abort();
-    await local.openGuest();
+    await sync.stop();
+    await Promise.all([local.openGuest(), preferences.change(GUEST_SETTINGS)]);
     current = undefined;
     connection.authorize(undefined);
     store.setState({ user: undefined, expired });

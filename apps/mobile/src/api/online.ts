@@ -3,16 +3,19 @@ import { focusManager, onlineManager } from '@tanstack/react-query';
 import { useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
 
-/** Tells TanStack Query's managers, which the whole app asks, of the network and the foreground. */
-export function followDevice(): void {
+/** Keeps TanStack Query's managers current, and reports whether the app is online and in front. */
+export function followDevice(onChange: (awake: boolean) => void): void {
+  const report = (): void => onChange(onlineManager.isOnline() && focusManager.isFocused());
+
   // NetInfo would otherwise probe an address of Google's.
   NetInfo.configure({ reachabilityShouldRun: () => false });
-  onlineManager.setEventListener((setOnline) =>
-    NetInfo.addEventListener(({ isConnected }) => setOnline(isConnected !== false))
-  );
-  focusManager.setEventListener((setFocused) => {
-    const listener = AppState.addEventListener('change', (state) => setFocused(state === 'active'));
-    return () => listener.remove();
+  NetInfo.addEventListener(({ isConnected }) => {
+    onlineManager.setOnline(isConnected !== false);
+    report();
+  });
+  AppState.addEventListener('change', (state) => {
+    focusManager.setFocused(state === 'active');
+    report();
   });
 }
 

@@ -1,4 +1,5 @@
 import type { QueryClient } from '@tanstack/react-query';
+import { randomUUID } from 'expo-crypto';
 import { followDevice } from '../api/online';
 import { createQueryClient } from '../api/query-client';
 import { createOverlays, type Overlays } from '../components/overlays/overlay-store';
@@ -20,12 +21,12 @@ export type Runtime = DataLayer & {
 
 export function createRuntime(services: Services): Runtime {
   const overlays = createOverlays();
-  const data = createDataLayer(services);
-  const { preferences, local, account } = data;
+  const data = createDataLayer(services, randomUUID);
+  const { preferences, local, sync, account } = data;
   const queries = createQueryClient();
   const runs = createRuns(local.runs);
 
-  followDevice();
+  followDevice(sync.setAwake);
   account.subscribe(() => void queries.resetQueries());
 
   async function load(): Promise<void> {

@@ -1,6 +1,5 @@
 import {
   applyAction,
-  hasEnded,
   observeClock,
   type Run,
   type RunAction,
@@ -13,6 +12,7 @@ import {
 import { randomUUID } from 'expo-crypto';
 import type { Collection } from '../storage/collection';
 import type { SavedRun } from '../storage/records';
+import { outcomeOf } from '../storage/run-outcome';
 import { msToNextSecond } from './clock';
 
 /**
@@ -103,10 +103,4 @@ export function createRuns(saved: Collection<SavedRun>): Runs {
     discard: (runId) => void saved.remove(runId),
     catchUp,
   };
-}
-
-function outcomeOf(status: RunStatus): SavedRun['outcome'] {
-  if (!hasEnded(status)) return undefined;
-  const { state, endAt, elapsedSec, plannedSec } = status;
-  return { finished: state === 'finished', endAt, elapsedSec, plannedSec };
 }

@@ -12,6 +12,8 @@ export type Collection<Value> = StoreApi<Contents<Value>> & {
   get: (id: string) => Value | undefined;
   all: () => Value[];
   put: (id: string, value: Value) => Promise<boolean>;
+  /** Does nothing to a record that has been removed. */
+  update: (id: string, change: (value: Value) => Value) => Promise<boolean>;
   remove: (id: string) => Promise<boolean>;
 };
 
@@ -49,16 +51,24 @@ export function createCollection<Value>(disk: Disk, kind: RecordKind<Value>): Co
     await Promise.all(moves);
   }
 
+  const get = (id: string): Value | undefined => store.getState().items.get(id);
+
+  function put(id: string, value: Value): Promise<boolean> {
+    const written = disk.write(prefix + id, kind, value);
+    store.setState(({ items }) => ({ items: new Map(items).set(id, value) }));
+    return written;
+  }
+
   return {
     ...store,
     open: async (folder) => show(folder, await readAll(folder)),
     moveTo,
-    get: (id) => store.getState().items.get(id),
+    get,
     all: () => [...store.getState().items.values()],
-    put(id, value) {
-      const written = disk.write(prefix + id, kind, value);
-      store.setState(({ items }) => ({ items: new Map(items).set(id, value) }));
-      return written;
+    put,
+    async update(id, change) {
+      const value = get(id);
+      return value === undefined || put(id, change(value));
     },
     remove(id) {
       const removed = disk.remove(prefix + id);

@@ -1,8 +1,11 @@
 import { type Collection, createCollection } from './collection';
 import type { Disk } from './disk';
 import {
+  CURSOR_RECORD,
   type Draft,
   DRAFT_RECORD,
+  type Removal,
+  REMOVAL_RECORD,
   RUN_RECORD,
   type SavedRun,
   type SavedSchedule,
@@ -18,6 +21,10 @@ export type LocalData = {
   /** Unsaved edits, by the id of their schedule. */
   drafts: Collection<Draft>;
   runs: Collection<SavedRun>;
+  /** Schedules that were deleted or left here, until the server knows. */
+  removals: Collection<Removal>;
+  /** How far each of the server's feeds has been read. */
+  cursors: Collection<number>;
   openGuest: () => Promise<void>;
   /** Goes from the guest's folder to an account's, and takes what the guest made along. */
   openAccount: (userId: string) => Promise<void>;
@@ -31,12 +38,16 @@ export function createLocalData(disk: Disk): LocalData {
   const schedules = createCollection(disk, SCHEDULE_RECORD);
   const drafts = createCollection(disk, DRAFT_RECORD);
   const runs = createCollection(disk, RUN_RECORD);
-  const collections = [schedules, drafts, runs];
+  const removals = createCollection(disk, REMOVAL_RECORD);
+  const cursors = createCollection(disk, CURSOR_RECORD);
+  const collections = [schedules, drafts, runs, removals, cursors];
 
   return {
     schedules,
     drafts,
     runs,
+    removals,
+    cursors,
     async openGuest() {
       await Promise.all(collections.map((collection) => collection.open(GUEST_FOLDER)));
     },

@@ -2,15 +2,22 @@ import { z } from 'zod';
 import type { Disk } from './disk';
 import { createSingleRecord, type SingleRecord } from './single-record';
 
-const shape = z.object({
-  voiceEnabled: z.boolean(),
-  notifyEnabled: z.boolean(),
+const accountSettingsShape = z.object({ voiceEnabled: z.boolean(), notifyEnabled: z.boolean() });
+
+const shape = accountSettingsShape.extend({
   spokenCuesEnabled: z.boolean(),
+  /** The account's settings as the server last had them. What differs was changed here. */
+  synced: accountSettingsShape,
 });
 
 export type Preferences = z.infer<typeof shape>;
 
+const USUAL = { voiceEnabled: true, notifyEnabled: true };
+
+/** The settings that follow an account, as they are without one. */
+export const GUEST_SETTINGS = { ...USUAL, synced: USUAL };
+
 export function createPreferences(disk: Disk): SingleRecord<Preferences> {
-  const initial = { voiceEnabled: true, notifyEnabled: true, spokenCuesEnabled: false };
+  const initial = { ...GUEST_SETTINGS, spokenCuesEnabled: false };
   return createSingleRecord(disk, { name: 'preferences', format: 1, shape }, initial);
 }
