@@ -34,6 +34,8 @@ export type Account = StoreApi<AccountState> & {
   deleteAccount: () => Promise<void>;
   /** Resolves once no change of account is under way. */
   settled: () => Promise<void>;
+  /** Stops asking `expired` to sign in again. Their data goes on waiting. */
+  dismissExpiry: () => void;
 };
 
 type Parts = {
@@ -128,5 +130,9 @@ export function createAccount(parts: Parts): Account {
     signOut: () => inTurn(signOut),
     deleteAccount: () => inTurn(deleteAccount),
     settled: () => inTurn(async () => {}),
+    dismissExpiry() {
+      store.setState({ expired: undefined });
+      void record.change({ user: current?.user, expired: undefined });
+    },
   };
 }

@@ -11,3 +11,8 @@ export function syncStateOf({ gone, queued, role, totalSec }: SavedSchedule): Sy
   if (queued.conflicts.length > 0) return 'conflict';
   return totalSec === undefined ? 'needsFixing' : 'queued';
 }
+
+/** Whether it has edits that the server will never take. */
+export function isStranded(saved: SavedSchedule): boolean {
+  return ['gone', 'viewOnly'].includes(syncStateOf(saved));
+}

@@ -3,7 +3,7 @@ import type { SyncContext } from './context';
 import { receiveSchedule } from './pull-schedules';
 import { hasWork, playRound, type Scope, type SyncSession } from './round';
 
-const POLL_MS = 60_000;
+const POLL_MS = { usual: 60_000, close: 5000 };
 const RETRY_MS = { first: 2000, longest: 60_000 };
 
 /** A save that meets a newer version goes again in a further round. */
@@ -18,6 +18,8 @@ export type Sync = {
   now: (scope?: Scope) => Promise<boolean>;
   /** Joins a shared schedule and stores it. Resolves to its id, or fails with an `ApiError`. */
   join: (linkId: string) => Promise<string>;
+  /** Polls for schedules every few seconds, until the function that it returns is called. */
+  watchClosely: () => () => void;
   /** Polls and retries rest unless the app is online and in front. Waking syncs at once. */
   setAwake: (awake: boolean) => void;
 };
@@ -31,6 +33,7 @@ export function createSync(context: SyncContext): Sync {
   let awake = true;
   let busy = false;
   let failures = 0;
+  let watchers = 0;
 
   async function playRounds(scope: Scope): Promise<boolean> {
     for (let round = 0; round < MOST_ROUNDS; round += 1) {
@@ -58,7 +61,10 @@ export function createSync(context: SyncContext): Sync {
 
   function planNext(): void {
     clearTimeout(timer);
-    if (session && awake) timer = setTimeout(() => void now(), waitMs(failures));
+    if (!session || !awake) return;
+    if (failures > 0) timer = setTimeout(() => void now(), retryMs(failures));
+    else if (watchers > 0) timer = setTimeout(() => void now('schedules'), POLL_MS.close);
+    else timer = setTimeout(() => void now(), POLL_MS.usual);
   }
 
   for (const store of [local.schedules, local.removals, local.runs, preferences]) {
@@ -85,6 +91,13 @@ export function createSync(context: SyncContext): Sync {
         await receiveSchedule(local, stored);
         return stored.schedule.id;
       }),
+    watchClosely() {
+      watchers += 1;
+      void now('schedules');
+      return () => {
+        watchers -= 1;
+      };
+    },
     setAwake(value) {
       const woke = value && !awake;
       awake = value;
@@ -97,8 +110,7 @@ export function createSync(context: SyncContext): Sync {
 }
 
 /** Retries are spread at random, so that phones don't all return to a recovered server at once. */
-function waitMs(failures: number): number {
-  if (failures === 0) return POLL_MS;
+function retryMs(failures: number): number {
   const ceiling = Math.min(RETRY_MS.first * 2 ** (failures - 1), RETRY_MS.longest);
   return (ceiling * (1 + Math.random())) / 2;
 }

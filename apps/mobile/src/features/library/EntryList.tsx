@@ -2,6 +2,7 @@ import { spacing } from '@meanwhile/design-tokens';
 import { FlashList } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
+import { useRefreshControl } from '../sync/use-refresh-control';
 import type { Entry } from './entries';
 
 const LEAST_COLUMN_WIDTH = 380;
@@ -15,6 +16,7 @@ type Props = {
 
 export function EntryList({ entries, header, empty, renderEntry }: Props): ReactNode {
   const { width, fontScale } = useWindowDimensions();
+  const refreshControl = useRefreshControl();
   const columns = Math.max(1, Math.floor(width / (LEAST_COLUMN_WIDTH * fontScale)));
   return (
     <FlashList
@@ -24,6 +26,7 @@ export function EntryList({ entries, header, empty, renderEntry }: Props): React
       renderItem={({ item }) => <View className="grow p-xs">{renderEntry(item)}</View>}
       ListHeaderComponent={<View className="gap-sm p-xs">{header}</View>}
       ListEmptyComponent={empty}
+      refreshControl={refreshControl}
       // A schedule that was just saved goes to the top, and should be seen there.
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"

@@ -5,6 +5,7 @@ import { Text } from '../../components/Text';
 import { t } from '../../i18n';
 import { formatDay } from '../../i18n/time';
 import { useMinute } from '../../runtime/clock';
+import { SyncMark } from '../sync/SyncMark';
 import { type Entry, isValid } from './entries';
 import { Thumbnail } from './Thumbnail';
 
@@ -35,9 +36,13 @@ export function EntrySummary({ entry }: { entry: Entry }): ReactNode {
         <Text variant="detail" tone="muted">
           {facts.filter(Boolean).join(' · ')}
         </Text>
-        <Text variant="caption" tone={state === 'saved' ? 'muted' : 'attention'}>
-          {state === 'saved' ? lastRun : t(`library.state.${state}`)}
-        </Text>
+        <View className="flex-row flex-wrap items-center gap-x-sm">
+          {' '}
+          <Text variant="caption" tone={state === 'saved' ? 'muted' : 'attention'}>
+            {state === 'saved' ? lastRun : t(`library.state.${state}`)}
+          </Text>
+          <SyncMark scheduleId={schedule.id} />
+        </View>
       </View>
     </View>
   );

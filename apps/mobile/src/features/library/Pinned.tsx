@@ -6,6 +6,7 @@ import { Notice } from '../../components/Notice';
 import { SectionTitle } from '../../components/SectionTitle';
 import { t } from '../../i18n';
 import { useRuntime } from '../../runtime/use-runtime';
+import { LibraryNotices } from '../sync/LibraryNotices';
 import { LiveRunCard } from './LiveRunCard';
 
 /** What stands above the schedules, whatever the filter. */
@@ -17,6 +18,7 @@ export function Pinned({ liveRuns }: { liveRuns: Run[] }): ReactNode {
       {unreadable > 0 && (
         <Notice tone="attention" message={t('library.unreadable', { count: unreadable })} />
       )}
+      <LibraryNotices />
       {liveRuns.length > 0 && (
         <View className="gap-sm pb-sm">
           <SectionTitle>{t('library.live.title')}</SectionTitle>
