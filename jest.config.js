@@ -7,6 +7,7 @@ module.exports = {
   projects: [
     '<rootDir>/packages/jest.config.js',
     '<rootDir>/apps/server/jest.config.cjs',
+    '<rootDir>/apps/mobile/jest.sync.config.js',
     mobileProject('ios'),
     mobileProject('android'),
   ],

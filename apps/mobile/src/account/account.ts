@@ -103,8 +103,12 @@ export function createAccount(parts: Parts): Account {
 
   async function signIn({ token, user }: SignInReply): Promise<void> {
     if (current) await leave(current);
+    const { expired } = record.getState();
+    // An address has a new id only if its earlier account was deleted.
+    const wasDeleted = expired?.email === user.email && expired.id !== user.id;
     await storedToken.write(user.id, token);
     await record.change({ user, expired: undefined });
+    if (wasDeleted) await local.wipeAccount(expired.id);
     await enter({ token, user });
   }
 

@@ -1,0 +1,6 @@
+// The phone's data layer against the real server. It is the same on both platforms, so it runs once.
+module.exports = {
+  ...require('../server/jest.config.cjs'),
+  displayName: 'sync',
+  testMatch: ['**/*.server.test.ts'],
+};
