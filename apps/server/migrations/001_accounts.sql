@@ -9,7 +9,7 @@ create table users (
   display_name text not null,
   provider text not null check (provider in ('google', 'apple', 'email')),
   password_hash text,
-  voice_enabled boolean not null default false,
+  voice_enabled boolean not null default true,
   notify_enabled boolean not null default true,
   created_at timestamptz not null default now()
 );

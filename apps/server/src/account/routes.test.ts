@@ -50,10 +50,10 @@ test('a changed setting reaches another device, and leaves the other setting alo
   const phone = await server.signIn();
   const tablet = await server.signIn(phone.email);
 
-  await phone.api.patch('/account').send({ voiceEnabled: true });
+  await phone.api.patch('/account').send({ voiceEnabled: false });
 
   const { body } = await tablet.api.get('/account');
-  expect(body.user).toMatchObject({ voiceEnabled: true, notifyEnabled: true });
+  expect(body.user).toMatchObject({ voiceEnabled: false, notifyEnabled: true });
 });
 
 test("deleting an account leaves no row of the user's in any table", async () => {
