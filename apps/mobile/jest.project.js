@@ -7,7 +7,6 @@ module.exports = function jestProject(platform) {
     rootDir: __dirname,
     displayName: platform,
     testMatch: ['<rootDir>/**/*.test.ts?(x)'],
-    testPathIgnorePatterns: ['/node_modules/', '\\.server\\.test\\.ts$'],
     transform: {
       ...preset.transform,
       // Without NativeWind's transform: class names do nothing in tests anyway.

@@ -2,5 +2,6 @@
 module.exports = {
   ...require('../server/jest.config.cjs'),
   displayName: 'sync',
-  testMatch: ['**/*.server.test.ts'],
+  testMatch: ['**/*.server.test.mts'],
+  moduleFileExtensions: ['js', 'mjs', 'cjs', 'ts', 'mts', 'json'],
 };

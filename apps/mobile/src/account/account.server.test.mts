@@ -4,7 +4,15 @@ import { dinner, saved } from '../../../server/test/scenarios';
 import { serverForTests } from '../../../server/test/server-for-tests';
 import type { TestUser } from '../../../server/test/test-server';
 import { createMemoryStorage } from '../../test/memory-storage';
-import { offline, online, onlyFor, signInReplyOf, startDevice, type TestDevice, twoDevices } from '../../test/test-device';
+import {
+  offline,
+  online,
+  onlyFor,
+  signInReplyOf,
+  startDevice,
+  type TestDevice,
+  twoDevices,
+} from '../../test/test-device';
 
 const server = serverForTests();
 

@@ -1,5 +1,11 @@
-import { deleteStep } from '@meanwhile/core';
-import { buildSchedule, linked, renamed, stepNamed, stepNames, withStep } from '@meanwhile/core/test';
+import {
+  buildSchedule,
+  linked,
+  renamed,
+  stepNames,
+  withoutStep,
+  withStep,
+} from '@meanwhile/core/test';
 import { serverForTests } from '../../../server/test/server-for-tests';
 import { offline, online, onlyFor, twoDevices } from '../../test/test-device';
 
@@ -141,7 +147,7 @@ describe('when both changed one step', () => {
 
 test('a link to a step that was deleted elsewhere is dropped, and its step named', async () => {
   const { phone, tablet, schedule } = await twoDevices(server, dinner());
-  await tablet.save(deleteStep(schedule, stepNamed(schedule, 'Prep').id));
+  await tablet.save(withoutStep(schedule, 'Prep'));
 
   await phone.save(linked(schedule, 'Prep', 'Roast'));
 

@@ -61,17 +61,20 @@ test('a new schedule that is deleted after a lost reply stays deleted', async ()
   expect([phone.titles(), tablet.titles()]).toEqual([['Dinner'], ['Dinner']]);
 });
 
-test.each([200, 401, 404])("a Wi-Fi portal's page with status %i changes nothing", async (status) => {
-  const { phone, user, schedule } = await twoDevices(server, dinner());
-  const page = { status, data: '<h1>Accept our terms</h1>', headers: {} } as AxiosResponse;
-  phone.network = onlyFor('PUT /schedules', async () => page);
+test.each([200, 401, 404])(
+  "a Wi-Fi portal's page with status %i changes nothing",
+  async (status) => {
+    const { phone, user, schedule } = await twoDevices(server, dinner());
+    const page = { status, data: '<h1>Accept our terms</h1>', headers: {} } as AxiosResponse;
+    phone.network = onlyFor('PUT /schedules', async () => page);
 
-  await phone.save(renamed(schedule, 'Prep', 'Chop'));
+    await phone.save(renamed(schedule, 'Prep', 'Chop'));
 
-  expect(await phone.sync.now()).toBe(false);
-  expect(phone.account.getState().user?.id).toBe(user.id);
-  expect(phone.stateOf(schedule)).toBe('queued');
-});
+    expect(await phone.sync.now()).toBe(false);
+    expect(phone.account.getState().user?.id).toBe(user.id);
+    expect(phone.stateOf(schedule)).toBe('queued');
+  }
+);
 
 test("a save that keeps failing doesn't hold up the next", async () => {
   const { phone, schedule } = await twoDevices(server, dinner());
