@@ -16,6 +16,12 @@ test('a cycle names its steps and no others', () => {
   ]);
 });
 
+test('a faulty step is found again each time that its draft is checked', () => {
+  const draft = toast({ minutes: -1 });
+  findProblems(draft);
+  expect(findProblems(draft)).toMatchObject([{ code: 'tooSmall', items: [{ name: 'Toast' }] }]);
+});
+
 test('a step that waits for itself is a cycle', () => {
   expect(findProblems(toast({ after: ['Toast'] }))).toMatchObject([{ code: 'cycle' }]);
 });

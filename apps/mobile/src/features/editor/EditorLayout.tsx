@@ -1,5 +1,4 @@
-import { reviewDraft } from '@meanwhile/core';
-import { type ReactNode, useDeferredValue, useMemo } from 'react';
+import type { ReactNode } from 'react';
 import { Screen } from '../../components/Screen';
 import { EditorActions } from './EditorActions';
 import { EditorHeader } from './EditorHeader';
@@ -8,15 +7,13 @@ import { EditorSheets } from './sheets/EditorSheets';
 import { hasTypedSteps } from './state/typed-steps';
 import { useContent, useEditorState } from './state/use-editor';
 import { useLeaveGuard } from './state/use-leave-guard';
+import { useReview } from './state/use-review';
 
 export function EditorLayout(): ReactNode {
   const { schedule, draft, canEdit } = useContent();
   const hasChanges = useEditorState(hasTypedSteps) || draft !== undefined;
+  const review = useReview(schedule);
   useLeaveGuard(hasChanges);
-
-  // A field answers first. Checking, planning and redrawing the steps follow when there is time.
-  const settled = useDeferredValue(schedule);
-  const review = useMemo(() => reviewDraft(settled), [settled]);
 
   return (
     <Screen sheets={<EditorSheets review={review} />}>

@@ -15,6 +15,9 @@ import { stepFacts } from './step-facts';
 import { StepLine } from './StepLine';
 import { TrackHeading } from './TrackHeading';
 
+/** Rows further off screen are recycled, and a field pushed that far would lose the keyboard. */
+const DRAW_DISTANCE = 500;
+
 export function StepList({ review, canEdit }: { review: Review; canEdit: boolean }): ReactNode {
   const { schedule, problems } = review;
   const rows = useMemo(() => listRows(schedule), [schedule]);
@@ -77,6 +80,7 @@ export function StepList({ review, canEdit }: { review: Review; canEdit: boolean
         ListHeaderComponent={<Overview review={review} canEdit={canEdit} />}
         ListFooterComponent={<ListFooter schedule={schedule} canEdit={canEdit} />}
         maintainVisibleContentPosition={{ disabled: true }}
+        drawDistance={DRAW_DISTANCE}
         onContentSizeChange={revealField}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={{ paddingHorizontal: spacing.md }}
