@@ -10,7 +10,10 @@ import { Text } from '../../../components/Text';
 import { t } from '../../../i18n';
 import { statusOf } from '../../../runtime/runs';
 import { useIsTablet } from '../../../theme/use-is-tablet';
+import { AlertsNotice } from '../../hands-free/AlertsNotice';
+import { useAskForAlerts } from '../../hands-free/use-ask-for-alerts';
 import { ViewPanes } from '../../views/ViewPanes';
+import { HeardBanner } from '../../voice/HeardBanner';
 import { CardList } from '../cards/CardList';
 import { StepSheet } from '../cards/StepSheet';
 import type { RunControls } from '../use-run-controls';
@@ -24,6 +27,7 @@ export function LiveRun({ run, controls }: { run: Run; controls: RunControls }):
   const [openStepId, setOpenStepId] = useState<string>();
   const [showsNotes, setShowsNotes] = useState(false);
   const { width, height, fontScale } = useWindowDimensions();
+  useAskForAlerts();
   const isSideways = !useIsTablet() && width > height;
 
   const status = statusOf(run);
@@ -72,7 +76,8 @@ export function LiveRun({ run, controls }: { run: Run; controls: RunControls }):
         >
           <CardList run={run} controls={controls} onOpenStep={setOpenStepId}>
             {!pinsClocks && clocks}
-          </CardList>
+            <AlertsNotice />
+        </CardList>
         </ViewPanes>
       </View>
       {!isSideways && bar}

@@ -10,6 +10,7 @@ import { Button } from '../../../components/Button';
 import { IconButton } from '../../../components/IconButton';
 import { t } from '../../../i18n';
 import { statusOf } from '../../../runtime/runs';
+import { MicButton } from '../../voice/MicButton';
 import type { RunControls } from '../use-run-controls';
 import { describeLastAction } from '../wording';
 
@@ -31,6 +32,7 @@ export function RunBar({ run, controls, onOpenNotes }: Props): ReactNode {
       {run.schedule.notes ? (
         <IconButton size="large" icon={NotebookText} label={t('run.notes')} onPress={onOpenNotes} />
       ) : null}
+      <MicButton runId={run.id} />
     </ActionBar>
   );
 }
