@@ -9,6 +9,7 @@ export const answerDialog = (page: Page, name: string) => tap(page.getByRole('al
 /** From a fresh install to the empty Library. */
 export async function openAsGuest(page: Page) {
   await page.goto('/');
+  await tap(page, 'Continue without account');
 }
 
 /** From the Library to this schedule's Editor, by way of a file. Its ids are new there. */

@@ -2,6 +2,7 @@ import '@expo/metro-runtime';
 import Constants from 'expo-constants';
 import { Platform } from 'react-native';
 import { startApp } from '../src/runtime/start-app';
+import { standInIdentities } from './stand-in-identities';
 
 // The dev server runs on the same computer as Metro, wherever the app itself is.
 const apiUrlOn = (host: string): string =>
@@ -14,5 +15,6 @@ if (Platform.OS === 'web') {
 } else {
   const { createDeviceServices }: typeof import('../src/device') = require('../src/device');
   const metro = new URL(`http://${Constants.expoConfig?.hostUri}`);
-  startApp(createDeviceServices({ apiUrl: apiUrlOn(metro.hostname) }));
+  const device = createDeviceServices({ apiUrl: apiUrlOn(metro.hostname) });
+  startApp({ ...device, identities: standInIdentities });
 }

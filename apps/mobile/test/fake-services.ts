@@ -1,6 +1,7 @@
 import { createRecordingNotifier } from '../dev/recording-notifier';
 import { createTypedSpeech } from '../dev/typed-speech';
 import type { Services } from '../src/services';
+import { createFakeIdentities } from './fake-identities';
 import { createFakeLockScreen } from './fake-lock-screen';
 import { FakeTimePicker } from './FakeTimePicker';
 import { createMemoryStorage, createMemoryTokenStore } from './memory-storage';
@@ -12,6 +13,7 @@ export function createFakeServices() {
     apiUrl: 'http://api.invalid',
     storage: createMemoryStorage(),
     tokenStore: createMemoryTokenStore(),
+    identities: createFakeIdentities(),
     files: {
       shareText: jest.fn(async () => {}),
       shareJsonFile: jest.fn(async () => {}),

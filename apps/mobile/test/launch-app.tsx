@@ -24,6 +24,8 @@ type Options = {
   server?: FakeServer;
   /** As the fake server's `USER`. */
   signedIn?: boolean;
+  /** Starts at the Sign-in screen that a new install shows once. */
+  freshInstall?: boolean;
   online?: boolean;
   window?: { width: number; height: number };
   now?: number;
@@ -38,6 +40,7 @@ export async function launchApp({
   services = createFakeServices(),
   server = createFakeServer(),
   signedIn = false,
+  freshInstall = false,
   online = true,
   window = PHONE,
   now = LAUNCH_AT,
@@ -63,6 +66,7 @@ export async function launchApp({
   const runtime = createRuntime(services);
   connect(online);
   await runtime.loaded;
+  if (!freshInstall) runtime.welcome.setState({ seen: true });
   if (signedIn) await runtime.account.signIn(SIGN_IN_REPLY);
   await Promise.all(schedules.map((schedule) => runtime.library.save(schedule)));
   await prepare?.(runtime);

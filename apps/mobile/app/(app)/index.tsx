@@ -1,1 +1,1 @@
-export { LibraryScreen as default } from '../../src/features/library/LibraryScreen';
+export { HomeScreen as default } from '../../src/features/account/HomeScreen';

@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { Services } from '../../src/services';
+import { standInIdentities } from '../stand-in-identities';
 import { browserFiles } from './files';
 import { createHandsFreeStandIns } from './hands-free';
 import { BrowserTimePicker } from './TimePicker';
@@ -10,6 +11,7 @@ export function createBrowserServices(apiUrl: string): Services {
     apiUrl,
     storage: AsyncStorage,
     tokenStore: browserTokenStore,
+    identities: standInIdentities,
     files: browserFiles,
     ...createHandsFreeStandIns(),
     TimePicker: BrowserTimePicker,

@@ -1,27 +1,50 @@
 import { cva } from 'class-variance-authority';
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 import { Field } from './Field';
 import { Input, type InputProps } from './Input';
 
-const frame = cva('rounded-field border bg-well px-md py-3', {
+const frame = cva('rounded-field border bg-well pl-md py-3', {
   variants: {
     invalid: { true: 'border-danger', false: 'border-line focus:border-primary' },
     multiline: { true: 'min-h-24', false: 'min-h-touch' },
+    hasButton: { true: 'pr-touch', false: 'pr-md' },
   },
 });
 
-type Props = InputProps & { label: string; hint?: string; error?: string };
+export type TextFieldProps = InputProps & {
+  label: string;
+  hint?: string;
+  error?: string;
+  /** An icon button inside the frame, at its end. */
+  button?: ReactNode;
+};
 
-export function TextField({ label, hint, error, className, ...input }: Props): ReactNode {
+export function TextField({
+  label,
+  hint,
+  error,
+  button,
+  className,
+  ...input
+}: TextFieldProps): ReactNode {
+  const hasButton = button !== undefined;
   return (
     <Field label={label} hint={hint} error={error} className={className}>
-      <Input
-        aria-label={label}
-        // iOS brings a multi-line field above the keyboard only if it doesn't scroll itself.
-        scrollEnabled={false}
-        className={frame({ invalid: error !== undefined, multiline: input.multiline ?? false })}
-        {...input}
-      />
+      <View className="justify-center">
+        <Input
+          aria-label={label}
+          // iOS brings a multi-line field above the keyboard only if it doesn't scroll itself.
+          scrollEnabled={false}
+          className={frame({
+            invalid: error !== undefined,
+            multiline: input.multiline ?? false,
+            hasButton,
+          })}
+          {...input}
+        />
+        {hasButton && <View className="absolute right-0">{button}</View>}
+      </View>
     </Field>
   );
 }

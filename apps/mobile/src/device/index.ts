@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { Platform } from 'react-native';
 import type { Services } from '../services';
 import { deviceFiles } from './files';
+import { createIdentities } from './identities';
 import { createLiveActivities } from './lock-screen/live-activity';
 import { createOngoingNotifications } from './lock-screen/ongoing-notification';
 import { createAndroidNotifier } from './notifier/android-notifier';
@@ -11,11 +12,12 @@ import { createDeviceSpeech } from './speech';
 import { AndroidTimePicker, IosTimePicker } from './TimePicker';
 import { secureTokenStore } from './token-store';
 
-export function createDeviceServices({ apiUrl }: BuildSettings): Services {
+export function createDeviceServices(settings: BuildSettings): Services {
   return {
-    apiUrl,
+    apiUrl: settings.apiUrl,
     storage: AsyncStorage,
     tokenStore: secureTokenStore,
+    identities: createIdentities(settings),
     files: deviceFiles,
     notifier: Platform.OS === 'ios' ? createIosNotifier() : createAndroidNotifier(),
     lockScreen: Platform.OS === 'ios' ? createLiveActivities() : createOngoingNotifications(),

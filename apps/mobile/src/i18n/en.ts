@@ -2,6 +2,7 @@ import account from './en/account.json';
 import common from './en/common.json';
 import create from './en/create.json';
 import editor from './en/editor.json';
+import failure from './en/failure.json';
 import handsFree from './en/handsFree.json';
 import importing from './en/import.json';
 import library from './en/library.json';
@@ -18,6 +19,7 @@ export const en = {
   common,
   create,
   editor,
+  failure,
   handsFree,
   import: importing,
   library,

@@ -4,6 +4,7 @@ import { followDevice } from '../api/online';
 import { createQueryClient } from '../api/query-client';
 import { createOverlays, type Overlays } from '../components/overlays/overlay-store';
 import type { Services } from '../services';
+import { createWelcome, type Welcome } from '../storage/welcome';
 import { createDataLayer, type DataLayer } from './data-layer';
 import { createHandsFree, type HandsFree } from './hands-free';
 import { createRuns, type Runs } from './runs';
@@ -15,6 +16,7 @@ export type Runtime = DataLayer & {
   queries: QueryClient;
   runs: Runs;
   handsFree: HandsFree;
+  welcome: Welcome;
   /** Resolves once what the device has stored is in memory. */
   loaded: Promise<void>;
 };
@@ -25,11 +27,13 @@ export function createRuntime(services: Services): Runtime {
   const { preferences, local, sync, account } = data;
   const queries = createQueryClient();
   const runs = createRuns(local.runs);
+  const welcome = createWelcome(data.disk);
 
   followDevice(sync.setAwake);
   account.subscribe(() => void queries.resetQueries());
 
   async function load(): Promise<void> {
+    await welcome.load();
     await preferences.load();
     await account.load();
     runs.catchUp();
@@ -42,6 +46,7 @@ export function createRuntime(services: Services): Runtime {
     overlays,
     queries,
     runs,
+    welcome,
     handsFree: createHandsFree({ ...data, services, overlays, runs, loaded }),
     loaded,
   };

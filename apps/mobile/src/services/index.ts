@@ -1,5 +1,6 @@
 import type { ComponentType } from 'react';
 import type { Files } from './files';
+import type { Identities } from './identities';
 import type { KeyValueStorage } from './key-value-storage';
 import type { LockScreen } from './lock-screen';
 import type { Notifier } from './notifier';
@@ -12,6 +13,7 @@ export type Services = {
   apiUrl: string;
   storage: KeyValueStorage;
   tokenStore: TokenStore;
+  identities: Identities;
   files: Files;
   notifier: Notifier;
   lockScreen: LockScreen;
