@@ -40,6 +40,8 @@ const TABLE = [
   ['post', '/schedules/:id/share', [200, 403, 403, 404, 404, 401], { role: 'edit' }],
   ['delete', '/schedules/:id/collaborators/:other', [200, 403, 403, 404, 404, 401], {}],
   ['delete', '/schedules/:id/collaborators/:self', [403, 200, 200, 404, 404, 401], {}],
+  ['post', '/ai/generate', [200, 200, 200, 200, 200, 401], { prompt: 'Run for 20 minutes' }],
+  ['get', '/import/search?tab=meals&q=soup', [200, 200, 200, 200, 200, 200], {}],
   ['get', '/s/:link', [200, 200, 200, 200, 200, 200], {}],
   ['get', '/share/:link', [200, 200, 200, 200, 200, 200], {}],
   ['post', '/share/:link/join', [200, 200, 200, 200, 200, 401], {}],

@@ -28,6 +28,12 @@ test.each([
     'roast lamb with a side, no potatoes',
     ['Roast leg of lamb', 'Buttered peas'],
   ],
+  [
+    'pasta beside a main is plain',
+    'chicken parm with spaghetti',
+    ['Chicken Parmesan', 'Plain pasta'],
+  ],
+  ['a list of allergens names no dishes', 'steak, no nuts, dairy or eggs', ['Pan-seared steak']],
   ['a heading adds no second main', 'Sunday roast: beef and peas', ['Roast beef', 'Buttered peas']],
 ])('%s', async (_behaviour, prompt, dishes) => {
   expect(await dishesOf(prompt)).toEqual(dishes);

@@ -20,11 +20,11 @@ const SEPARATOR = pattern`^${anyOf('and with plus on for of from to in or over u
 const IDLE = everywhere(
   pattern`${LOOSE_VERB}|${MEAL}|${CUISINE}|${anyOf(`bake baking hosting throwing running organi[sz]e set
   start starting sides? dessert starter mains? course batch loaf loaves dozen products? samples?
-  agenda order eat eating arrives? arriving coming finish(?:ed|ing)? sit down healthy light cheap romantic food kick-off`)}`
+  agenda order eat eating arrives? arriving coming finish(?:ed|ing)? sit down healthy light cheap romantic food bowls? fillets? platter kick-off`)}`
 );
 
 /** Any pie will do for "a pie", but not for "key lime pie". */
-const KIND_OF_DISH = anyOf('sauce soup pies? cakes? tart pudding sandwich(?:es)? casserole');
+const KIND_OF_DISH = anyOf('sauce soup pies? cakes? tart pudding sandwich(?:es)? casserole beans');
 
 export function nameEntries(text: string, choosing: Choosing, earlier: Entry[]): Naming {
   const naming: Naming = { entries: [], assumptions: [], unrecognised: [] };
@@ -84,6 +84,13 @@ function namingPhrases(thing: Phrase[], category: Category): Phrase[] {
 /** A name that fits several dishes means one that suits the diet and goes with the rest. */
 function choose(phrase: Phrase, { finder, wishes }: Choosing, known: Entry[]): Entry | undefined {
   const { entry, words, choices } = phrase;
+  const main = known.find(({ role }) => role === 'main');
+  if (main && entry?.role === 'main' && !words.includes(' ')) {
+    // Beside another main, "spaghetti" is part of it or a plain side, and no bolognese.
+    if (!addsTo([main], words)) return main;
+    const plain = finder.findByName(`plain ${words}`);
+    if (plain) return plain;
+  }
   if (!entry || (!choices && (!entry.role || suits(entry, wishes)))) return entry;
   const isNamesake = ({ title }: Entry): boolean =>
     stemsOf(words).every((stem) => stemsOf(title).includes(stem));

@@ -13,7 +13,9 @@ type Role = NonNullable<Entry['role']>;
 /** A dish that the prompt leaves to us: one of "two sides". */
 export type OpenChoice = { role: Role; kind?: string };
 
+/** In the order that they are chosen in, since the rest should go with the main. */
 const KINDS: [RegExp, OpenChoice][] = [
+  [anyOf('main-courses? main-dish mains?'), { role: 'main' }],
   [
     anyOf('(?:veg|veggie|vegetable)-sides? (?<!roast(?:ed)?-)(?:veg|veggies|vegetables?|greens)'),
     { role: 'side', kind: 'vegetable' },
@@ -21,7 +23,6 @@ const KINDS: [RegExp, OpenChoice][] = [
   [anyOf('side-dish(?:es)? sides? trimmings fixings'), { role: 'side' }],
   [anyOf('desserts? something-sweet'), { role: 'dessert' }],
   [anyOf('starters? appeti[sz]ers?'), { role: 'starter' }],
-  [anyOf('main-courses? main-dish mains?'), { role: 'main' }],
   [anyOf('(?<!prawn-|shrimp-)cocktails?'), { role: 'drink', kind: 'cocktail' }],
 ];
 

@@ -26,7 +26,12 @@ const REFUSAL = anyOf(`no(?!-more-than) not without except skip hold-the minus a
 const THING =
   /(?:the |any |an? )?[a-z-]+(?: (?!and|or|for|at|by|with|please|ready|in|no\b)[a-z-]+)?/;
 
+const ALLERGEN = anyOf(
+  'nuts peanuts dairy milk eggs? gluten wheat soy sesame fish shellfish pork meat'
+);
+
 const EXCLUSIONS = [
+  pattern`${REFUSAL} (${ALLERGEN}(?:(?:,|,? and|,? or) ${ALLERGEN})+)${CLAUSE_END}`,
   pattern`(?:\b(?:i|we|my \w+|\d guest)(?:'m| is| am| are)? )?${REFUSAL} (${THING}(?: (?:or|nor) ${THING})*)`,
   /\b([a-z]+)[- ](?:free|allergy)\b/i,
 ];
@@ -49,7 +54,9 @@ export function takeWishes(prompt: string): { wishes: Wishes; rest: string } {
   }
   for (const exclusion of EXCLUSIONS) {
     rest = rest.replace(everywhere(outsideSteps(exclusion)), (_words, things: string) => {
-      wishes.excluded.push(...things.split(/ n?or /).filter((thing) => stemsOf(thing).length > 0));
+      wishes.excluded.push(
+        ...things.split(/,? (?:n?or|and) |, /).filter((thing) => stemsOf(thing).length > 0)
+      );
       return '';
     });
   }

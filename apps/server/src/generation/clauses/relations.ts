@@ -22,6 +22,7 @@ const MISSING_COMMA = pattern`
 /** "10 min after the cake comes out" is a wait, and not how long anything takes. */
 const LAG = pattern`^(?:start(?:ing)? )?${LENGTH}$`;
 
+const DONE_FIRST = pattern`${LENGTH} (?:first|beforehand)$`;
 const LEADS = { during: 'while', before: 'then' };
 
 /** Reads "while", "after", "once" and "before": into a clause's relation, or into the order of two. */
@@ -29,7 +30,8 @@ export function withRelations(clauses: Clause[]): Clause[] {
   const waiting = clauses.flatMap(withMissingComma);
   const read: Clause[] = [];
   for (let clause = waiting.shift(); clause; clause = waiting.shift()) {
-    readRelation(clause, read, waiting);
+    if (read.length > 0 && DONE_FIRST.test(clause.text)) putAhead(clause, read);
+    else readRelation(clause, read, waiting);
   }
   return read;
 }

@@ -19,7 +19,7 @@ const LINKS = [
 /** One length, but two things: "squats with 60 s rest", "bake 20 min and serve". */
 const ONE_LENGTH_CUTS = [
   pattern`(?<!start|begin|finish|end) (with|and|plus) (?=(?:an? )?(?:${COUNT} )?${LENGTH} \w)`,
-  pattern`(?<=${LENGTH}) (and) `,
+  pattern`(?<=${LENGTH}) (and) (?!starts|begins)`,
   pattern`(?<=\d|metres|km|miles?|reps)() (?=${LENGTH} ${EASY_SPELL}|${REST} ${LENGTH})`,
   pattern`(?<=\d [a-z -]+)() (?=${LENGTH} ${REST}|${REST} ${LENGTH})`,
 ];

@@ -27,7 +27,12 @@ export function splitClauses(text: string): Clause[] {
 function withAsidesInline(text: string): string {
   return text.replace(/\( ([^()]*) \)/g, (bracketed, inside: string) => {
     const lengths = countMatches(inside, LENGTH);
-    if (lengths > 1 || (lengths === 0 && /,| and |^no /.test(inside))) return bracketed;
+    if (
+      lengths > 1 ||
+      inside.startsWith('meanwhile') ||
+      (lengths === 0 && /,| and |^no /.test(inside))
+    )
+      return bracketed;
     return /[{<[]/.test(inside) ? inside.replaceAll(', ', ' ') : `(${inside})`;
   });
 }

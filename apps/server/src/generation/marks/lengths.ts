@@ -16,11 +16,11 @@ const NAMES_NO_LENGTH =
 
 /** Before a number, these make it a setting, a label or a count. */
 const NO_LENGTH_AFTER =
-  anyOf(`at to of x by and or the serves feeds gas mark level zone room day week
+  anyOf(`at in with to of x by and or the serves feeds gas mark level zone room day week
   step part act round set stage phase speaker chapter sample ph age aged turning all than`);
 
 const BARE_NUMBER = pattern`(?<=[a-z)][ :,(-]* )(?<!${NO_LENGTH_AFTER} )\d{1,3}(?:-\d{1,3})?
-  (?:${CLAUSE_END}|(?= (?:then|and|while|meanwhile|each)\b))`;
+  (?:${CLAUSE_END}|(?= (?:then|and|while|meanwhile|each|\( meanwhile)\b))`;
 
 /** Marks each length with the words that qualify it: "{for_about_10_min}". */
 export function markLengths(text: string): string {

@@ -2,7 +2,10 @@ import type { Category } from '@meanwhile/core';
 import { type Rewrite, rewrite } from '../words/pattern';
 
 const ANYWHERE: Rewrite[] = [
-  [/\b(\d+) pomodoros\b(?! of|.*\b(?:work|focus|break)\b)/i, '$1 x ( focus 25 min, break 5 min )'],
+  [
+    /\b(?:(\d+) pomodoros|(?:25\/5 )?pomodoro x ?(\d+))\b(?! of|.*\b(?:work|focus|(?<!long )break)\b)/i,
+    '$1$2 x ( focus 25 min, break 5 min )',
+  ],
   [
     /\b(\d) (?:tabatas|(?:x|sets of) tabata)\b|\btabata x ?(\d)\b/i,
     '$1$2 sets of 8 rounds of 20 sec work, 10 sec rest',

@@ -6,6 +6,7 @@ const FOR_LENGTH = /\{for_[^}]*\}/;
 
 const EVERY_FOR = pattern`\bevery (${LENGTH})([^,.{\n]*),? (${FOR_LENGTH})`;
 const LATER = pattern`(${LENGTH}) later\b`;
+const AFTER_A_WAIT = pattern`(?<=[,.] |then )([a-z ]+) after (${LENGTH})${CLAUSE_END}`;
 const ASIDES = pattern`(?<=\b(?:every|(?:the|at) (?:last|first)) )${LENGTH}`;
 
 const SPANS = [
@@ -26,6 +27,7 @@ export function markSpans(text: string): string {
   );
   return markAll(counted, 'count', SPANS)
     .replace(everywhere(LATER), 'wait $1, then')
+    .replace(everywhere(AFTER_A_WAIT), 'wait $2, then $1')
     .replace(everywhere(ASIDES), unmark);
 }
 

@@ -27,6 +27,7 @@ const ABBREVIATIONS: Rewrite[] = [
   [/\bq ?(?:&|and) ?a\b/i, 'Q&A'],
   [/ [&+] | '?n'? /, ' and '],
   [/@/, ' at '],
+  [/\bduring (?:which|(?:that|this) time)(?: time)?\b/i, 'meanwhile'],
   [/\bppl\b/i, 'people'],
   [/\b(?:12 )?(?:noon|midday)\b/i, '12pm'],
   [/\bmidnight\b/i, '12am'],
@@ -37,6 +38,8 @@ const SPACING: Rewrite[] = [
   [/(?<=\d)x(?=\d)/i, ' x '],
   [/[;|]/, '; '],
   [/(?<=^[^\d,:\n-]+(?:at \d[\d:]* ?(?:[ap]m)?)?) - (?=[a-z]|\d+ (?:x|rounds|sets))/i, ': '],
+  [/(?<=\b(?:day|part|phase|room) \d) - (?=[a-z])/i, ': '],
+  [/(?<=[a-z] \d+(?: ?min\w*)?) - (?=[a-z])/i, ', '],
   [/(?<!\d)([,:])|([,:])(?!\d)/, '$1$2 '],
   [/(?<=[a-z])\/(?=\d)/i, ' / '],
   [/[()]/, ' $& '],
@@ -50,7 +53,7 @@ const TENS = 'twenty thirty forty fifty sixty seventy eighty ninety';
 
 const NUMBER_IN_WORDS = pattern`
   (${anyOf(TENS)})(?:[- ](${anyOf(ONES)}))?
-  |(?!(?<=(?:each|every|the|that|this|next|last) )one\b)(${anyOf(ONES)})`;
+  |(?!(?<=(?:each|every|that|this|next|last) )one\b)(${anyOf(ONES)})`;
 
 /** One spelling for each thing that people type in several ways. Lines are kept. */
 export function tidy(prompt: string): string {

@@ -28,7 +28,6 @@ const COOKS = pattern`^(?:${HEATING_VERB}|make)`;
 export function independentTasks(wording: Wording, setting: Setting): Set<Task> {
   const { tasks } = wording;
   const joined = tasks.flatMap((task) => joinedBy(task, wording));
-  const atOnce = listedAtOnce(wording);
   return new Set(
     tasks.filter((task, index) => {
       const previous = tasks[index - 1];
@@ -36,7 +35,7 @@ export function independentTasks(wording: Wording, setting: Setting): Set<Task> 
       if (!previous || MEANWHILE.test(lead)) return false;
       if (task.entry?.role && previous.entry?.role && setting.isMeal) return true;
       if (THEN.test(lead) || GATHERING.test(task.name)) return false;
-      if (atOnce.includes(task) || joined.includes(task)) return true;
+      if (joined.includes(task)) return true;
       if (task.entry ?? previous.entry) return standsAlone(task, previous);
       if (setting.category === 'cooking') return isNewDish(task, wording, setting);
       const leftRunning = SWITCHES_ON.test(previous.name) && !FOLLOWS_A_WASH.test(task.name);
@@ -65,8 +64,9 @@ function isNewDish(task: Task, wording: Wording, { together, isMeal, isShared }:
   const dishes = earlier.flatMap((other) => dishOf(other) ?? []).map(stem);
   const dish = dishOf(task);
   const listsOnlyDishes = [...earlier, task].every(({ name }) => !isAction(name));
-  if (!dish) return listsOnlyDishes && (together || isMeal);
-  if (dishes.includes(stem(dish)) || (dishes.length === 0 && !listsOnlyDishes)) return false;
+  if (!dish) return listsOnlyDishes && (together || (isMeal && dishes.length > 0));
+  const isFirstDish = dishes.length === 0 && !listsOnlyDishes && !(together && earlier.length > 1);
+  if (isFirstDish || dishes.includes(stem(dish))) return false;
   if (!isAction(task.name) && !COOKS.test(task.name)) return true;
   const eachCooksADish = earlier.every(
     (other) => dishOf(other) && (COOKS.test(other.name) || !isAction(other.name))
@@ -91,7 +91,7 @@ function joinedBy(task: Task, wording: Wording): Task[] {
 }
 
 /** "A, B and C at the same time", or "in parallel: A, B, C". */
-function listedAtOnce(wording: Wording): Task[] {
+export function listedAtOnce(wording: Wording): Task[] {
   const lists: Task[][] = [];
   for (const task of wording.tasks) {
     const lead = wording.leadOf(task);
@@ -105,7 +105,5 @@ function listedAtOnce(wording: Wording): Task[] {
   const ofEverything = wording.clauses.some(
     (clause) => AT_ONCE.test(clause.text) && !wording.tasks.some((task) => task.clause === clause)
   );
-  return ofEverything
-    ? wording.tasks
-    : lists.flatMap((list) => (list.some(saysSo) ? list.slice(1) : []));
+  return lists.flatMap((list) => (ofEverything || list.some(saysSo) ? list.slice(1) : []));
 }

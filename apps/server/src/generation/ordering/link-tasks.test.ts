@@ -62,6 +62,12 @@ test.each([
     'Sam mows 30 min, Alex dusts 20 min then mops 5 min',
     'Sam mows 0-30, Alex dusts 0-20, Mops 20-25',
   ],
+  ['"first" puts a step ahead', 'simmer 3 h, but roast 40 min first', 'Roast 0-40, Simmer 40-220'],
+  [
+    '"later" is a wait',
+    'seed 10 min, 2 hours later feed 5 min',
+    'Seed 0-10, Wait 10-130, Feed 130-135',
+  ],
   [
     'listed dishes finish together',
     'chicken 45 min, rice 20, peas 5',

@@ -2,7 +2,7 @@ import { AT_ONCE, MEANWHILE, NEW_SENTENCE, THEN } from '../clauses/clause';
 import type { Task } from '../request';
 import { anyOf, pattern } from '../words/pattern';
 import { GATHERING, WARM_UP, WIND_DOWN } from '../words/vocabulary';
-import { independentTasks, type Setting } from './independent-tasks';
+import { independentTasks, listedAtOnce, type Setting } from './independent-tasks';
 import { namedTasks, waitsFor } from './named-tasks';
 import { beside, following, hostFor, looseEnds, type Place, strandStart } from './strands';
 import type { Wording } from './wording';
@@ -16,6 +16,7 @@ const EVERYTHING = anyOf('both all everything everyone those these');
 /** Gives each task its track and the tasks that it waits for. The plainest wording decides. */
 export function linkTasks(wording: Wording, setting: Setting): void {
   const { tasks } = wording;
+  const atOnce = listedAtOnce(wording);
   const independent = independentTasks(wording, setting);
   for (const [index, task] of tasks.entries()) {
     const earlier = tasks.slice(0, index);
@@ -23,6 +24,7 @@ export function linkTasks(wording: Wording, setting: Setting): void {
     const { after, track } =
       byRelation(task, context) ??
       byOwner(task, context) ??
+      (atOnce.includes(task) ? beside(earlier.at(-1), task) : undefined) ??
       (independent.has(task) ? beside(strandStart(earlier), task) : byLead(task, context));
     task.after = after.filter((other) => other !== task && !waitsFor(other, task));
     task.track = track;
@@ -81,7 +83,7 @@ function rejoins(task: Task, previous: Task, context: Context): boolean {
   const { wording, lead, category, together } = context;
   const previousLead = wording.leadOf(previous);
   const followsPair = /\bwhile\b/.test(previousLead) || AT_ONCE.test(previous.clause.text);
-  if (followsPair || /finally|lastly/i.test(lead)) return true;
+  if (followsPair || /finally|lastly|\)/i.test(lead)) return true;
   if (NEW_SENTENCE.test(lead)) return THEN.test(lead) || !together;
 
   // A recipe's strands meet at its end, but chores have no end to meet at.

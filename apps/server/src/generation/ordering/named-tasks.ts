@@ -13,15 +13,13 @@ export function namedTasks(words: string, speaker: Task, tasks: Task[]): Task[] 
 }
 
 function likeness(words: string, { name, clause }: Task): number {
-  // "Task A" and "talk 2" differ only by what counts as filler elsewhere.
-  const label = /(?:^| )([a-z]|\d+)$/i;
-  const sameLabel =
-    label.test(name) &&
-    label.exec(words.replace(/ (?:is|are|ends|finishes)\b.*/, ''))?.[1]?.toLowerCase() ===
-      label.exec(name)?.[1]?.toLowerCase();
-  return (
-    countShared(stemsOf(words), stemsOf(`${name} ${clause.owner ?? ''}`)) + (sameLabel ? 1 : 0)
-  );
+  return countShared(termsOf(words), [...termsOf(name), ...stemsOf(clause.owner ?? '')]);
+}
+
+/** "Task A" and "talk 2" differ from their fellows only by what counts as filler elsewhere. */
+function termsOf(words: string): string[] {
+  const label = /(?<=^| )(?:[a-z]|\d+)(?=$| (?:is|are|ends|finishes)\b)/.exec(words.toLowerCase());
+  return [...stemsOf(words), ...(label ?? [])];
 }
 
 export function waitsFor(task: Task, other: Task): boolean {

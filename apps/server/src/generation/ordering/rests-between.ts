@@ -50,14 +50,13 @@ function betweenRounds(rest: Task, earlier: Task[], repeats: Repeat[]): Slot[] |
 
 function roundsCalled(things: string, earlier: Task[], repeats: Repeat[]): Repeat[] {
   const rounds = repeats.filter(({ copies, dropLastRest }) => !copies && !dropLastRest);
-  const begun = rounds.filter(({ tasks }) => tasks.some((task) => earlier.includes(task)));
-  const named = begun.filter(({ unit }) => anyOf(`${unit}s?`).test(things));
+  const before = rounds.filter(({ tasks }) => tasks.some((task) => earlier.includes(task)));
+  const near = before.length > 0 || earlier.length > 1 ? before : rounds.slice(0, 1);
+  const named = near.filter(({ unit }) => anyOf(`${unit}s?`).test(things));
   if (named.length > 0) return named;
-  const singles = begun.filter(({ tasks }) => tasks.length === 1);
+  const singles = near.filter(({ tasks }) => tasks.length === 1);
   if (/\bsets?\b/i.test(things) && singles.length > 0) return singles;
-  const outermost = begun.filter(
-    (inner) => !begun.some((other) => isInside(inner, other, repeats))
-  );
+  const outermost = near.filter((inner) => !near.some((other) => isInside(inner, other, repeats)));
   return (EACH_STEP.test(things) ? singles : outermost).slice(-1);
 }
 

@@ -1,4 +1,4 @@
-import { BURNER, capitalised, type Category, HANDS, USUAL_EQUIPMENT } from '@meanwhile/core';
+import { BURNER, capitalised, HANDS, USUAL_EQUIPMENT } from '@meanwhile/core';
 import { CLAUSE_END } from '../marks/marks';
 import type { Equipment } from '../request';
 import { equipmentUsedBy } from '../words/equipment-signs';
@@ -20,7 +20,8 @@ const OTHER_NAMES: [RegExp, string][] = [
   [/^pcr/, 'Thermocycler'],
 ];
 
-const HAVE = pattern`(?:${anyOf(`i've we've i we there's there is are have has got only just with using use
+/** One of the words that lead up to a number of things: "we only have", "there are". */
+export const HAVE = pattern`(?:${anyOf(`i've we've i we there's there is are have has got only just with using use
   share sharing on in and but all`)} )`;
 const OPENING = pattern`(?:${HAVE}{1,6}|(?<=^|[,.;:(\n] ?|${NAME} ))`;
 const CLOSING = pattern`(?: only| available| free| to share)?(?:${CLAUSE_END}|(?= (?:and|so|but|for|with|at|\d)))`;
@@ -30,7 +31,7 @@ const HOLDS = pattern`,?(?: ${anyOf('that which and but it can only will')})*
   [ ]${anyOf('fits? holds? takes? does spins? handles? has-room-for has with')}(?: only| up to)?
   [ ](?<holds>\d+)(?! ?(?:min|h|sec))(?: [a-z]+)??(?:${AT_A_TIME}|${CLAUSE_END})`;
 
-const OWNED = pattern`${OPENING}(?:(?<units>\d+)|(?:an? |the )?(?:single|(?<double>double)))(?: shared| small| big)? (?<name>${NAME})`;
+const OWNED = pattern`${OPENING}(?:(?:the )?(?<units>\d+)|(?:an? |the )?(?:single|(?<double>double)))(?: shared| small| big)? (?<name>${NAME})`;
 
 const STATEMENTS = [
   pattern`${OWNED}(?:${HOLDS}|${CLOSING})`,
@@ -39,53 +40,27 @@ const STATEMENTS = [
   pattern`${HAVE}{0,6}(?:(?:it )?(?:only )?(?:fits|holds|takes) )?(?<holds>\d+)(?: [a-z]+)?${AT_A_TIME}`,
 ];
 
-const WORKERS = anyOf(`cooks? chefs? bakers? techs? technicians? cleaners? pairs?-of-hands
-  (?:people|person|of-us|adults)(?:-are)?-(?:cooking|working|cleaning|helping|in-the-kitchen)`);
-const PEOPLE = anyOf('people person of-us adults');
-const ALONE = anyOf(
-  `(?:it's-)?(?:just|only)-me(?:-cooking)? (?:i'm-)?(?:cooking-|working-)?(?:by-myself|on-my-own|alone|solo)`
-);
-const HELPERS = pattern`${HAVE}{0,6}(?:(?<helpers>\d+) helpers?|a helper|my \w+ (?:is |can |will )?help(?:s|ing)?\b)`;
-
-/** Takes what is said of equipment and workers out of a tidied prompt. */
-export function takeEquipment(
-  prompt: string,
-  category: Category
-): { equipment: Equipment[]; rest: string } {
+/** Takes what is said of equipment out of a tidied prompt. */
+export function takeEquipment(prompt: string): { machines: Equipment[]; rest: string } {
   const found = new Map<string, Equipment>();
-  const note = (name: string, facts: Partial<Equipment>): string => {
-    const { units = found.get(name)?.units ?? 1, holds = found.get(name)?.holds } = facts;
-    found.set(name, { name, units, holds });
-    return ' ';
-  };
-
   let rest = prompt;
   for (const statement of STATEMENTS) {
     for (const { 0: words, index, input, groups = {} } of rest.matchAll(everywhere(statement))) {
       const name = groups.name
         ? usualName(groups.name)
         : (equipmentUsedBy(input.slice(0, index)) ?? [...found.keys()].at(-1));
-      const units = groups.double ? 2 : positive(groups.units);
-      if (name) rest = rest.replace(words, note(name, { units, holds: positive(groups.holds) }));
+      if (!name) continue;
+      const known = found.get(name);
+      const units = groups.double ? 2 : Number(groups.units) || (known?.units ?? 1);
+      found.set(name, { name, units, holds: Number(groups.holds) || known?.holds });
+      // "3 min on the one microscope" also says which step uses it.
+      rest = rest.replace(words, /^(?:in|on) the /i.test(words) ? words.replace(/\d+ /, '') : ' ');
     }
   }
-
-  // At a meal or an event, people are guests; at a workout they all join in.
-  const workers = ['lab', 'other'].includes(category) ? pattern`${WORKERS}|${PEOPLE}` : WORKERS;
-  rest = rest
-    .replace(pattern`${HAVE}{0,6}(?:for )?(?:the )?(\d+) ${workers}`, (_words, count: string) =>
-      note(HANDS, { units: positive(count) })
-    )
-    .replace(HELPERS, (_words, helpers = '1') => note(HANDS, { units: Number(helpers) + 1 }))
-    .replace(pattern`${ALONE}${CLAUSE_END}`, () => note(HANDS, {}));
-  return { equipment: [...found.values()], rest: rest.replace(/ +(?=[ ,.:])/g, '') };
+  return { machines: [...found.values()], rest: rest.replace(/ +(?=[ ,.:])/g, '') };
 }
 
 function usualName(words: string): string {
   const name = words.toLowerCase().replace(/s$/, '');
   return OTHER_NAMES.find(([other]) => other.test(name))?.[1] ?? capitalised(name);
-}
-
-function positive(digits?: string): number | undefined {
-  return Number(digits) || undefined;
 }

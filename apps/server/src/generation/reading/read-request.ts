@@ -26,6 +26,7 @@ import { TaskReader } from './tasks';
 import { readTimes, secondsBetween, settleClocks } from './times';
 import { takeTiming } from './timing';
 import { titleFor } from './title';
+import { takeWorkers } from './workers';
 
 /** Reads a prompt. What it assumes or can't place on the way goes into `remarks`. */
 export function readRequest(prompt: string, finder: EntryFinder, remarks: Remarks): Request {
@@ -34,7 +35,9 @@ export function readRequest(prompt: string, finder: EntryFinder, remarks: Remark
   const { category } = subject;
 
   // What is said of the whole is taken out first, which leaves a list of things to do.
-  const { equipment, rest: unequipped } = takeEquipment(text, category);
+  const { hands, rest: unstaffed } = takeWorkers(text, category);
+  const { machines, rest: unequipped } = takeEquipment(unstaffed);
+  const equipment = [...machines, ...hands];
   const marked = settleClocks(markFigures(unequipped, category), subject, remarks);
   const { together, wantedSec, staggerSec, rest: untimed } = takeTiming(marked, finder);
   const { wishes, rest: unwished } = takeWishes(untimed);

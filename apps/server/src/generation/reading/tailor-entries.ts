@@ -9,7 +9,7 @@ import { type Count, readCountMark } from '../marks/counts';
 import { COUNT } from '../marks/marks';
 import type { Wording } from '../ordering/wording';
 import type { Remarks, Request, Task } from '../request';
-import { inSentence, inWords } from '../words/words';
+import { inSentence } from '../words/words';
 
 /** Adapts the catalogue's entries to what the prompt asks, and owns up where they can't be. */
 export function tailorEntries(
@@ -21,30 +21,18 @@ export function tailorEntries(
   for (const task of request.tasks) {
     if (!task.entry) continue;
     const count = countOf(task, wording);
+    const asked = { wishes, count, remarks };
     if (SECTION_TRAITS[task.entry.section].runsByTheClock) {
-      task.entry = tailorProgramme(task.entry, task, request, { wishes, count, remarks });
+      task.entry = tailorProgramme(task.entry, task, request, asked);
     } else if (task.entry.role) {
-      if (count && count.times > 1)
+      if (count && count.times > 1) {
         request.repeats.push({ ...count, tasks: [task], copies: true, dropLastRest: false });
-      const faults = clashes(task.entry, wishes);
-      if (faults.length > 0)
-        remarks.assumptions.push(`The recipe for ${inSentence(task.name)} ${inWords(faults)}.`);
+      }
+      remarks.assumptions.push(...dishCautions(task.entry, wishes));
     } else {
       remarks.assumptions.push(protocolCaution(task.entry, count));
       remarks.unrecognised.push(...wishes.excluded.map((thing) => `without ${thing}`));
     }
-  }
-  if (
-    wishes.diners &&
-    request.tasks.some(
-      ({ entry }) =>
-        ['main', 'side'].includes(entry?.role ?? '') &&
-        Number.parseInt(entry?.makes ?? '', 10) !== wishes.diners
-    )
-  ) {
-    remarks.assumptions.push(
-      `Quantities aren't scaled to ${wishes.diners}: the notes say what each recipe makes.`
-    );
   }
 }
 
@@ -80,6 +68,19 @@ function tailorProgramme(
   if (!wantedSec || wantedSec >= DAY_SEC || tasks.length > 1) return trimmed;
   remarks.assumptions.push(`Fitted the usual outline to ${formatLength(wantedSec)}.`);
   return fitEntry(trimmed, wantedSec);
+}
+
+function dishCautions(dish: Entry, wishes: Wishes): string[] {
+  const { diners = 0 } = wishes;
+  const servings = Number(/^(\d+) servings/.exec(dish.makes ?? '')?.[1] ?? diners);
+  const cautions = clashes(dish, wishes).map(
+    (clash) => `The recipe for ${inSentence(dish.title)} ${clash}.`
+  );
+  if (servings >= diners) return cautions;
+  return [
+    ...cautions,
+    `Quantities aren't scaled to ${diners}: the notes say what each recipe makes.`,
+  ];
 }
 
 function protocolCaution({ title, makes }: Entry, count?: Count): string {

@@ -9,7 +9,7 @@ import { CLOCK, COUNT, LENGTH } from '../marks/marks';
 import { entryTask, ownStep, type Remarks, type StepLength, type Task } from '../request';
 import { isAction, isActivity } from '../words/actions';
 import { anyOf, pattern } from '../words/pattern';
-import { ARRIVAL, DEADLINE } from '../words/vocabulary';
+import { ARRIVAL, DEADLINE, EXERCISE } from '../words/vocabulary';
 import { inSentence, stemsOf } from '../words/words';
 import { untimedSteps } from './untimed-steps';
 
@@ -78,8 +78,8 @@ export class TaskReader {
     }
 
     const steps = untimedSteps(clause, { clauses, earlier: tasks, category: choosing.category });
-    const explainsTime =
-      CLOCK.test(clause.text) && (this.lengthCount > 0 || ABOUT_THE_TIME.test(words));
+    const namesOccasion = this.lengthCount > 0 && !/\d/.test(words) && !isAction(words);
+    const explainsTime = CLOCK.test(clause.text) && (namesOccasion || ABOUT_THE_TIME.test(words));
     tasks.push(...steps);
     if (steps.length === 0 && !explainsTime && addsTo(this.entries, words))
       remarks.unrecognised.push(words);
@@ -92,7 +92,9 @@ export class TaskReader {
     if (category === 'event' || entry.section === 'events') {
       return isOfItsField && this.tasks.length === 0 && this.lengthCount < 2;
     }
-    if (this.lengthCount === 0 && category !== 'other') return true;
+    const listsOwnSteps =
+      this.lengthCount > 0 || this.clauses.some(({ text }) => EXERCISE.test(text));
+    if (!listsOwnSteps && category !== 'other') return true;
     if (!isOfItsField) return /^(?:make|cook|bake) /i.test(words);
     const [opening] = finder.phrasesIn(words);
     return (opening?.entry === entry && !opening.choices) || !isAction(words);

@@ -5,7 +5,8 @@ import { CLAUSE_END, COUNT, LENGTH, withoutMarks } from '../marks/marks';
 import { anyOf, countMatches, pattern } from '../words/pattern';
 import { MEAL } from '../words/vocabulary';
 
-const WHOLE = anyOf(`i we want need so and that them it they all both everything should must to be
+const WHOLE =
+  anyOf(`i we want need so and that them it's it they're they all both everything should must to be
   is are have get with`);
 const TOGETHER = pattern`(?:${WHOLE} ){0,6}
   ${anyOf('ready done finish(?:es|ed|ing)? end(?:s|ing)? served? hot comes?-out on-the-table')}

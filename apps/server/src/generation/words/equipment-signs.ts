@@ -13,6 +13,7 @@ const SIGNS = new Map(
     Incubator: 'incubate',
     Sonicator: 'sonicate sonication',
     'Gel tank': 'run',
+    Imager: 'image',
     Microscope: 'image scope',
     'Plate reader': 'read',
     Washer: 'wash',

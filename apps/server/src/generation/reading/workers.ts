@@ -1,0 +1,31 @@
+import { type Category, HANDS } from '@meanwhile/core';
+import { CLAUSE_END } from '../marks/marks';
+import type { Equipment } from '../request';
+import { anyOf, pattern } from '../words/pattern';
+import { HAVE } from './equipment';
+
+const WORKERS = anyOf(`cooks? chefs? bakers? techs? technicians? cleaners? pairs?-of-hands
+  (?:people|person|of-us|adults)(?:-are)?-(?:cooking|working|cleaning|helping|in-the-kitchen)`);
+
+const TEAM = pattern`${HAVE}{0,6}(?:for )?(?:the )?(?<team>\d+) ${WORKERS}`;
+const PEOPLE = pattern`${HAVE}{0,6}(?:for )?(?:the )?(?<team>\d+) ${anyOf('people person of-us adults')}`;
+const HELPED = pattern`${HAVE}{0,6}
+  (?<help>(?<helpers>\d+) helpers?|a helper|my \w+ (?:is |can |will )?help(?:s|ing)?\b)`;
+const ALONE = pattern`${anyOf(`(?:it's-)?(?:just|only)-me(?:-cooking)?
+  (?:i'm-)?(?:cooking-|working-)?(?:by-myself|on-my-own|alone|solo)`)}${CLAUSE_END}`;
+
+/** Takes "two cooks", "my wife is helping" or "just me" out of a tidied prompt. */
+export function takeWorkers(
+  prompt: string,
+  category: Category
+): { hands: Equipment[]; rest: string } {
+  // At a meal or an event, people are guests; at a workout they all join in.
+  const peopleWork = category === 'lab' || category === 'other';
+  const forms = [TEAM, HELPED, ALONE, ...(peopleWork ? [PEOPLE] : [])];
+  const found = forms.map((form) => form.exec(prompt)).find(Boolean);
+  if (!found) return { hands: [], rest: prompt };
+
+  const { team = 1, help, helpers = 1 } = found.groups ?? {};
+  const units = Math.max(help ? Number(helpers) + 1 : Number(team), 1);
+  return { hands: [{ name: HANDS, units }], rest: prompt.replace(found[0], '') };
+}
