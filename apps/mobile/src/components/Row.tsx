@@ -9,15 +9,26 @@ export type RowProps = {
   title: string;
   detail?: string;
   icon?: LucideIcon;
+  /** What stands at the row's start in place of an icon. */
+  leading?: ReactNode;
   tone?: Tone;
   /** What stands at the row's end: a value, a chevron or a control. */
   trailing?: ReactNode;
   onPress?: () => void;
 };
 
-export function Row({ title, detail, icon, tone, trailing, onPress }: RowProps): ReactNode {
+export function Row({
+  title,
+  detail,
+  icon,
+  leading,
+  tone,
+  trailing,
+  onPress,
+}: RowProps): ReactNode {
   const content = (
     <View className="min-h-glove flex-row items-center gap-md px-md py-sm">
+      {leading}
       {icon && <Icon icon={icon} tone={tone ?? 'muted'} />}
       <View className="flex-1">
         <Text tone={tone}>{title}</Text>

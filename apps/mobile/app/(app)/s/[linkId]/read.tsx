@@ -1,0 +1,1 @@
+export { GuestReaderScreen as default } from '../../../../src/features/share/visitor/GuestReaderScreen';
