@@ -1,8 +1,7 @@
 import { cx } from 'class-variance-authority';
-import { useFocusEffect } from 'expo-router';
 import Mic from 'lucide-react-native/icons/mic';
 import MicOff from 'lucide-react-native/icons/mic-off';
-import { type ReactNode, useCallback } from 'react';
+import type { ReactNode } from 'react';
 import { Pressable } from 'react-native';
 import { useStore } from 'zustand';
 import { Glass } from '../../components/Glass';
@@ -11,17 +10,12 @@ import { t } from '../../i18n';
 import { useRuntime } from '../../runtime/use-runtime';
 
 export function MicButton({ runId }: { runId: string }): ReactNode {
-  const isOffered = useStore(useRuntime().preferences, ({ voiceEnabled }) => voiceEnabled);
-  return isOffered && <MicSwitch runId={runId} />;
-}
-
-function MicSwitch({ runId }: { runId: string }): ReactNode {
-  const { voice } = useRuntime().handsFree;
+  const { preferences, handsFree } = useRuntime();
+  const { voice } = handsFree;
+  const isOffered = useStore(preferences, ({ voiceEnabled }) => voiceEnabled);
   const isOn = useStore(voice, (state) => state.runId === runId);
 
-  // The microphone is never on without its switch in view.
-  useFocusEffect(useCallback(() => voice.turnOff, [voice]));
-
+  if (!isOffered) return null;
   return (
     <Glass>
       <Pressable

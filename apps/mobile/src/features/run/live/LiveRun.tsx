@@ -14,6 +14,7 @@ import { AlertsNotice } from '../../hands-free/AlertsNotice';
 import { useAskForAlerts } from '../../hands-free/use-ask-for-alerts';
 import { ViewPanes } from '../../views/ViewPanes';
 import { HeardBanner } from '../../voice/HeardBanner';
+import { useMicOnlyInView } from '../../voice/use-mic-only-in-view';
 import { CardList } from '../cards/CardList';
 import { StepSheet } from '../cards/StepSheet';
 import type { RunControls } from '../use-run-controls';
@@ -27,15 +28,21 @@ export function LiveRun({ run, controls }: { run: Run; controls: RunControls }):
   const [openStepId, setOpenStepId] = useState<string>();
   const [showsNotes, setShowsNotes] = useState(false);
   const { width, height, fontScale } = useWindowDimensions();
-  useAskForAlerts();
   const isSideways = !useIsTablet() && width > height;
+  useAskForAlerts();
+  useMicOnlyInView();
 
   const status = statusOf(run);
   const hasBegun = status.state !== 'scheduled';
   const openStep = status.steps.find(({ stepId }) => stepId === openStepId);
   const pinsClocks = isSideways || height / fontScale >= HEIGHT_TO_PIN_CLOCKS;
   const clocks = <RunClocks status={status} />;
-  const bar = <RunBar run={run} controls={controls} onOpenNotes={() => setShowsNotes(true)} />;
+  const bar = (
+    <View>
+      <HeardBanner run={run} />
+      <RunBar run={run} controls={controls} onOpenNotes={() => setShowsNotes(true)} />
+    </View>
+  );
 
   const sheets = (
     <>
@@ -77,7 +84,7 @@ export function LiveRun({ run, controls }: { run: Run; controls: RunControls }):
           <CardList run={run} controls={controls} onOpenStep={setOpenStepId}>
             {!pinsClocks && clocks}
             <AlertsNotice />
-        </CardList>
+          </CardList>
         </ViewPanes>
       </View>
       {!isSideways && bar}
