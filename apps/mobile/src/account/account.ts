@@ -103,7 +103,7 @@ export function createAccount(parts: Parts): Account {
 
   async function signIn({ token, user }: SignInReply): Promise<void> {
     if (current) await leave(current);
-    const { expired } = record.getState();
+    const { expired } = store.getState();
     // An address has a new id only if its earlier account was deleted.
     const wasDeleted = expired?.email === user.email && expired.id !== user.id;
     await storedToken.write(user.id, token);

@@ -9,13 +9,14 @@ import { createAndroidNotifier } from './notifier/android-notifier';
 import { createIosNotifier } from './notifier/ios-notifier';
 import type { BuildSettings } from './settings';
 import { createDeviceSpeech } from './speech';
+import { splitStorage } from './split-storage';
 import { AndroidTimePicker, IosTimePicker } from './TimePicker';
 import { secureTokenStore } from './token-store';
 
 export function createDeviceServices(settings: BuildSettings): Services {
   return {
     apiUrl: settings.apiUrl,
-    storage: AsyncStorage,
+    storage: Platform.OS === 'ios' ? AsyncStorage : splitStorage(AsyncStorage),
     tokenStore: secureTokenStore,
     identities: createIdentities(settings),
     files: deviceFiles,

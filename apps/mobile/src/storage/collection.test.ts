@@ -39,6 +39,16 @@ test("one folder doesn't show another's records", async () => {
   expect(await notesAfterRestart(storage, 'account')).toEqual([]);
 });
 
+test("a record that couldn't be moved to another folder stays where it was", async () => {
+  const { storage, notes } = await openNotes();
+  await notes.put('a', 'milk');
+  storage.full = true;
+
+  await notes.moveTo('account');
+
+  expect(await notesAfterRestart(storage)).toEqual(['milk']);
+});
+
 test('a failed write is reported', async () => {
   const { storage, disk, notes } = await openNotes();
   storage.full = true;
@@ -85,5 +95,14 @@ describe.each([
 
     expect(disk.getState().unreadableKeys).toEqual(['guest/note/b']);
     expect(await storage.getItem('guest/note/b')).toBe(text);
+  });
+
+  test('is set aside when another takes its place', async () => {
+    const { storage, notes } = await openNotes(damagedStorage());
+
+    await notes.put('b', 'eggs');
+
+    expect(await notesAfterRestart(storage)).toEqual(['milk', 'eggs']);
+    expect(await storage.getItem('guest/note-unreadable/b')).toBe(text);
   });
 });

@@ -38,6 +38,13 @@ export function createCollection<Value>(disk: Disk, kind: RecordKind<Value>): Co
     store.setState({ items });
   }
 
+  async function open(folder: string): Promise<void> {
+    // The last folder's records go at once, so that no edit to one can land in this folder.
+    show(folder, new Map());
+    const stored = await readAll(folder);
+    show(folder, new Map([...stored, ...store.getState().items]));
+  }
+
   async function moveTo(folder: string): Promise<void> {
     const there = await readAll(folder);
     const moving = store.getState().items;
@@ -61,7 +68,7 @@ export function createCollection<Value>(disk: Disk, kind: RecordKind<Value>): Co
 
   return {
     ...store,
-    open: async (folder) => show(folder, await readAll(folder)),
+    open,
     moveTo,
     get,
     all: () => [...store.getState().items.values()],

@@ -26,17 +26,30 @@ export type Disk = StoreApi<Faults> & {
   flush: () => Promise<void>;
 };
 
+/** `guest/run/7` becomes `guest/run-unreadable/7`. */
+const asideKey = (key: string): string => key.replace(/\/[^/]*$/, '-unreadable$&');
+
 export function createDisk(storage: KeyValueStorage): Disk {
   const faults = createStore<Faults>(() => ({ writeFailed: false, unreadableKeys: [] }));
   const unwritten = new Map<string, Envelope | 'removed'>();
   const failedKeys = new Set<string>();
   const inTurn = takeTurns();
 
+  /** The server's copy may take an unreadable record's place, and then that is kept beside it. */
+  async function replace(key: string, text: string): Promise<void> {
+    const { unreadableKeys } = faults.getState();
+    if (unreadableKeys.includes(key)) {
+      await storage.setItem(asideKey(key), (await storage.getItem(key)) ?? '');
+      faults.setState({ unreadableKeys: unreadableKeys.filter((other) => other !== key) });
+    }
+    await storage.setItem(key, text);
+  }
+
   async function writeAll(): Promise<void> {
     for (const [key, content] of new Map(unwritten)) {
       try {
         if (content === 'removed') await storage.removeItem(key);
-        else await storage.setItem(key, JSON.stringify(content));
+        else await replace(key, JSON.stringify(content));
         if (unwritten.get(key) === content) unwritten.delete(key);
         failedKeys.delete(key);
       } catch {
