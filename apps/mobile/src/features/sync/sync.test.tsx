@@ -24,7 +24,7 @@ async function launchSynced(url = '/') {
 
 async function moveApp(state: AppStateStatus) {
   const { calls } = jest.mocked(AppState.addEventListener).mock;
-  act(() => calls.forEach(([, listener]) => listener(state)));
+  await act(async () => calls.forEach(([, listener]) => listener(state)));
   await settle();
 }
 
@@ -91,7 +91,7 @@ describe('when the app syncs', () => {
     const { setOnline } = await launchSynced();
     await setOnline(false);
 
-    act(() => screen.UNSAFE_getByType(RefreshControl).props.onRefresh());
+    await act(async () => screen.UNSAFE_getByType(RefreshControl).props.onRefresh());
     await settle();
 
     expect(screen.getByText(/^Couldn't sync/)).toBeVisible();
