@@ -94,8 +94,6 @@ test('three devices converge through every kind of fault, and no edit vanishes u
 
   const kept = new Set(onServer.flatMap(marksIn));
   expect(ledger.written.filter((mark) => !kept.has(mark) && !ledger.givenUp.has(mark))).toEqual([]);
-    `kept ${kept.size} givenUp ${ledger.givenUp.size} v ${replies.map((r) => r.body.version)}\n`
-  );
   expect([...ledger.seen].sort()).toEqual([
     'a 401',
     'a cycle',
