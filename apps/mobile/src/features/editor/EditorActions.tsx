@@ -7,16 +7,15 @@ import { Button } from '../../components/Button';
 import { useBackButton } from '../../components/use-back-button';
 import { t } from '../../i18n';
 import { useRuntime } from '../../runtime/use-runtime';
+import { SaveCopyButton } from './SaveCopyButton';
 import { useContent, useEditor, useEditorState } from './state/use-editor';
 import { useSave } from './state/use-save';
-import { useSaveCopy } from './state/use-save-copy';
 
 export function EditorActions({ hasChanges }: { hasChanges: boolean }): ReactNode {
   const editor = useEditor();
   const { local, runs, overlays } = useRuntime();
   const { schedule, canEdit } = useContent();
   const save = useSave();
-  const saveCopy = useSaveCopy();
   const liveRunId = useStore(local.runs, () => runs.liveOf(schedule.id)?.id);
 
   const isReordering = useEditorState((state) => state.isReordering);
@@ -46,13 +45,14 @@ export function EditorActions({ hasChanges }: { hasChanges: boolean }): ReactNod
   const isEmpty = schedule.steps.length === 0 && liveRunId === undefined;
   return (
     <ActionBar>
-      {(hasChanges || !canEdit) && (
+      {!canEdit && <SaveCopyButton />}
+      {canEdit && hasChanges && (
         <Button
           variant="secondary"
           size="large"
           className="flex-1"
-          label={t(canEdit ? 'editor.save' : 'editor.saveCopy')}
-          onPress={() => void (canEdit ? saveAndReport() : saveCopy())}
+          label={t('editor.save')}
+          onPress={() => void saveAndReport()}
         />
       )}
       {canRun && (

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { Screen } from '../../components/Screen';
+import { SyncNotice } from '../sync/SyncNotice';
 import { EditorActions } from './EditorActions';
 import { EditorHeader } from './EditorHeader';
 import { EditorPanes } from './EditorPanes';
@@ -18,6 +19,7 @@ export function EditorLayout(): ReactNode {
   return (
     <Screen sheets={<EditorSheets review={review} />}>
       <EditorHeader review={review} />
+      <SyncNotice scheduleId={schedule.id} />
       <EditorPanes review={review} canEdit={canEdit} />
       <EditorActions hasChanges={hasChanges} />
     </Screen>

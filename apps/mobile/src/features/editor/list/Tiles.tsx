@@ -34,7 +34,7 @@ export function Tiles({ schedule, canEdit }: { schedule: Schedule; canEdit: bool
           role="button"
           disabled={!canEdit && (kind === 'timing' || !value)}
           onPress={() => editor.openSheet({ kind })}
-          className={cx('gap-xs border-line p-3 active:bg-well', SHAPES[kind])}
+          className={cx('gap-xs border-line py-3 pl-3 pr-xs active:bg-well', SHAPES[kind])}
         >
           <View className="flex-row items-center gap-xs">
             <Icon icon={icon} tone="muted" size={14} />

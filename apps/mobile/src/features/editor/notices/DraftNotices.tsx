@@ -8,12 +8,14 @@ import { Button } from '../../../components/Button';
 import { Notice } from '../../../components/Notice';
 import { t } from '../../../i18n';
 import { formatList } from '../../../i18n/list';
+import { isGone } from '../state/content';
 import { useContent, useEditor } from '../state/use-editor';
 
 /** What to know about where this schedule came from, and what the user may do with it. */
 export function DraftNotices(): ReactNode {
   const editor = useEditor();
   const { schedule, draft, saved, canEdit } = useContent();
+  const gone = isGone({ draft, saved });
   const { assumptions = [], unrecognised = [] } = draft?.generated ?? {};
   const words = formatList(unrecognised.map((text) => t('common.quoted', { text })));
 
@@ -25,8 +27,8 @@ export function DraftNotices(): ReactNode {
 
   return (
     <>
-      {!canEdit && saved && <Notice icon={Eye} message={t('editor.readOnly.viewer')} />}
-      {!canEdit && !saved && <Notice tone="attention" message={t('editor.readOnly.gone')} />}
+      {!canEdit && !gone && <Notice icon={Eye} message={t('editor.readOnly.viewer')} />}
+      {gone && <Notice tone="attention" message={t('editor.readOnly.gone')} />}
       {assumptions.length > 0 && (
         <Notice
           icon={Sparkles}

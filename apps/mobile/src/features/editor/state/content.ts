@@ -9,7 +9,11 @@ export type Content = Omit<Sources, 'blank'> & { schedule: Schedule; canEdit: bo
 
 export function contentOf({ draft, saved, blank }: Sources): Content | undefined {
   const schedule = draft?.schedule ?? saved?.schedule ?? blank;
-  // Saving a draft whose schedule was deleted or unshared would bring that schedule back.
-  const canEdit = saved ? hasRight(saved.role, 'edit') : !draft?.base;
+  const canEdit = hasRight(saved?.role ?? 'owner', 'edit') && !isGone({ draft, saved });
   return schedule && { schedule, draft, saved, canEdit };
+}
+
+/** Whether the schedule was deleted or unshared, and only edits to it are left. */
+export function isGone({ draft, saved }: Sources): boolean {
+  return saved ? saved.gone === true : draft?.base !== undefined;
 }

@@ -1,4 +1,4 @@
-import type { Schedule } from '@meanwhile/core';
+import { isSame, type Schedule } from '@meanwhile/core';
 import { Keyboard } from 'react-native';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { t } from '../../../i18n';
@@ -31,6 +31,8 @@ export type Editor = StoreApi<EditorState> & {
   /** Reports the latest edit in a toast that can undo it. */
   offerUndo: (message: string) => void;
   dropDraft: () => void;
+  /** Ends a draft that is now in the Library. Edits made during the write carry on from it. */
+  markSaved: (draft: Draft) => void;
   openSheet: (sheet: OpenSheet) => void;
   closeSheet: () => void;
 };
@@ -64,7 +66,8 @@ export function createEditor({ local, overlays }: Runtime, id: string, blank?: S
     if (field === undefined || field !== lastField) {
       store.setState(({ history }) => ({ history: [...history, draft].slice(-MOST_UNDOS) }));
     }
-    setDraft(draft ? { ...draft, schedule } : { schedule, base: saved?.schedule }, field);
+    const next = draft ? { ...draft, schedule } : { schedule, base: saved?.schedule };
+    setDraft(isSame(schedule, next.base) ? undefined : next, field);
   };
 
   function undo(): void {
@@ -74,6 +77,11 @@ export function createEditor({ local, overlays }: Runtime, id: string, blank?: S
     setDraft(history.at(-1));
   }
 
+  function startOver(draft?: Draft): void {
+    store.setState({ history: [], typedSteps: {} });
+    setDraft(draft);
+  }
+
   return {
     ...store,
     content,
@@ -81,9 +89,10 @@ export function createEditor({ local, overlays }: Runtime, id: string, blank?: S
     undo,
     offerUndo: (message) =>
       overlays.showToast({ message, action: { label: t('common.undo'), onPress: undo } }),
-    dropDraft() {
-      store.setState({ history: [], typedSteps: {} });
-      setDraft(undefined);
+    dropDraft: () => startOver(),
+    markSaved(draft) {
+      const latest = local.drafts.get(id) ?? draft;
+      startOver(latest === draft ? undefined : { schedule: latest.schedule, base: draft.schedule });
     },
     openSheet(sheet) {
       Keyboard.dismiss();

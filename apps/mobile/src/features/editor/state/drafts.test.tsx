@@ -86,6 +86,14 @@ test('one Undo takes back all that was typed into a field', async () => {
   expect(screen.queryByRole('button', { name: 'Save' })).toBeNull();
 });
 
+test('a change that is changed back leaves nothing to save', async () => {
+  await openWithChanges();
+
+  await typeInto('Title', 'Sunday dinner');
+
+  expect(screen.queryByRole('button', { name: 'Save' })).toBeNull();
+});
+
 test('a change from elsewhere shows at once when there is no draft', async () => {
   const { runtime } = await openEditor(dinner);
 
@@ -100,6 +108,15 @@ test('a change from elsewhere never overwrites a draft', async () => {
   await act(() => runtime.library.save({ ...dinner, title: 'Easter lunch' }));
 
   expect(titleField()).toHaveDisplayValue('Christmas dinner');
+});
+
+test('saving a draft keeps what was changed elsewhere meanwhile', async () => {
+  const { runtime, saved } = await openWithChanges();
+  await act(() => runtime.library.save({ ...dinner, category: 'event' }));
+
+  await press('Save');
+
+  expect(saved()).toMatchObject({ title: 'Christmas dinner', category: 'event' });
 });
 
 test('a generated draft lists what it assumed and what it left out', async () => {

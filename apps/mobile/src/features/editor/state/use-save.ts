@@ -38,9 +38,8 @@ export function useSave(): () => Promise<Schedule | undefined> {
     if (!schedule || !draft) return schedule;
 
     Keyboard.dismiss();
-    const isStored = await library.save(schedule, draft.base);
-    // The draft stays if it is the device's only copy, or was edited during the write.
-    if (isStored && editor.content()?.draft === draft) editor.dropDraft();
+    // After a failed write the draft is the device's only copy, so it stays.
+    if (await library.save(schedule, draft.base)) editor.markSaved(draft);
     // Saving may have merged in changes from elsewhere.
     return validSchedule();
   };

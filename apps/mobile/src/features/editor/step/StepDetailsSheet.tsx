@@ -20,10 +20,14 @@ export function StepDetailsSheet({ step, review }: { step: Step; review: Review 
   ];
 
   return (
-    <Sheet title={nameById(tracks, step.trackId)} onClose={closeSheet}>
+    <Sheet title={t('editor.step.title')} onClose={closeSheet}>
       <Text variant="strong">{nameOf(step)}</Text>
       {step.notes ? <Text selectable>{step.notes}</Text> : null}
       <Group>
+        <Row
+          title={t('editor.step.track')}
+          trailing={<Text className="max-w-[70%]">{nameById(tracks, step.trackId)}</Text>}
+        />
         {lengths.map(
           ({ title, lengthSec }) =>
             lengthSec !== undefined && (

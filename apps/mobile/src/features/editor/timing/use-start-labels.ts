@@ -1,7 +1,8 @@
 import { formatLength, type Review, SECOND_MS, timesByStepId } from '@meanwhile/core';
+import { isSameDay } from 'date-fns/isSameDay';
 import { useMemo } from 'react';
 import { t } from '../../../i18n';
-import { formatMoment } from '../../../i18n/time';
+import { formatClock, formatMoment } from '../../../i18n/time';
 import { useMinute } from '../../../runtime/clock';
 import { usualStartAt } from '../../views/timetable';
 
@@ -14,8 +15,14 @@ export function useStartLabels({ schedule, plan }: Review): (stepId: string) => 
   return (stepId) => {
     const startSec = times.get(stepId)?.startSec;
     if (startSec === undefined) return undefined;
-    if (startAt !== undefined) return formatMoment(startAt + startSec * SECOND_MS, now);
-    if (startSec === 0) return t('timing.atStart');
-    return t('timing.atOffset', { length: formatLength(startSec) });
+    if (startAt === undefined) return describeOffset(startSec);
+    // A usual time holds for any day, so only steps after the first day name theirs.
+    const at = startAt + startSec * SECOND_MS;
+    return isSameDay(at, startAt) ? formatClock(at) : formatMoment(at, now);
   };
+}
+
+function describeOffset(startSec: number): string {
+  if (startSec === 0) return t('timing.atStart');
+  return t('timing.atOffset', { length: formatLength(startSec) });
 }

@@ -1,0 +1,33 @@
+import { router } from 'expo-router';
+import { type ReactNode, useState } from 'react';
+import { Button } from '../../components/Button';
+import { t } from '../../i18n';
+import { useRuntime } from '../../runtime/use-runtime';
+import { saveCopy } from '../sync/save-copy';
+import { useContent } from './state/use-editor';
+
+/** Makes what is on screen the user's own schedule, and carries on in that. */
+export function SaveCopyButton(): ReactNode {
+  const runtime = useRuntime();
+  const { schedule } = useContent();
+  const [isCopying, setIsCopying] = useState(false);
+
+  async function copy(): Promise<void> {
+    setIsCopying(true);
+    const copyId = await saveCopy(runtime, schedule);
+    setIsCopying(false);
+    router.replace(`/schedule/${copyId}`);
+    runtime.overlays.showToast({ message: t('editor.copySaved') });
+  }
+
+  return (
+    <Button
+      variant="secondary"
+      size="large"
+      className="flex-1"
+      label={t('editor.saveCopy')}
+      busy={isCopying}
+      onPress={() => void copy()}
+    />
+  );
+}
