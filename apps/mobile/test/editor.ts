@@ -4,13 +4,18 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import type { Draft } from '../src/storage/records';
 import { launchApp, press, settle, typeInto } from './launch-app';
 
-/** The Editor on a saved schedule. `saved()` reads what the Library holds of it now. */
+/** The Editor on a synced schedule. `saved()` reads what the Library holds of it now. */
 export async function openEditor(schedule: Schedule, role: Role = 'owner') {
   const app = await launchApp({
     url: `/schedule/${schedule.id}`,
     schedules: [schedule],
-    prepare: ({ local: { schedules } }) =>
-      schedules.put(schedule.id, { ...schedules.get(schedule.id)!, role }),
+    prepare: ({ local }) =>
+      local.schedules.update(schedule.id, (saved) => ({
+        ...saved,
+        role,
+        version: 1,
+        queued: undefined,
+      })),
   });
   return { ...app, saved: () => app.runtime.local.schedules.get(schedule.id)!.schedule };
 }
