@@ -49,7 +49,8 @@ export function createAlerts(notifier: Notifier, isSpared: (runId: string) => bo
     if (matchesSystem && missing.length === 0 && wanted.length === scheduledIds.size) return;
     try {
       await cancelOthers(wanted, now);
-      await Promise.all(missing.map(schedule));
+      // One by one, so that wording sixty alerts never holds up a frame.
+      for (const alert of missing) await schedule(alert);
       await notifier.dismissOld();
       matchesSystem = true;
     } catch {

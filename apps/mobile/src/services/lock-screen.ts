@@ -14,7 +14,7 @@ export type LockScreenLine = {
 /** A run on the lock screen, in words and spans that stay true while the app is suspended. */
 export type LockScreenFace = {
   title: string;
-  /** "Ends 19:00", "Paused". */
+  /** "Ready at 19:00", "Paused". */
   summary: string;
   /** The system moves the bar along `timer`, where it can. */
   progress: { share: number; timer: TimerInterval | undefined };
