@@ -4,9 +4,14 @@ import { router } from 'expo-router';
 import { LAUNCH_AT, launchApp, settle } from './launch-app';
 
 /** The app on the Run screen of a saved schedule that starts at 17:00, unless `at` says otherwise. */
-export async function launchRun(schedule: Schedule, at = LAUNCH_AT) {
+export async function launchRun(
+  schedule: Schedule,
+  at = LAUNCH_AT,
+  options: Parameters<typeof launchApp>[0] = {}
+) {
   let runId = '';
   const app = await launchApp({
+    ...options,
     schedules: [schedule],
     prepare: ({ runs }) => (runId = runs.start(schedule, { at })),
   });
