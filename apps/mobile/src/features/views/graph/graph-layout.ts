@@ -33,7 +33,9 @@ export function graphLayoutOf(steps: Step[]): GraphLayout {
 
 /** Top to bottom, with each step below all that it waits for. */
 export function layOutGraph(steps: Step[]): GraphLayout {
-  const graph = new Graph().setGraph({ nodesep: 14, edgesep: 10, ranksep: ROW_GAP });
+  const graph = new Graph();
+  // The default ranker takes five times as long on a large graph, for much the same picture.
+  graph.setGraph({ ranker: 'tight-tree', nodesep: 14, edgesep: 10, ranksep: ROW_GAP });
   for (const step of inOrder(steps)) graph.setNode(step.id, { ...NODE });
   for (const step of inOrder(steps)) {
     for (const { fromStepId } of step.dependencies) graph.setEdge(fromStepId, step.id, {});
