@@ -17,13 +17,13 @@ describe('panes', () => {
   test('a phone shows a view in place of the steps', async () => {
     await openView('Timeline', dinner);
 
-    expect(button(/^Add step/)).toBeNull();
+    expect(button('Add track')).toBeNull();
   });
 
   test('a tablet shows the view beside the steps', async () => {
     await openView('Timeline', dinner, { window: TABLET });
 
-    expect(screen.getAllByRole('button', { name: /^Add step/ })).not.toEqual([]);
+    expect(button('Add track')).toBeOnTheScreen();
     expect(screen.queryByRole('tab', { name: 'Steps' })).toBeNull();
   });
 

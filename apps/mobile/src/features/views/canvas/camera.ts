@@ -53,9 +53,9 @@ export function keepOnStage(stage: Stage, { x, y, zoom }: Camera): Camera {
 }
 
 /** Zooms so that whatever is at `focus`, a point of the frame, stays there. */
-export function zoomAbout(stage: Stage, camera: Camera, factor: number, focus: Point): Camera {
+export function zoomAbout(stage: Stage, camera: Camera, wanted: number, focus: Point): Camera {
   'worklet';
-  const zoom = clamp(camera.zoom * factor, stage.minZoom, stage.maxZoom);
+  const zoom = clamp(wanted, stage.minZoom, stage.maxZoom);
   const growth = zoom / camera.zoom;
   return keepOnStage(stage, {
     x: (camera.x + focus.x) * growth - focus.x,

@@ -83,6 +83,10 @@ export function useViewport({ stage, zoom, onZoom, onMove }: Options): Viewport 
     onZoom(next.zoom);
     setStop(stopNear(next));
   };
+  const jumpTo = (next: Camera): void => {
+    aim(next);
+    redrawFor(next);
+  };
   const reportMove = (): void => {
     'worklet';
     if (onMove) scheduleOnRN(onMove);
@@ -107,7 +111,7 @@ export function useViewport({ stage, zoom, onZoom, onMove }: Options): Viewport 
     .withTestId('pinch')
     .onStart(reportMove)
     .onChange(({ scaleChange, focalX, focalY }) =>
-      aim(zoomAbout(stage, latest(), scaleChange, { x: focalX, y: focalY }))
+      aim(zoomAbout(stage, latest(), liveZoom.get() * scaleChange, { x: focalX, y: focalY }))
     )
     .onEnd(() => scheduleOnRN(redrawFor, latest()));
 
@@ -128,14 +132,13 @@ export function useViewport({ stage, zoom, onZoom, onMove }: Options): Viewport 
     moveTo,
     turnPage(pages) {
       const from = latest();
+      const corner = { x: from.x + pages.x * frame.width, y: from.y + pages.y * frame.height };
       onMove?.();
-      moveTo({ x: from.x + pages.x * frame.width, y: from.y + pages.y * frame.height });
+      jumpTo(keepOnStage(stage, { ...corner, zoom }));
     },
     zoomTo(wanted) {
       const centre = { x: frame.width / 2, y: frame.height / 2 };
-      const next = zoomAbout(stage, latest(), wanted / zoom, centre);
-      aim(next);
-      redrawFor(next);
+      jumpTo(zoomAbout(stage, latest(), wanted, centre));
     },
   };
 }

@@ -1,10 +1,11 @@
 import { cx } from 'class-variance-authority';
 import { memo, type ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { Icon } from '../../../components/Icon';
 import { TrackDot } from '../../../components/TrackDot';
 import { t } from '../../../i18n';
 import { useTheme } from '../../../theme/use-theme';
+import { CanvasButton } from '../canvas/CanvasButton';
 import { CanvasText } from '../canvas/CanvasText';
 import { markOf } from '../slot-mark';
 import { formatSlotLength, nameOf } from '../slot-words';
@@ -30,20 +31,13 @@ export const StepNode = memo(function StepNode(props: Props): ReactNode {
   const tint = `${color}${isCurrent(slot) ? '33' : '1a'}`;
   const look = EMPHASIS_LOOKS[emphasis];
   return (
-    <Pressable
-      role="button"
-      aria-label={description}
-      aria-selected={emphasis === 'selected'}
+    <CanvasButton
+      box={node}
+      label={description}
+      selected={emphasis === 'selected'}
       onPress={() => onPress(slot.stepId)}
-      className={cx(
-        'absolute justify-center gap-0.5 rounded-field active:opacity-70',
-        emphasis === 'dimmed' && 'opacity-40'
-      )}
+      className={cx('justify-center gap-0.5 rounded-field', emphasis === 'dimmed' && 'opacity-40')}
       style={{
-        left: node.x,
-        top: node.y,
-        width: node.width,
-        height: node.height,
         paddingHorizontal: 10 - look.width,
         borderWidth: look.width,
         borderColor: look.tone === 'muted' ? `${color}80` : colors[look.tone],
@@ -51,7 +45,7 @@ export const StepNode = memo(function StepNode(props: Props): ReactNode {
       }}
     >
       {hasText && <NodeText slot={slot} />}
-    </Pressable>
+    </CanvasButton>
   );
 });
 

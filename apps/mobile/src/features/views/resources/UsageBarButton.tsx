@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { useTheme } from '../../../theme/use-theme';
+import { CanvasButton } from '../canvas/CanvasButton';
 import { CanvasText, useTextScale } from '../canvas/CanvasText';
 import { inkOn } from '../canvas/ink-on';
 import { LABEL_PADDING, labelWidths, LINE_HEIGHT } from '../canvas/text-fit';
@@ -24,18 +25,17 @@ export function UsageBarButton({ lane, bar, description, selected, onPress }: Pr
     2 * LINE_HEIGHT * textScale <= bar.height;
 
   return (
-    <Pressable
-      role="button"
-      aria-label={description}
-      aria-selected={selected}
-      onPress={onPress}
-      className="absolute justify-end active:bg-line"
-      style={{
-        left: bar.x,
-        top: lane.floorY - lane.plotHeight,
+    <CanvasButton
+      box={{
+        x: bar.x,
+        y: lane.floorY - lane.plotHeight,
         width: bar.width,
         height: lane.plotHeight,
       }}
+      label={description}
+      selected={selected}
+      onPress={onPress}
+      className="justify-end"
     >
       {only && hasRoom(only.step.name) && (
         <View
@@ -48,6 +48,6 @@ export function UsageBarButton({ lane, bar, description, selected, onPress }: Pr
         </View>
       )}
       {selected && <View className="absolute -bottom-1.5 h-[3px] w-full rounded-full bg-ink" />}
-    </Pressable>
+    </CanvasButton>
   );
 }
