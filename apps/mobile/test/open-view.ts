@@ -8,7 +8,12 @@ const now = new Date(2027, 2, 1, 17).getTime();
 
 /** A view of a schedule's plan, in the Editor. */
 export async function openView(view: string, schedule: Schedule, { window = PHONE } = {}) {
-  const app = await launchApp({ url: `/schedule/${schedule.id}`, schedules: [schedule], window, now });
+  const app = await launchApp({
+    url: `/schedule/${schedule.id}`,
+    schedules: [schedule],
+    window,
+    now,
+  });
   await press(view, 'tab');
   return app;
 }

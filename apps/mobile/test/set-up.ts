@@ -1,4 +1,5 @@
 import 'react-native-gesture-handler/jestSetup';
+import { Dimensions, View } from 'react-native';
 
 jest.mock('react-native-worklets', () => require('react-native-worklets/lib/module/mock'));
 
@@ -26,3 +27,9 @@ const { warn } = console;
 console.warn = (message, ...details) => {
   if (!String(message).startsWith('SafeAreaView has been deprecated')) warn(message, ...details);
 };
+
+// Nothing is laid out in tests, so a view that measures itself fills the window.
+jest.mocked(View.prototype.measure).mockImplementation((report) => {
+  const { width, height } = Dimensions.get('window');
+  report(0, 0, width, height, 0, 0);
+});

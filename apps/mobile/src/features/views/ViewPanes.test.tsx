@@ -27,6 +27,14 @@ describe('panes', () => {
     expect(screen.queryByRole('tab', { name: 'Steps' })).toBeNull();
   });
 
+  test('a view on a tablet can be expanded over the steps', async () => {
+    await openView('DAG', dinner, { window: TABLET });
+
+    await press('Expand the view');
+
+    expect(button('Add track')).toBeNull();
+  });
+
   test('a phone turned sideways is still a phone', async () => {
     await openView('Resource', dinner, { window: { width: 844, height: 390 } });
 

@@ -1,7 +1,10 @@
 import type { Run, Schedule } from '@meanwhile/core';
 import { cx } from 'class-variance-authority';
+import Maximize from 'lucide-react-native/icons/maximize-2';
+import Minimize from 'lucide-react-native/icons/minimize-2';
 import { type ReactNode, useState } from 'react';
 import { Keyboard, useWindowDimensions, View } from 'react-native';
+import { IconButton } from '../../components/IconButton';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { t } from '../../i18n';
 import { useIsTablet } from '../../theme/use-is-tablet';
@@ -13,7 +16,7 @@ const SIDE_BY_SIDE_WIDTH = 740;
 const VIEW_OPTIONS = VIEW_NAMES.map((value) => ({ value, label: t(`views.name.${value}`) }));
 
 const LAYOUTS = {
-  phone: { both: '', own: 'flex-1', view: 'absolute inset-0' },
+  oneAtATime: { both: '', own: 'flex-1', view: 'absolute inset-0' },
   stacked: { both: 'flex-col-reverse', own: 'flex-1', view: 'flex-1' },
   sideBySide: { both: 'flex-row', own: 'w-[45%] max-w-[440px]', view: '-ml-md flex-1' },
 };
@@ -32,11 +35,12 @@ export function ViewPanes({ label, schedule, run, onOpenStep, children }: Props)
   const isTablet = useIsTablet();
   const { width } = useWindowDimensions();
   const [chosen, setChosen] = useState<ViewName | 'own'>('own');
+  const [isExpanded, setIsExpanded] = useState(false);
 
   const view = chosen === 'own' ? 'timeline' : chosen;
-  const coversOwn = !isTablet && chosen !== 'own';
+  const coversOwn = isTablet ? isExpanded : chosen !== 'own';
   const tabletLayout = width < SIDE_BY_SIDE_WIDTH ? LAYOUTS.stacked : LAYOUTS.sideBySide;
-  const layout = isTablet ? tabletLayout : LAYOUTS.phone;
+  const layout = isTablet && !isExpanded ? tabletLayout : LAYOUTS.oneAtATime;
 
   function choose(choice: typeof chosen): void {
     Keyboard.dismiss();
@@ -66,8 +70,15 @@ export function ViewPanes({ label, schedule, run, onOpenStep, children }: Props)
         {(isTablet || coversOwn) && (
           <View className={layout.view}>
             {isTablet && (
-              <View className="px-md pb-sm">
-                <SegmentedControl options={VIEW_OPTIONS} value={view} onChange={choose} />
+              <View className="flex-row items-center gap-sm px-md pb-sm">
+                <View className="flex-1">
+                  <SegmentedControl options={VIEW_OPTIONS} value={view} onChange={choose} />
+                </View>
+                <IconButton
+                  icon={isExpanded ? Minimize : Maximize}
+                  label={t(isExpanded ? 'views.collapse' : 'views.expand')}
+                  onPress={() => setIsExpanded(!isExpanded)}
+                />
               </View>
             )}
             <ScheduleView view={view} schedule={schedule} run={run} onOpenStep={onOpenStep} />

@@ -20,6 +20,12 @@ test.each([
   expect(phasesAt(tapped, minute)).toEqual(phases);
 });
 
+test('a run that was ended early shows nothing past its end', () => {
+  const { slots } = runTimetable(run.schedule, runStatus(afterTaps(run, [4, 'end']), atMinute(5)));
+
+  expect(slots.map((slot) => slot.endSec)).toEqual([240, 240]);
+});
+
 test('the cursor follows the clock between two statuses', () => {
   expect(cursorSec(runStatus(run, atMinute(1)), atMinute(3))).toBe(180);
 });

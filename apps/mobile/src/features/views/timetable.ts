@@ -65,7 +65,9 @@ export function usualStartAt(
 
 export function runTimetable(schedule: Schedule, status: RunStatus): Timetable {
   const tracks = byId(schedule.tracks);
-  const secondOf = (at: number): number => Math.max(0, at - status.startedAt) / SECOND_MS;
+  // Of a run that was ended early, nothing happened past that end.
+  const secondOf = (at: number): number =>
+    Math.max(0, Math.min(at, status.endAt) - status.startedAt) / SECOND_MS;
   const slots = status.steps.map((current) => ({
     stepId: current.stepId,
     startSec: secondOf(current.startAt),

@@ -3,14 +3,18 @@ import Scan from 'lucide-react-native/icons/scan';
 import ZoomIn from 'lucide-react-native/icons/zoom-in';
 import ZoomOut from 'lucide-react-native/icons/zoom-out';
 import type { ReactNode } from 'react';
-import { type AccessibilityActionEvent, View } from 'react-native';
+import { type AccessibilityActionEvent, useWindowDimensions, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
+import Animated, { FadeIn } from 'react-native-reanimated';
 import { IconButton } from '../../../components/IconButton';
 import { t } from '../../../i18n';
 import { ViewCard } from '../ViewCard';
 import { nextZoom } from './camera';
 import type { Frame } from './use-frame';
 import type { Viewport } from './use-viewport';
+
+/** On a phone turned sideways, the footer floats in a corner and leaves its height to the drawing. */
+const CRAMPED_HEIGHT = 480;
 
 const PAGE_TURNS = [
   { name: 'down', x: 0, y: 1 },
@@ -36,6 +40,8 @@ type Props = {
 export function Canvas({ summary, frame, viewport, header, footer, children }: Props): ReactNode {
   const { stage, zoom, zoomTo } = viewport;
 
+  const isCramped = useWindowDimensions().height < CRAMPED_HEIGHT;
+
   function turnPage({ nativeEvent }: AccessibilityActionEvent): void {
     const turn = PAGE_TURNS.find(({ name }) => name === nativeEvent.actionName);
     if (turn) viewport.turnPage(turn);
@@ -49,21 +55,26 @@ export function Canvas({ summary, frame, viewport, header, footer, children }: P
         aria-label={summary}
         accessibilityActions={PAGE_ACTIONS}
         onAccessibilityAction={turnPage}
-        className={cx('min-h-xs', !frame.isMeasured && 'opacity-0')}
+        className="min-h-xs"
       >
         {header}
       </View>
-      <GestureDetector gesture={viewport.gesture}>
-        <View
-          collapsable={false}
-          onLayout={frame.onLayout}
-          className={cx('flex-1 overflow-hidden', !frame.isMeasured && 'opacity-0')}
-        >
-          {children}
-        </View>
-      </GestureDetector>
-      <View className="flex-row items-center border-t border-line pl-3 pr-xs">
-        <View className="flex-1">{footer}</View>
+      <View {...frame.viewProps} className="flex-1 overflow-hidden">
+        {frame.isMeasured && (
+          <GestureDetector gesture={viewport.gesture}>
+            <Animated.View entering={FadeIn.duration(150)} style={{ flex: 1 }}>
+              {children}
+            </Animated.View>
+          </GestureDetector>
+        )}
+      </View>
+      <View
+        className={cx(
+          'flex-row items-center border-t border-line bg-panel pl-3 pr-xs',
+          isCramped && 'absolute bottom-0 right-0 rounded-tl-card border-l'
+        )}
+      >
+        <View className="shrink grow">{footer}</View>
         <IconButton
           variant="plain"
           icon={ZoomOut}

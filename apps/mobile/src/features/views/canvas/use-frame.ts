@@ -1,24 +1,31 @@
-import { useMemo, useState } from 'react';
-import { type LayoutChangeEvent, useWindowDimensions } from 'react-native';
+import { type RefObject, useCallback, useLayoutEffect, useMemo, useRef, useState } from 'react';
+import { useWindowDimensions, type View } from 'react-native';
 import type { Size } from './camera';
 
 export type Frame = {
   /** Until the frame has been measured, the most that it can be: the window's. */
   size: Size;
   isMeasured: boolean;
-  onLayout: (event: LayoutChangeEvent) => void;
+  /** For the view that is the frame. */
+  viewProps: { ref: RefObject<View | null>; onLayout: () => void };
 };
 
 export function useFrame(): Frame {
-  const window = useWindowDimensions();
+  const ref = useRef<View>(null);
   const [measured, setMeasured] = useState<Size>();
+  const measure = useCallback(() => {
+    ref.current?.measure((_x, _y, width, height) => {
+      // A screen that another one covers may be given no size at all.
+      if (width > 0) setMeasured({ width, height });
+    });
+  }, []);
+  useLayoutEffect(measure, [measure]);
+
+  const window = useWindowDimensions();
   const { width, height } = measured ?? window;
   return {
     size: useMemo(() => ({ width, height }), [width, height]),
     isMeasured: measured !== undefined,
-    onLayout({ nativeEvent: { layout } }) {
-      // A screen that another one covers may be given no size at all.
-      if (layout.width > 0) setMeasured(layout);
-    },
+    viewProps: { ref, onLayout: measure },
   };
 }

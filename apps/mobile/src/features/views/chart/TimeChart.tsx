@@ -50,7 +50,10 @@ export function TimeChart(props: Props): ReactNode {
   }, [hasMoved, moveTo, followY]);
 
   const textScale = useTextScale();
-  const marks = axisMarks(timetable, { area, pointsPerSec, textScale, now: useMinute() });
+  const now = useMinute();
+  const marks = frame.isMeasured
+    ? axisMarks(timetable, { area, pointsPerSec, textScale, now })
+    : [];
 
   const axis = (
     <View className="h-8 overflow-hidden border-b border-line">

@@ -28,7 +28,7 @@ export function GraphEdges({ edges, highlight, magnification }: Props): ReactNod
             key={emphasis}
             d={alike.map((edge) => edgePath(edge.points)).join('')}
             stroke={colors[tone]}
-            strokeWidth={width}
+            strokeWidth={width / Math.min(1, magnification)}
             strokeOpacity={opacity}
           />
         );

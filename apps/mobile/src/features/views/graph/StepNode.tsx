@@ -28,7 +28,7 @@ export const StepNode = memo(function StepNode(props: Props): ReactNode {
   const { node, slot, description, emphasis, hasText, onPress } = props;
   const { colors, trackColor } = useTheme();
   const color = trackColor(slot.track.color);
-  const tint = `${color}${isCurrent(slot) ? '33' : '1a'}`;
+  const fill = hasText ? `${color}${isCurrent(slot) ? '33' : '1a'}` : color;
   const look = EMPHASIS_LOOKS[emphasis];
   return (
     <CanvasButton
@@ -41,7 +41,7 @@ export const StepNode = memo(function StepNode(props: Props): ReactNode {
         paddingHorizontal: 10 - look.width,
         borderWidth: look.width,
         borderColor: look.tone === 'muted' ? `${color}80` : colors[look.tone],
-        backgroundColor: isOver(slot) ? colors.panel : tint,
+        backgroundColor: isOver(slot) ? colors.panel : fill,
       }}
     >
       {hasText && <NodeText slot={slot} />}

@@ -5,6 +5,8 @@ import { type Box, boxAround, type Point, type Size } from '../canvas/camera';
 /** Past this, the picture is a tangle and takes seconds to lay out. */
 const MOST_DRAWN_DEPENDENCIES = 600;
 
+const LARGE_GRAPH_STEPS = 80;
+
 export const NODE: Size = { width: 148, height: 72 };
 
 const ROW_GAP = 40;
@@ -34,8 +36,9 @@ export function graphLayoutOf(steps: Step[]): GraphLayout {
 /** Top to bottom, with each step below all that it waits for. */
 export function layOutGraph(steps: Step[]): GraphLayout {
   const graph = new Graph();
-  // The default ranker takes five times as long on a large graph, for much the same picture.
-  graph.setGraph({ ranker: 'tight-tree', nodesep: 14, edgesep: 10, ranksep: ROW_GAP });
+  // Network simplex gives the shortest edges, but takes five times as long on a large graph.
+  const ranker = steps.length > LARGE_GRAPH_STEPS ? 'tight-tree' : 'network-simplex';
+  graph.setGraph({ ranker, nodesep: 14, edgesep: 10, ranksep: ROW_GAP });
   for (const step of inOrder(steps)) graph.setNode(step.id, { ...NODE });
   for (const step of inOrder(steps)) {
     for (const { fromStepId } of step.dependencies) graph.setEdge(fromStepId, step.id, {});

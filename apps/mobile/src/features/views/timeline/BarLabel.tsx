@@ -47,7 +47,13 @@ export function BarLabel({ bar, camera, zoom }: Props): ReactNode {
 
   return (
     <Animated.View style={[place, stayReadable]}>
-      <View className={cx('max-w-full flex-row items-center gap-xs', !isInside && 'bg-panel')}>
+      <View
+        className={cx(
+          'max-w-full items-center gap-xs',
+          isBefore ? 'flex-row-reverse' : 'flex-row',
+          !isInside && 'bg-panel'
+        )}
+      >
         {mark && (
           <View>
             <mark.icon size={14} color={onBar ?? colors[mark.tone]} />

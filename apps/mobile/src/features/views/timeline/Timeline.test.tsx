@@ -80,7 +80,8 @@ describe('a plan', () => {
 });
 
 describe('300 steps on 20 tracks', () => {
-  const drawnSteps = () => screen.getAllByLabelText(/^Step \d+, .* to /);
+  const drawnSteps = () =>
+    screen.getAllByLabelText(/^Step \d+, .* to /).map((step) => step.props.accessibilityLabel);
 
   test('only the steps near the frame are drawn', async () => {
     await openView('Timeline', largeSchedule());
@@ -98,17 +99,25 @@ describe('300 steps on 20 tracks', () => {
     expect(Math.max(...sizes.map((size) => size.height))).toBe(2 * PHONE.height);
   });
 
-  test('a screen reader pages down to the lanes out of sight', async () => {
+  test('a screen reader pages down to the steps out of sight', async () => {
     await openView('Timeline', largeSchedule());
-    const lane = () => screen.queryByRole('heading', { name: 'Track 8' });
-    expect(lane()).toBeNull();
+    const before = drawnSteps();
 
     fireEvent(bar(/^Timeline of 300 steps/), 'accessibilityAction', {
       nativeEvent: { actionName: 'down' },
     });
     await nextFrames();
 
-    expect(lane()).toBeOnTheScreen();
+    expect(before).not.toContain(drawnSteps().at(-1));
+  });
+
+  test('a long pan draws the steps that it brings into view', async () => {
+    await openView('Timeline', largeSchedule());
+    const before = drawnSteps();
+
+    await gesture('pan', ...[0, 0, -2000].map((translationY) => ({ translationY })));
+
+    expect(before).not.toContain(drawnSteps().at(-1));
   });
 });
 

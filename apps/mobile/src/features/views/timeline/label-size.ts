@@ -6,6 +6,9 @@ const MARK_WIDTH = 18;
 /** Makes the thinnest bar, with its label, wide enough to tap. */
 const NARROWEST_TEXT = 44;
 
+/** A name no wider than this is never broken. */
+const SHORT_NAME = 64;
+
 /** A name that needs more than two lines of this width is cut short. */
 const WIDEST_TEXT = 220;
 
@@ -25,8 +28,9 @@ export function labelSize({ step, phase }: Slot, textScale: number): LabelSize {
   const hasMark = step.manualStart || phase !== undefined;
   const trim = 2 * LABEL_PADDING + (hasMark ? MARK_WIDTH : 0);
   const { oneLine, twoLines } = labelWidths(step.name);
+  const wrapped = oneLine <= SHORT_NAME ? oneLine : Math.min(twoLines, WIDEST_TEXT);
   return {
-    least: trim + Math.max(NARROWEST_TEXT, Math.min(twoLines, WIDEST_TEXT)) * textScale,
+    least: trim + Math.max(NARROWEST_TEXT, wrapped) * textScale,
     full: trim + Math.max(oneLine, LENGTH_WIDTH[step.variable ? 'variable' : 'fixed']) * textScale,
   };
 }

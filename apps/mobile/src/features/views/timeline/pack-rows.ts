@@ -56,7 +56,7 @@ function pack<Choice extends { left: number; right: number }>(items: Choice[][])
 function placings(span: Span, next: Span | undefined, chartWidth: number): Placed[] {
   const { x, width } = span;
   const { least } = span.labelSize;
-  if (least <= width) return [place(span, 'inside', least)];
+  if (least <= width) return [placeInside(span)];
 
   const room = { before: x, inside: width, after: chartWidth - x - width };
   // A run is followed with little of the past in view, which would cut a label before its bar.
@@ -71,24 +71,27 @@ function placings(span: Span, next: Span | undefined, chartWidth: number): Place
   return [place(span, widest, room[widest])];
 }
 
-export function place(span: Span, side: Side, width: number): Placed {
+/** The label gets no width if the name doesn't fit in the bar. */
+export function placeInside(span: Span): Placed {
+  const { least, full } = span.labelSize;
+  return place(span, 'inside', least <= span.width ? Math.min(full, span.width) : 0);
+}
+
+function place(span: Span, side: Side, width: number): Placed {
   const left = span.x - (side === 'before' ? width : 0);
   const right = span.x + span.width + (side === 'after' ? width : 0);
   return { span, label: { side, width }, left, right };
 }
 
-/** Gives each label its full width, where the row has that to spare. */
+/** Gives each label beside a bar its full width, where the row has that to spare. */
 function spreadLabels(row: Placed[], chartWidth: number): void {
   for (const [index, { span, label }] of row.entries()) {
-    const { full } = span.labelSize;
-    const spread = place(span, label.side, full);
-    const fits = {
-      inside: full <= span.width,
-      before: full <= WIDEST_SPREAD && spread.left >= (row[index - 1]?.right ?? 0) + NEIGHBOUR_GAP,
-      after:
-        full <= WIDEST_SPREAD &&
-        spread.right <= (row[index + 1]?.left ?? chartWidth) - NEIGHBOUR_GAP,
-    };
-    if (fits[label.side]) row[index] = spread;
+    if (label.side === 'inside' || span.labelSize.full > WIDEST_SPREAD) continue;
+    const spread = place(span, label.side, span.labelSize.full);
+    const gap =
+      label.side === 'before'
+        ? spread.left - (row[index - 1]?.right ?? 0)
+        : (row[index + 1]?.left ?? chartWidth) - spread.right;
+    if (gap >= NEIGHBOUR_GAP) row[index] = spread;
   }
 }

@@ -5,7 +5,14 @@ import { LINE_HEIGHT } from '../canvas/text-fit';
 import { type Lane, LANE_NAME_HEIGHT } from '../chart/lane';
 import { isCurrent, isOver, type Slot, type Timetable } from '../timetable';
 import { labelSize } from './label-size';
-import { type Label, packByTime, packNamed, place, type Placed, type Span } from './pack-rows';
+import {
+  type Label,
+  packByTime,
+  packNamed,
+  type Placed,
+  placeInside,
+  type Span,
+} from './pack-rows';
 
 /** Arrows and ranges run in the gaps between rows, clear of the labels. */
 export const ROW_GAP = 10;
@@ -45,14 +52,10 @@ export function layOutOverview(
   frameHeight: number
 ): TimelineLayout {
   const chartWidth = Math.max(1, timetable.totalSec) * scale.pointsPerSec;
-  const labelInside = (slot: Slot): Placed => {
-    const span = spanOf(slot, chartWidth, scale);
-    const { least, full } = span.labelSize;
-    return place(span, 'inside', least <= span.width ? Math.min(full, span.width) : 0);
-  };
+  const placed = (slot: Slot): Placed => placeInside(spanOf(slot, chartWidth, scale));
   const tracks = slotsByTrack(timetable).map(({ track, slots }) => ({
     track,
-    rows: packByTime(slots).map((row) => row.map(labelInside)),
+    rows: packByTime(slots).map((row) => row.map(placed)),
   }));
 
   const rowCount = tracks.reduce((sum, { rows }) => sum + rows.length, 0);
