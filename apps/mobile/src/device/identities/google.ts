@@ -15,6 +15,8 @@ export function createGoogleProvider(clientIds: ClientIds): IdentityProvider {
       const response = await GoogleOneTapSignIn.presentExplicitSignIn();
       if (isCancelledResponse(response)) return undefined;
       if (!response.data) throw new Error('The device has no Google account');
+      // The library would otherwise keep Google's tokens on the device, past our own sign-out.
+      await GoogleOneTapSignIn.signOut().catch(() => undefined);
       return { idToken: response.data.idToken };
     },
   };

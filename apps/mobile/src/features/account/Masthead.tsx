@@ -17,7 +17,7 @@ export function Masthead(): ReactNode {
 
   if (!isRoomy) {
     return (
-      <View className="flex-row flex-wrap items-center justify-center gap-sm">
+      <View className="flex-row flex-wrap items-center justify-center gap-sm px-touch">
         <AppMark size={32} />
         {name}
       </View>

@@ -4,7 +4,6 @@ import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { SegmentedControl } from '../../../components/SegmentedControl';
-import { Text } from '../../../components/Text';
 import { t } from '../../../i18n';
 
 const ROLE_OPTIONS = (['view', 'edit'] as const).map((value) => ({
@@ -17,22 +16,17 @@ type Props = { busy: boolean; onCreate: (role: LinkRole) => void };
 export function CreateLinkBar({ busy, onCreate }: Props): ReactNode {
   const [role, setRole] = useState<LinkRole>('view');
   return (
-    <View className="gap-sm px-md pb-3 pt-sm">
-      <Text variant="detail" tone="muted" className="text-center">
-        {t(`share.create.${role}`)}
-      </Text>
-      <View className="flex-row flex-wrap items-center gap-sm">
-        <View className="grow">
-          <SegmentedControl options={ROLE_OPTIONS} value={role} onChange={setRole} />
-        </View>
-        <Button
-          icon={Link}
-          label={t('share.create.label')}
-          busy={busy}
-          onPress={() => onCreate(role)}
-          className="grow"
-        />
+    <View className="flex-row flex-wrap items-center gap-sm px-md pb-3 pt-sm">
+      <View className="grow">
+        <SegmentedControl options={ROLE_OPTIONS} value={role} onChange={setRole} />
       </View>
+      <Button
+        icon={Link}
+        label={t('share.create.label')}
+        busy={busy}
+        onPress={() => onCreate(role)}
+        className="grow"
+      />
     </View>
   );
 }

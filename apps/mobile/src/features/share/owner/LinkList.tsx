@@ -1,7 +1,5 @@
 import type { ShareLink } from '@meanwhile/contracts';
-import Copy from 'lucide-react-native/icons/copy';
 import Link from 'lucide-react-native/icons/link';
-import Share from 'lucide-react-native/icons/share';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Button } from '../../../components/Button';
@@ -20,7 +18,7 @@ type Props = { links: ShareLink[]; actions: SharingActions };
 export function LinkList({ links, actions }: Props): ReactNode {
   const newestFirst = [...links].sort((a, b) => b.createdAt - a.createdAt);
   return (
-    <Group title={t('share.links.title')}>
+    <Group title={t('share.links.title')} footnote={t('share.links.reach')}>
       {links.length === 0 && (
         <Row icon={Link} title={t('share.links.none')} detail={t('share.links.noneDetail')} />
       )}
@@ -50,21 +48,19 @@ function LinkRow({ link, actions }: { link: ShareLink; actions: SharingActions }
           {formatDayAndClock(link.createdAt, now)}
         </Text>
       </View>
-      <Text selectable variant="detail" tone="muted">
+      <Text variant="detail" tone="muted" numberOfLines={1} ellipsizeMode="middle">
         {link.url}
       </Text>
       <View className="flex-row flex-wrap gap-sm pt-sm">
         <Button
           {...labelled(t('share.links.copy'))}
           variant="secondary"
-          icon={Copy}
           onPress={() => void actions.copy(link)}
           className="grow"
         />
         <Button
           {...labelled(t('share.links.send'))}
           variant="secondary"
-          icon={Share}
           onPress={() => void actions.send(link)}
           className="grow"
         />

@@ -14,6 +14,8 @@ type Props = { person: Person; onRemove: () => void };
 
 export function PersonRow({ person: { email, displayName, role }, onRemove }: Props): ReactNode {
   const isOwner = role === 'owner';
+  // Someone who signed in by email has no name but the start of their address.
+  const name = !email.startsWith(`${displayName}@`) && displayName;
   const removeButton = (
     <IconButton
       variant="plain"
@@ -29,7 +31,7 @@ export function PersonRow({ person: { email, displayName, role }, onRemove }: Pr
       <Row
         leading={<Avatar name={email} />}
         title={email}
-        detail={joinFacts([t(`share.role.${role}`), isOwner ? t('share.people.you') : displayName])}
+        detail={joinFacts([t(`share.role.${role}`), isOwner ? t('share.people.you') : name])}
         trailing={!isOwner && removeButton}
       />
     </Card>
