@@ -88,7 +88,11 @@ export async function launchApp({
 }
 
 /** Lets promises and due timers run, and the screen catch up with them. */
-export const settle = (ms = 0) => act(() => jest.advanceTimersByTimeAsync(ms));
+export async function settle(ms = 0) {
+  await act(() => jest.advanceTimersByTimeAsync(ms));
+  // A screen that has only now been drawn may have asked the server for something.
+  await act(() => jest.advanceTimersByTimeAsync(0));
+}
 
 /** Moves the clock on in one jump, and lets it tick once. */
 export async function passMinutes(minutes: number) {

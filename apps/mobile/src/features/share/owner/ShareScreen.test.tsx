@@ -74,7 +74,9 @@ test('Send hands a link to the share sheet', async () => {
 
 test('a link is revoked after a question', async () => {
   const { server, sharing } = await openShare({ links: [link] });
-  server.on('DELETE /share/abc', () => void sharing.links.pop());
+  server.on('DELETE /share/abc', () => {
+ sharing.links = [];
+ });
 
   await press('Revoke: View link');
   await answerDialog('Revoke');
@@ -130,6 +132,7 @@ test('a guest signs in, and returns with the schedule uploaded', async () => {
 
   await press('Sign in');
   await press('Continue with Google');
+  await settle();
 
   expect(screen.getByRole('button', { name: 'Create link' })).toBeOnTheScreen();
 });
