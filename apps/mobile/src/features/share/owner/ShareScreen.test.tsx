@@ -75,8 +75,8 @@ test('Send hands a link to the share sheet', async () => {
 test('a link is revoked after a question', async () => {
   const { server, sharing } = await openShare({ links: [link] });
   server.on('DELETE /share/abc', () => {
- sharing.links = [];
- });
+    sharing.links = [];
+  });
 
   await press('Revoke: View link');
   await answerDialog('Revoke');
@@ -132,7 +132,7 @@ test('a guest signs in, and returns with the schedule uploaded', async () => {
 
   await press('Sign in');
   await press('Continue with Google');
-  await settle();
+  await settle(1);
 
   expect(screen.getByRole('button', { name: 'Create link' })).toBeOnTheScreen();
 });

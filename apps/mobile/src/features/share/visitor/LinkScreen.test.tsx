@@ -70,7 +70,7 @@ test('looking at a link joins nothing', async () => {
   expect(runtime.local.schedules.all()).toEqual([]);
 });
 
-test.each(['view', 'edit'])('Open joins by a %s link, and shows the schedule', async (role) => {
+test.each(['view', 'edit'])('Open joins with the role %s, and shows the schedule', async (role) => {
   const { runtime, pathname } = await openLink(role, { signedIn: true });
 
   await press('Open');
