@@ -2,6 +2,7 @@
 module.exports = {
   ...require('../server/jest.config.cjs'),
   displayName: 'sync',
+  // The ending keeps these files out of the iOS and Android projects.
   testMatch: ['**/*.server.test.mts'],
   moduleFileExtensions: ['js', 'mjs', 'cjs', 'ts', 'mts', 'json'],
 };

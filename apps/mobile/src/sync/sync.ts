@@ -1,3 +1,4 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
 import { takeTurns } from '../storage/take-turns';
 import type { SyncContext } from './context';
 import { receiveSchedule } from './pull-schedules';
@@ -9,8 +10,13 @@ const RETRY_MS = { first: 2000, longest: 60_000 };
 /** A save that meets a newer version goes again in a further round. */
 const MOST_ROUNDS = 4;
 
+type Progress = {
+  /** The first sync since a sign-in or a launch is under way. */
+  isStarting: boolean;
+};
+
 /** Keeps the device and the server in step. It does one thing at a time, for one user at a time. */
-export type Sync = {
+export type Sync = StoreApi<Progress> & {
   start: (userId: string) => void;
   /** Resolves once nothing more of that user's will be stored or sent. */
   stop: () => Promise<void>;
@@ -26,6 +32,7 @@ export type Sync = {
 
 export function createSync(context: SyncContext): Sync {
   const { api, local, preferences } = context;
+  const progress = createStore<Progress>(() => ({ isStarting: false }));
   const inTurn = takeTurns();
   const waiting = new Map<Scope, Promise<boolean>>();
   let session: SyncSession | undefined;
@@ -67,6 +74,7 @@ export function createSync(context: SyncContext): Sync {
     else timer = setTimeout(() => void now(), POLL_MS.usual);
   }
 
+  // Sync's own writes start nothing, or a failing save would be tried again without a pause.
   for (const store of [local.schedules, local.removals, local.runs, preferences]) {
     store.subscribe(() => {
       if (session && !busy && hasWork(context)) void now('schedules');
@@ -74,10 +82,12 @@ export function createSync(context: SyncContext): Sync {
   }
 
   return {
+    ...progress,
     start(userId) {
       session = { userId };
       failures = 0;
-      void now();
+      progress.setState({ isStarting: true });
+      void now().then(() => progress.setState({ isStarting: false }));
     },
     stop() {
       session = undefined;

@@ -1,4 +1,3 @@
-import ChartNoAxesGantt from 'lucide-react-native/icons/chart-no-axes-gantt';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { type ReactNode, useMemo, useState } from 'react';
 import { Button } from '../../components/Button';
@@ -7,6 +6,7 @@ import { Screen } from '../../components/Screen';
 import { t } from '../../i18n';
 import { ChoiceRow } from './ChoiceRow';
 import { CreateMenu } from './CreateMenu';
+import { EmptyLibrary } from './EmptyLibrary';
 import { type Entry, isValid } from './entries';
 import { EntryList } from './EntryList';
 import { EntryMenu } from './EntryMenu';
@@ -48,11 +48,7 @@ export function LibraryScreen(): ReactNode {
   );
   const empty =
     entries.length === 0 ? (
-      <EmptyState
-        icon={ChartNoAxesGantt}
-        title={t('library.empty.title')}
-        message={t('library.empty.message')}
-      />
+      <EmptyLibrary />
     ) : (
       <EmptyState icon={SearchX} title={t('library.noMatch')}>
         <Button variant="plain" label={t('library.showAll')} onPress={() => setFilter(NO_FILTER)} />

@@ -148,6 +148,16 @@ describe('in the Editor', () => {
 });
 
 describe('in the Library', () => {
+  test("a new device doesn't claim that there are no schedules before it knows", async () => {
+    const server = createFakeServer();
+    server.on('GET /schedules', () => new Promise(() => {}));
+
+    await launchApp({ server, signedIn: true });
+
+    expect(screen.getByLabelText('Loading')).toBeVisible();
+    expect(screen.queryByText('No schedules yet')).toBeNull();
+  });
+
   test('a conflict is asked about, with its schedule named', async () => {
     const { server, save } = await launchSynced();
     server.store(renamed(dinner, 'Prep', 'Peel'));
