@@ -1,5 +1,5 @@
 import type { ImportResult } from '@meanwhile/contracts';
-import { formatLength, type OutlineStep, type ReadStep } from '@meanwhile/core';
+import type { OutlineStep, ReadStep } from '@meanwhile/core';
 import FlaskConical from 'lucide-react-native/icons/flask-conical';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
@@ -8,7 +8,7 @@ import { Text } from '../../../components/Text';
 import { t } from '../../../i18n';
 import { Materials } from '../preview/Materials';
 import { PreviewSheet } from '../preview/PreviewSheet';
-import { totalSecOf } from '../preview/totals';
+import { formatTotal, totalSecOf } from '../preview/lengths';
 import { Picture } from './Picture';
 
 type Props = { result: ImportResult; onConvert: () => void; onClose: () => void };
@@ -22,7 +22,7 @@ export function ResultPreview({ result, ...actions }: Props): ReactNode {
       <View className="flex-row items-center gap-3">
         <Picture path={image} />
         <View className="flex-1 gap-0.5">
-          <Text variant="strong">{formatLength(totalSec)}</Text>
+          <Text variant="strong">{formatTotal(totalSec)}</Text>
           {totalSec < totalSecOf(steps) && (
             <Text variant="detail" tone="muted">
               {t('import.preview.inParallel')}
@@ -36,11 +36,11 @@ export function ResultPreview({ result, ...actions }: Props): ReactNode {
       {category === 'lab' && (
         <Notice tone="attention" icon={FlaskConical} message={t('import.preview.checkProtocol')} />
       )}
-      <Materials category={category} notes={notes} />
+      <Materials notes={notes} />
     </PreviewSheet>
   );
 }
 
-function previewStep({ name, notes, durationSec, variable }: OutlineStep): ReadStep {
-  return { name, notes, length: { durationSec, variable, guessed: false } };
+function previewStep({ name, notes, ...timing }: OutlineStep): ReadStep {
+  return { name, notes, length: { ...timing, guessed: false } };
 }

@@ -3,7 +3,7 @@ import { memo, type ReactNode } from 'react';
 import { Keyboard, Pressable, View } from 'react-native';
 import { Card } from '../../../components/Card';
 import { Text } from '../../../components/Text';
-import { describeSize } from '../preview/totals';
+import { describeSize } from '../preview/lengths';
 import { Picture } from './Picture';
 
 type Props = { result: ImportResult; onOpen: (result: ImportResult) => void };

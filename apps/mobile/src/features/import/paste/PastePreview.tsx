@@ -46,7 +46,7 @@ export function PastePreview({
         onChangeTitle={(title) => onChoose({ title })}
         onChangeCategory={(picked) => onChoose({ category: picked })}
       />
-      {notes !== undefined && <Materials category={category} notes={notes} />}
+      {notes !== undefined && <Materials notes={notes} />}
     </PreviewSheet>
   );
 }

@@ -1,34 +1,43 @@
-import type { Schedule } from '@meanwhile/core';
 import { type ReactNode, useState } from 'react';
+import { View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { Group } from '../../../components/Group';
 import { Text } from '../../../components/Text';
 import { t } from '../../../i18n';
 
+const BULLET = '• ';
 const FOLDED_LINES = 5;
 /** The button takes the room of two lines, so it never hides fewer. */
 const MOST_UNFOLDED_LINES = FOLDED_LINES + 2;
 
-type Props = { category: Schedule['category']; notes: string };
-
-/** What to have at hand. A long list is folded, so that the steps begin in view. */
-export function Materials({ category, notes }: Props): ReactNode {
+/** The ingredients or materials. A long list is folded, so that the steps begin in view. */
+export function Materials({ notes }: { notes: string }): ReactNode {
   const lines = notes.split('\n');
   const [isFolded, setIsFolded] = useState(lines.length > MOST_UNFOLDED_LINES);
   return (
-    <Group
-      title={t(category === 'cooking' ? 'import.preview.ingredients' : 'import.preview.materials')}
-    >
-      <Text variant="detail" className="px-md py-3 leading-6">
-        {isFolded ? lines.slice(0, FOLDED_LINES).join('\n') : notes}
-      </Text>
+    <Group title={t('import.preview.materials')}>
+      <View className="gap-1.5 px-md py-3">
+        {(isFolded ? lines.slice(0, FOLDED_LINES) : lines).map((line, place) => (
+          <Line key={place} text={line} />
+        ))}
+      </View>
       {isFolded && (
-        <Button
-          variant="plain"
-          label={t('import.preview.showAll')}
-          onPress={() => setIsFolded(false)}
-        />
+        <Button variant="plain" label={t('import.preview.showAll')} onPress={() => setIsFolded(false)} />
       )}
     </Group>
+  );
+}
+
+function Line({ text }: { text: string }): ReactNode {
+  if (!text.startsWith(BULLET)) return <Text variant="label">{text}</Text>;
+  return (
+    <View className="flex-row gap-xs">
+      <Text aria-hidden variant="detail" tone="primary">
+        {BULLET}
+      </Text>
+      <Text variant="detail" className="flex-1">
+        {text.slice(BULLET.length)}
+      </Text>
+    </View>
   );
 }

@@ -9,7 +9,7 @@ import { SectionTitle } from '../../../components/SectionTitle';
 import { Sheet } from '../../../components/Sheet';
 import { t } from '../../../i18n';
 import { PreviewStep } from './PreviewStep';
-import { describeSize, totalSecOf } from './totals';
+import { describeSize, totalSecOf } from './lengths';
 
 type Props = {
   title: string;
