@@ -10,12 +10,13 @@ import { IconButton } from '../../components/IconButton';
 import { Input } from '../../components/Input';
 import { Text } from '../../components/Text';
 import { t } from '../../i18n';
-import { countChars, isSendable } from './prompt';
+import { countChars } from './prompt';
 import { StartTime } from './StartTime';
 
 type Props = {
   prompt: string;
   startAt?: number;
+  canSend: boolean;
   isWorking: boolean;
   onChangePrompt: (prompt: string) => void;
   onChangeStart: (startAt: number | undefined) => void;
@@ -26,6 +27,7 @@ type Props = {
 export function Composer({
   prompt,
   startAt,
+  canSend,
   isWorking,
   onChangePrompt,
   onChangeStart,
@@ -33,8 +35,8 @@ export function Composer({
   onStop,
 }: Props): ReactNode {
   return (
-    <View className="max-h-[75%] w-full max-w-page self-center px-md pb-3 pt-xs">
-      <View className="shrink rounded-sheet border border-line bg-panel">
+    <View className="max-h-[75%] w-full max-w-page self-center px-md pb-3 pt-sm">
+      <View className="shrink rounded-sheet border border-primary bg-panel">
         {/* No maxLength, which would cut a long paste short without a word. */}
         <Input
           multiline
@@ -62,7 +64,7 @@ export function Composer({
               variant="primary"
               icon={ArrowUp}
               label={t('create.send')}
-              disabled={!isSendable(prompt)}
+              disabled={!canSend}
               onPress={onSend}
             />
           )}

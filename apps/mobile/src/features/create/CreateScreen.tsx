@@ -1,4 +1,5 @@
 import { type ReactNode, useState } from 'react';
+import { useIsOnline } from '../../api/online';
 import { Header } from '../../components/Header';
 import { Page } from '../../components/Page';
 import { Screen } from '../../components/Screen';
@@ -13,39 +14,36 @@ import { Status } from './Status';
 import { useGeneration } from './use-generation';
 import { useTryDraft } from './use-try-draft';
 
+const REPLACE_QUESTION = { title: t('create.replace.title'), confirmLabel: t('create.replace.confirm') };
+
 export function CreateScreen(): ReactNode {
   const { overlays } = useRuntime();
+  const isOnline = useIsOnline();
   const [prompt, setPrompt] = useState('');
   const [startAt, setStartAt] = useState<number>();
   const { tryDraft, isKept } = useTryDraft();
-  const generation = useGeneration(tryDraft);
+  const { state, refusal, ...generation } = useGeneration(tryDraft);
   useDiscardGuard(isOwnWriting(prompt) && !isKept, t('create.discard'));
 
+  const canSend = isOnline && isSendable(prompt);
   const send = (): void => generation.send(prompt, startAt);
 
   async function takeExample(example: string): Promise<void> {
-    const question = {
-      title: t('create.replace.title'),
-      confirmLabel: t('create.replace.confirm'),
-    };
-    if (!isOwnWriting(prompt) || (await overlays.confirm(question))) setPrompt(example);
+    if (isOwnWriting(prompt) && !(await overlays.confirm(REPLACE_QUESTION))) return;
+    setPrompt(example);
+    generation.reset();
   }
 
   return (
     <Screen>
       <Header title={t('create.title')} />
-      {/* The key scrolls back to the top, where any change of state is told. */}
-      <Page key={generation.state}>
-        {generation.state === 'working' ? (
+      {/* A new key scrolls back to the top, where a change of state is told. */}
+      <Page key={state}>
+        {state === 'working' ? (
           <Progress />
         ) : (
           <>
-            <Status
-              state={generation.state}
-              refusal={generation.refusal}
-              canRetry={isSendable(prompt)}
-              onRetry={send}
-            />
+            <Status state={state} refusal={refusal} canRetry={canSend} onRetry={send} />
             <Examples onChoose={(example) => void takeExample(example)} />
           </>
         )}
@@ -53,11 +51,12 @@ export function CreateScreen(): ReactNode {
       <Composer
         prompt={prompt}
         startAt={startAt}
-        isWorking={generation.state === 'working'}
+        canSend={canSend}
+        isWorking={state === 'working'}
         onChangePrompt={setPrompt}
         onChangeStart={setStartAt}
         onSend={send}
-        onStop={generation.stop}
+        onStop={generation.reset}
       />
     </Screen>
   );

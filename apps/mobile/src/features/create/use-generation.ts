@@ -22,8 +22,8 @@ type Generation = {
   /** The server's own account of the last failure. */
   refusal?: ErrorReply;
   send: (prompt: string, startAt?: number) => void;
-  /** Stops waiting. A reply that comes later opens nothing. */
-  stop: () => void;
+  /** Forgets the last request. If its reply is yet to come, it opens nothing. */
+  reset: () => void;
 };
 
 export function openSignIn(): void {
@@ -59,5 +59,5 @@ export function useGeneration(onDraft: (draft: Draft) => void): Generation {
   }
 
   const refusal = error instanceof ApiError ? error.reply : undefined;
-  return { state: currentState(), refusal, send, stop: reset };
+  return { state: currentState(), refusal, send, reset };
 }
