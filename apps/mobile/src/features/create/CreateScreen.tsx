@@ -3,7 +3,6 @@ import { useIsOnline } from '../../api/online';
 import { Header } from '../../components/Header';
 import { Page } from '../../components/Page';
 import { Screen } from '../../components/Screen';
-import { useDiscardGuard } from '../../components/use-discard-guard';
 import { t } from '../../i18n';
 import { useRuntime } from '../../runtime/use-runtime';
 import { Composer } from './Composer';
@@ -14,16 +13,18 @@ import { Status } from './Status';
 import { useGeneration } from './use-generation';
 import { useTryDraft } from './use-try-draft';
 
-const REPLACE_QUESTION = { title: t('create.replace.title'), confirmLabel: t('create.replace.confirm') };
+const REPLACE_QUESTION = {
+  title: t('create.replace.title'),
+  confirmLabel: t('create.replace.confirm'),
+};
 
 export function CreateScreen(): ReactNode {
   const { overlays } = useRuntime();
   const isOnline = useIsOnline();
   const [prompt, setPrompt] = useState('');
   const [startAt, setStartAt] = useState<number>();
-  const { tryDraft, isKept } = useTryDraft();
+  const tryDraft = useTryDraft(isOwnWriting(prompt) ? t('create.discard') : undefined);
   const { state, refusal, ...generation } = useGeneration(tryDraft);
-  useDiscardGuard(isOwnWriting(prompt) && !isKept, t('create.discard'));
 
   const canSend = isOnline && isSendable(prompt);
   const send = (): void => generation.send(prompt, startAt);

@@ -5,30 +5,29 @@ import { useStore } from 'zustand';
 import { useRuntime } from '../../runtime/use-runtime';
 import type { Draft } from '../../storage/records';
 import { useOpenDraft } from '../editor/use-open-draft';
-
-type Trial = { tryDraft: (draft: Draft) => void; isKept: boolean };
+import { useDiscardGuard } from './use-discard-guard';
 
 /**
  * Opens a draft over the screen that made it, so that discarding it leads back to try again.
  * Once the draft is saved that screen has done its job, and Back leads to the Library.
+ * Until then, a screen that holds typed text gives the question to ask before it is left.
  */
-export function useTryDraft(): Trial {
+export function useTryDraft(discardQuestion?: string): (draft: Draft) => void {
   const openDraft = useOpenDraft();
   const navigation = useNavigation();
   const [draftId, setDraftId] = useState('');
-  const isKept = useStore(useRuntime().local.schedules, ({ items }) => items.has(draftId));
+  const isSaved = useStore(useRuntime().local.schedules, ({ items }) => items.has(draftId));
+  useDiscardGuard(isSaved ? undefined : discardQuestion);
 
   useEffect(() => {
     const stack = navigation.getState();
-    if (!isKept || !stack) return;
+    if (!isSaved || !stack) return;
     // With a target, a pop starts at this screen. It spares those above it, and the first.
     navigation.dispatch({ ...StackActions.pop(stack.routes.length), target: stack.key });
-  }, [isKept, navigation]);
+  }, [isSaved, navigation]);
 
-  function tryDraft(draft: Draft): void {
+  return (draft) => {
     setDraftId(draft.schedule.id);
     openDraft(draft);
-  }
-
-  return { tryDraft, isKept };
+  };
 }

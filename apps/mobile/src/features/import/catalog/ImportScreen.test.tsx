@@ -37,7 +37,9 @@ const CATALOG = {
   protocols: [result('Miniprep', { category: 'lab' })],
 };
 
-const searchCatalog = ({ tab, q }) => ({ results: CATALOG[tab].filter(({ id }) => id.includes(q)) });
+const searchCatalog = ({ tab, q }) => ({
+  results: CATALOG[tab].filter(({ id }) => id.includes(q)),
+});
 
 function openImport(reply: unknown = searchCatalog, options = {}) {
   const server = createFakeServer();
@@ -64,8 +66,12 @@ describe('searching', () => {
 
     await press('Drinks', 'tab');
 
-    expect(screen.getByRole('button', { name: /^Mojito/ })).toHaveTextContent(/Meanwhile catalogue/);
-    expect(screen.UNSAFE_getByType(Image).props.source).toBe(`${services.apiUrl}/import/pictures/pasta.svg`);
+    expect(screen.getByRole('button', { name: /^Mojito/ })).toHaveTextContent(
+      /Meanwhile catalogue/
+    );
+    expect(screen.UNSAFE_getByType(Image).props.source).toBe(
+      `${services.apiUrl}/import/pictures/pasta.svg`
+    );
   });
 
   test('typing narrows the list', async () => {
@@ -98,7 +104,7 @@ describe('searching', () => {
     await openImport();
 
     await searchMeals('mojito');
-    await settle();
+    await screen.findByText('See 1 in Drinks');
     await press('See 1 in Drinks');
 
     expect(screen.getByText('Mojito')).toBeVisible();

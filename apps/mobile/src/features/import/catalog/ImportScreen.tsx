@@ -24,7 +24,7 @@ export function ImportScreen(): ReactNode {
   const [typed, setTyped] = useState('');
   const [previewed, setPreviewed] = useState<ImportResult>();
   const query = useSettledText(typed.trim());
-  const { tryDraft } = useTryDraft();
+  const tryDraft = useTryDraft();
 
   function convert(result: ImportResult): void {
     setPreviewed(undefined);

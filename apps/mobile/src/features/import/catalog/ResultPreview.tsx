@@ -6,9 +6,9 @@ import { View } from 'react-native';
 import { Notice } from '../../../components/Notice';
 import { Text } from '../../../components/Text';
 import { t } from '../../../i18n';
+import { formatTotal, totalSecOf } from '../preview/lengths';
 import { Materials } from '../preview/Materials';
 import { PreviewSheet } from '../preview/PreviewSheet';
-import { formatTotal, totalSecOf } from '../preview/lengths';
 import { Picture } from './Picture';
 
 type Props = { result: ImportResult; onConvert: () => void; onClose: () => void };

@@ -8,7 +8,6 @@ import { Field } from '../../../components/Field';
 import { Header } from '../../../components/Header';
 import { Input } from '../../../components/Input';
 import { Screen } from '../../../components/Screen';
-import { useDiscardGuard } from '../../../components/use-discard-guard';
 import { t } from '../../../i18n';
 import type { Draft } from '../../../storage/records';
 import { useTryDraft } from '../../create/use-try-draft';
@@ -23,8 +22,7 @@ export function PasteScreen(): ReactNode {
   const [reading, setReading] = useState<Reading>();
   // Held here, so that it outlasts closing the preview to mend the text.
   const [chosen, setChosen] = useState<Partial<Naming>>({});
-  const { tryDraft, isKept } = useTryDraft();
-  useDiscardGuard(text.trim() !== '' && !isKept, t('import.paste.discard'));
+  const tryDraft = useTryDraft(text.trim() ? t('import.paste.discard') : undefined);
 
   function changeText(next: string): void {
     setText(next);

@@ -22,7 +22,11 @@ export function Materials({ notes }: { notes: string }): ReactNode {
         ))}
       </View>
       {isFolded && (
-        <Button variant="plain" label={t('import.preview.showAll')} onPress={() => setIsFolded(false)} />
+        <Button
+          variant="plain"
+          label={t('import.preview.showAll')}
+          onPress={() => setIsFolded(false)}
+        />
       )}
     </Group>
   );

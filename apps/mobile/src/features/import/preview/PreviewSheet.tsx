@@ -8,8 +8,8 @@ import { Notice } from '../../../components/Notice';
 import { SectionTitle } from '../../../components/SectionTitle';
 import { Sheet } from '../../../components/Sheet';
 import { t } from '../../../i18n';
-import { PreviewStep } from './PreviewStep';
 import { describeSize, totalSecOf } from './lengths';
+import { PreviewStep } from './PreviewStep';
 
 type Props = {
   title: string;
