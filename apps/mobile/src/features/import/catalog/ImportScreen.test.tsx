@@ -41,16 +41,21 @@ const searchCatalog = ({ tab, q }) => ({
   results: CATALOG[tab].filter(({ id }) => id.includes(q)),
 });
 
-function openImport(reply: unknown = searchCatalog, options = {}) {
+// A query reports its reply on a timer.
+const awaitReply = () => settle(1);
+
+async function openImport(reply: unknown = searchCatalog, options = {}) {
   const server = createFakeServer();
   server.on(SEARCH, reply);
-  return launchApp({ url: '/import', server, ...options });
+  const app = await launchApp({ url: '/import', server, ...options });
+  await awaitReply();
+  return app;
 }
 
 async function searchMeals(query: string) {
   await typeInto('Search meals', query);
   await settle(TYPING_PAUSE_MS);
-  await settle();
+  await awaitReply();
 }
 
 async function convertCarbonara() {
@@ -104,7 +109,7 @@ describe('searching', () => {
     await openImport();
 
     await searchMeals('mojito');
-    await screen.findByText('See 1 in Drinks');
+    await awaitReply();
     await press('See 1 in Drinks');
 
     expect(screen.getByText('Mojito')).toBeVisible();

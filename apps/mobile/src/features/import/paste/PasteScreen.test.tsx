@@ -8,7 +8,7 @@ const FIELD = 'Recipe, protocol or other steps';
 const METHOD = '1. Whisk the eggs and milk.\n2. Fry for 2 minutes per side.';
 const RECIPE = `Pancakes\nIngredients\n- 2 eggs\n- 300 ml milk\n${METHOD}`;
 
-/** As a guest with no connection, which pasting needs neither of. */
+/** As a guest, offline: pasting needs no account and no connection. */
 async function openPaste() {
   const app = await launchApp({ url: '/import', online: false });
   await press('Paste your own');
