@@ -43,8 +43,10 @@ function isMarked(first: Line, next: Line): boolean {
 /** A name above lines of another sort, and not the first of a list: "Shower", "Breakfast". */
 function standsApart({ text }: Line, next: Line, hasGap: boolean): boolean {
   if (isDirection(text) || isStatement(text) || isAmount(text) || readDuration(text)) return false;
-  if (hasGap || next.kind !== 'plain' || isAmount(next.text)) return true;
-  return SENTENCE_END.test(next.text) || (startsWithAction(next.text) && !startsWithAction(text));
+  if (hasGap || next.kind !== 'plain') return true;
+  // Only their layout tells "Roast chicken" from "Boil water".
+  if (startsWithAction(text)) return false;
+  return isAmount(next.text) || SENTENCE_END.test(next.text) || startsWithAction(next.text);
 }
 
 function opensSection(text: string): boolean {
