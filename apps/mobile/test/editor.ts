@@ -1,6 +1,7 @@
 import type { Role } from '@meanwhile/contracts';
 import type { Schedule } from '@meanwhile/core';
 import { fireEvent, screen } from '@testing-library/react-native';
+import { TYPING_PAUSE_MS } from '../src/features/editor/state/use-review';
 import type { Draft } from '../src/storage/records';
 import { launchApp, press, settle, typeInto } from './launch-app';
 
@@ -38,6 +39,9 @@ export async function submit(label: string, text: string) {
   fireEvent(screen.getByLabelText(label), 'submitEditing');
   await settle();
 }
+
+/** Errors and planned times wait for this. */
+export const pauseTyping = () => settle(TYPING_PAUSE_MS);
 
 export const tick = (name: string) => press(name, 'checkbox');
 

@@ -1,14 +1,15 @@
 import { formatLength, type Review } from '@meanwhile/core';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Undo2 from 'lucide-react-native/icons/undo-2';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { Header } from '../../components/Header';
 import { IconButton } from '../../components/IconButton';
 import { t } from '../../i18n';
 import { useEditor, useEditorState } from './state/use-editor';
 import { joinFacts } from './wording';
 
-export function EditorHeader({ review: { schedule, plan } }: { review: Review }): ReactNode {
+export const EditorHeader = memo(function EditorHeader({ review }: { review: Review }): ReactNode {
+  const { schedule, plan } = review;
   const editor = useEditor();
   const canUndo = useEditorState(({ history }) => history.length > 0);
   const count = schedule.steps.length;
@@ -27,4 +28,4 @@ export function EditorHeader({ review: { schedule, plan } }: { review: Review })
       />
     </Header>
   );
-}
+});

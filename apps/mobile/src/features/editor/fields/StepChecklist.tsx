@@ -3,18 +3,19 @@ import { spacing } from '@meanwhile/design-tokens';
 import { FlashList } from '@shopify/flash-list';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { View } from 'react-native';
-import { Checkbox } from '../../../components/Checkbox';
 import { SearchField } from '../../../components/SearchField';
 import { Text } from '../../../components/Text';
 import { TrackDot } from '../../../components/TrackDot';
 import { t } from '../../../i18n';
-import { describeLength, nameOf } from '../wording';
+import { nameOf } from '../wording';
 import { searchSteps } from './search-steps';
+import { type ChooseStep, StepChoice } from './StepChoice';
 
 type Props = {
   schedule: Schedule;
   chosenIds: string[];
-  onChoose: (stepId: string, isChosen: boolean) => void;
+  /** Keep it the same between renders, so that a tick redraws only its own row. */
+  onChoose: ChooseStep;
 };
 
 /** A schedule's steps to tick, under their tracks, with a search. */
@@ -32,20 +33,7 @@ export function StepChecklist({ schedule, chosenIds, onChoose }: Props): ReactNo
         </View>
       );
     }
-    return (
-      <View className="flex-row items-center gap-sm">
-        <View className="flex-1">
-          <Checkbox
-            label={nameOf(item)}
-            checked={chosenIds.includes(item.id)}
-            onChange={(isChosen) => onChoose(item.id, isChosen)}
-          />
-        </View>
-        <Text variant="detail" tone="muted" tabular>
-          {describeLength(item)}
-        </Text>
-      </View>
-    );
+    return <StepChoice step={item} isChosen={chosenIds.includes(item.id)} onChoose={onChoose} />;
   }
 
   return (

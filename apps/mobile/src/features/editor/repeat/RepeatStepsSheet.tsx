@@ -1,6 +1,6 @@
 import { LIMITS, repeatSteps } from '@meanwhile/core';
 import { randomUUID } from 'expo-crypto';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useCallback, useState } from 'react';
 import { View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { Checkbox } from '../../../components/Checkbox';
@@ -22,9 +22,9 @@ export function RepeatStepsSheet(): ReactNode {
     repeatSteps(titled, { stepIds, times, dropLastRest }, randomUUID)
   );
 
-  function choose(stepId: string, isChosen: boolean): void {
+  const choose = useCallback((stepId: string, isChosen: boolean) => {
     setStepIds((ids) => (isChosen ? [...ids, stepId] : ids.filter((id) => id !== stepId)));
-  }
+  }, []);
 
   return (
     <Sheet

@@ -14,6 +14,8 @@ export type EditorState = {
   history: (Draft | undefined)[];
   /** What stands in each track's "Add step" field, by the track's id. */
   typedSteps: Record<string, string>;
+  /** The field of the latest edit, while more may be coming. */
+  fieldInUse?: string;
   sheet?: OpenSheet;
   isReordering: boolean;
   /** A new schedule's empty title is no error until a save has been refused. */
@@ -44,13 +46,12 @@ export function createEditor({ local, overlays }: Runtime, id: string, blank?: S
     isReordering: false,
     wasRefused: false,
   }));
-  let lastField: string | undefined;
 
   const content: Editor['content'] = () =>
     contentOf({ draft: local.drafts.get(id), saved: local.schedules.get(id), blank });
 
   function setDraft(draft: Draft | undefined, field?: string): void {
-    lastField = field;
+    store.setState({ fieldInUse: field });
     // Its Undo would now take back some other edit.
     overlays.hideToast();
     void (draft ? local.drafts.put(id, draft) : local.drafts.remove(id));
@@ -63,7 +64,7 @@ export function createEditor({ local, overlays }: Runtime, id: string, blank?: S
     if (schedule === before.schedule) return;
 
     const { draft, saved } = before;
-    if (field === undefined || field !== lastField) {
+    if (field === undefined || field !== store.getState().fieldInUse) {
       store.setState(({ history }) => ({ history: [...history, draft].slice(-MOST_UNDOS) }));
     }
     const next = draft ? { ...draft, schedule } : { schedule, base: saved?.schedule };
@@ -99,9 +100,6 @@ export function createEditor({ local, overlays }: Runtime, id: string, blank?: S
       overlays.hideToast();
       store.setState({ sheet, isReordering: false });
     },
-    closeSheet() {
-      lastField = undefined;
-      store.setState({ sheet: undefined });
-    },
+    closeSheet: () => store.setState({ sheet: undefined, fieldInUse: undefined }),
   };
 }

@@ -1,19 +1,24 @@
 import { type Review, reviewDraft, type Schedule } from '@meanwhile/core';
 import { useEffect, useState } from 'react';
+import { useEditorState } from './use-editor';
+
+export const TYPING_PAUSE_MS = 350;
 
 /**
- * The schedule's problems and plan. They follow an edit one turn later, so that the field in use
- * answers first. Not `useDeferredValue`: FlashList crashes after a render that React abandons.
+ * The schedule's problems and plan. They follow a tap on the next turn, and typing once it pauses,
+ * so that the control in use answers first. `useDeferredValue` won't do: FlashList crashes after a
+ * render that React abandons.
  */
 export function useReview(schedule: Schedule): Review {
   const [review, setReview] = useState(() => reviewDraft(schedule));
+  const delayMs = useEditorState(({ fieldInUse }) => (fieldInUse ? TYPING_PAUSE_MS : 0));
   const isCurrent = review.schedule === schedule;
 
   useEffect(() => {
     if (isCurrent) return undefined;
-    const timer = setTimeout(() => setReview(reviewDraft(schedule)));
+    const timer = setTimeout(() => setReview(reviewDraft(schedule)), delayMs);
     return () => clearTimeout(timer);
-  }, [schedule, isCurrent]);
+  }, [schedule, isCurrent, delayMs]);
 
   return review;
 }

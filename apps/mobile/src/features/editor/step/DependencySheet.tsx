@@ -1,11 +1,12 @@
 import { dependencyOn, removeDependency, setDependency, type Step } from '@meanwhile/core';
-import type { ReactNode } from 'react';
+import { type ReactNode, useCallback } from 'react';
 import { View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { Notice } from '../../../components/Notice';
 import { Sheet } from '../../../components/Sheet';
 import { t } from '../../../i18n';
 import { StepChecklist } from '../fields/StepChecklist';
+import type { Change } from '../state/create-editor';
 import { useContent, useEditor } from '../state/use-editor';
 
 type Props = { step: Step; error?: string; onClose: () => void };
@@ -14,13 +15,16 @@ export function DependencySheet({ step, error, onClose }: Props): ReactNode {
   const editor = useEditor();
   const { schedule } = useContent();
 
-  function choose(fromStepId: string, isChosen: boolean): void {
-    editor.edit((current) =>
-      isChosen
-        ? setDependency(current, step.id, dependencyOn(fromStepId))
-        : removeDependency(current, step.id, fromStepId)
-    );
-  }
+  const choose = useCallback(
+    (fromStepId: string, isChosen: boolean) => {
+      const change: Change = (current) =>
+        isChosen
+          ? setDependency(current, step.id, dependencyOn(fromStepId))
+          : removeDependency(current, step.id, fromStepId);
+      editor.edit(change, 'dependencies');
+    },
+    [editor, step.id]
+  );
 
   return (
     <Sheet

@@ -1,14 +1,14 @@
-import { inOrder, LIMITS, problemsOf, type Review, type Step } from '@meanwhile/core';
+import { LIMITS, problemsOf, type Review, type Step } from '@meanwhile/core';
 import type { ReactNode } from 'react';
-import { Dropdown } from '../../../components/Dropdown';
 import { TextField } from '../../../components/TextField';
 import { t } from '../../../i18n';
 import { useContent } from '../state/use-editor';
 import { WhyHere } from '../timing/WhyHere';
-import { errorAt, nameOf } from '../wording';
+import { errorAt } from '../wording';
 import { DependencyFields } from './DependencyFields';
 import { LengthFields } from './LengthFields';
 import { ResourceFields } from './ResourceFields';
+import { TrackField } from './TrackField';
 import { useChangeStep } from './use-change-step';
 
 type Props = { step: Step; review: Review; onChooseDependencies: () => void };
@@ -42,12 +42,7 @@ export function StepForm({ step, review, onChooseDependencies }: Props): ReactNo
         resources={resources}
         error={errorAt(problems, 'resources', 'amount', 'setting')}
       />
-      <Dropdown
-        label={t('editor.step.track')}
-        options={inOrder(tracks).map((track) => ({ value: track.id, label: nameOf(track) }))}
-        value={step.trackId}
-        onChange={(trackId) => change({ trackId })}
-      />
+      <TrackField stepId={step.id} trackId={step.trackId} tracks={tracks} />
       <TextField
         label={t('editor.step.notes')}
         value={step.notes ?? ''}

@@ -4,6 +4,7 @@ import {
   closeAndSave,
   openBlank,
   openEditor,
+  pauseTyping,
   stepLine,
   submit,
   tick,
@@ -115,6 +116,7 @@ test('a minimum above the duration is an error in the sheet', async () => {
 
   await tick('Variable length');
   await typeInto('Minimum, minutes', '16');
+  await pauseTyping();
 
   expect(screen.getByRole('alert')).toHaveTextContent(
     "The minimum can't be longer than the duration"
@@ -125,6 +127,7 @@ test('an amount above the capacity is an error in the sheet', async () => {
   await openStep('Roast');
 
   await press('Amount of Oven: more');
+  await pauseTyping();
 
   expect(screen.getByRole('alert')).toHaveTextContent(
     'Needs more of “Oven” than its capacity of 1'

@@ -5,6 +5,8 @@ const SEED = 1;
 const MOST_MS = 3000;
 /** How long the search keeps the thread before the screen gets a turn. */
 const SLICE_MS = 12;
+/** Redrawing the progress after every slice would take the time that the search needs. */
+const PROGRESS_STEPS = 30;
 
 type Watcher = { signal: AbortSignal; onProgress: (share: number) => void };
 
@@ -23,7 +25,7 @@ export async function optimizeInSlices(
     const nowMs = performance.now();
     if (nowMs - sliceBeganMs < SLICE_MS) return true;
     const share = Math.max(triesDone / TRIES, (nowMs - beganMs) / MOST_MS);
-    onProgress(share);
+    onProgress(Math.floor(share * PROGRESS_STEPS) / PROGRESS_STEPS);
     await nextTurn();
     sliceBeganMs = performance.now();
     return share < 1 && !signal.aborted;

@@ -1,6 +1,6 @@
 import { buildSchedule, roastDinner, timedSamples } from '@meanwhile/core/test';
 import { fireEvent, screen } from '@testing-library/react-native';
-import { openEditor, stepLine, tick } from '../../../../test/editor';
+import { openEditor, pauseTyping, stepLine, tick } from '../../../../test/editor';
 import { press, settle, typeInto } from '../../../../test/launch-app';
 
 const baking = buildSchedule({
@@ -39,6 +39,7 @@ test('a dish at another setting waits for the oven', async () => {
 
   await press('Add a setting for Oven');
   await typeInto('Setting of Oven', '220 °C');
+  await pauseTyping();
 
   expect(
     screen.getByText('At 20 min. Oven is at another setting for “Pie” until then.')
