@@ -1,11 +1,10 @@
 import { spacing } from '@meanwhile/design-tokens';
 import { FlashList } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
+import { useColumns } from '../../theme/use-columns';
 import { useRefreshControl } from '../sync/use-refresh-control';
 import type { Entry } from './entries';
-
-const LEAST_COLUMN_WIDTH = 380;
 
 type Props = {
   entries: Entry[];
@@ -15,9 +14,8 @@ type Props = {
 };
 
 export function EntryList({ entries, header, empty, renderEntry }: Props): ReactNode {
-  const { width, fontScale } = useWindowDimensions();
   const refreshControl = useRefreshControl();
-  const columns = Math.max(1, Math.floor(width / (LEAST_COLUMN_WIDTH * fontScale)));
+  const columns = useColumns();
   return (
     <FlashList
       data={entries}

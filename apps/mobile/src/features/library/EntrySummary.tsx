@@ -37,7 +37,6 @@ export function EntrySummary({ entry }: { entry: Entry }): ReactNode {
           {facts.filter(Boolean).join(' · ')}
         </Text>
         <View className="flex-row flex-wrap items-center gap-x-sm">
-          {' '}
           <Text variant="caption" tone={state === 'saved' ? 'muted' : 'attention'}>
             {state === 'saved' ? lastRun : t(`library.state.${state}`)}
           </Text>

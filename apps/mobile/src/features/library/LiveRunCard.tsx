@@ -8,15 +8,13 @@ import { ProgressBar } from '../../components/ProgressBar';
 import { Text } from '../../components/Text';
 import { t } from '../../i18n';
 import { formatMoment, formatTimer } from '../../i18n/time';
-import { useSecond } from '../../runtime/clock';
+import { useMinute, useSecond } from '../../runtime/clock';
 import { statusOf } from '../../runtime/runs';
 import type { Tone } from '../../theme/use-theme';
 
 export function LiveRunCard({ run }: { run: Run }): ReactNode {
-  const now = useSecond();
   const status = statusOf(run);
-  const { startsInSec, remainingSec, progress } = runClock(status, now);
-  const { words, tone } = describe(status, now);
+  const { words, tone } = describe(status, useMinute());
 
   return (
     <Pressable
@@ -34,14 +32,26 @@ export function LiveRunCard({ run }: { run: Run }): ReactNode {
             {words}
           </Text>
         </View>
-        <Text variant="heading" tabular>
-          {formatTimer(status.state === 'scheduled' ? startsInSec : remainingSec)}
-        </Text>
+        <Countdown status={status} />
         <Icon icon={ChevronRight} tone="muted" />
       </View>
-      <ProgressBar label={t('library.live.progress')} share={progress} />
+      <Progress status={status} />
     </Pressable>
   );
+}
+
+function Countdown({ status }: { status: RunStatus }): ReactNode {
+  const { startsInSec, remainingSec } = runClock(status, useSecond());
+  return (
+    <Text variant="heading" tabular>
+      {formatTimer(status.state === 'scheduled' ? startsInSec : remainingSec)}
+    </Text>
+  );
+}
+
+function Progress({ status }: { status: RunStatus }): ReactNode {
+  const { progress } = runClock(status, useSecond());
+  return <ProgressBar label={t('library.live.progress')} share={progress} />;
 }
 
 function describe(status: RunStatus, now: number): { words: string; tone: Tone } {
