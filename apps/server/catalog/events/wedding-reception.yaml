@@ -1,5 +1,5 @@
 title: Wedding reception
-otherNames: [reception, wedding breakfast, wedding party, evening reception]
+otherNames: [wedding breakfast, wedding party, evening reception]
 kind: party
 tags: [wedding, celebration, evening]
 makes: a reception for about 80 guests

@@ -1,5 +1,5 @@
 title: Core workout
-otherNames: [core exercises, abs, ab workout, abs workout, core circuit, plank workout]
+otherNames: [core, core exercises, abs, ab workout, abs workout, core circuit, plank workout]
 kind: strength
 tags: [strength, bodyweight, home]
 makes: 3 rounds

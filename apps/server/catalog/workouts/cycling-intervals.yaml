@@ -1,6 +1,14 @@
 title: Cycling intervals
 otherNames:
-  [bike intervals, cycling workout, bike workout, spin session, indoor cycling, turbo session]
+  [
+    bike intervals,
+    cycling workout,
+    bike workout,
+    spin session,
+    spin class,
+    indoor cycling,
+    turbo session,
+  ]
 kind: cycle
 tags: [cycling, cardio, endurance]
 makes: 4 hard efforts

@@ -1,5 +1,14 @@
 title: Leg day
-otherNames: [leg workout, lower body, lower-body workout, lower-body strength, legs and glutes]
+otherNames:
+  [
+    legs,
+    leg workout,
+    lower body,
+    lower-body workout,
+    lower-body strength,
+    legs and glutes,
+    glute workout,
+  ]
 kind: strength
 tags: [strength, weights, gym]
 makes: 3 sets each of 4 lifts

@@ -1,6 +1,14 @@
 import { z } from 'zod';
 
-export const SECTIONS = ['meals', 'drinks', 'recipes', 'protocols', 'workouts', 'events'] as const;
+export const SECTIONS = [
+  'meals',
+  'drinks',
+  'recipes',
+  'protocols',
+  'workouts',
+  'events',
+  'chores',
+] as const;
 
 const ROLES = [
   'main',

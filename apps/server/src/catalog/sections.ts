@@ -15,4 +15,5 @@ export const SECTION_TRAITS: Record<Section, SectionTraits> = {
   protocols: { category: 'lab', timing: 'asap', runsByTheClock: false },
   workouts: { category: 'workout', timing: 'asap', runsByTheClock: true },
   events: { category: 'event', timing: 'asap', runsByTheClock: true },
+  chores: { category: 'other', timing: 'asap', runsByTheClock: false },
 };

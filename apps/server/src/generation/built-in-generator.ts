@@ -8,7 +8,7 @@ import { anyOf, pattern } from './words/pattern';
 
 /** A question or an errand is refused, though it may name a dish, unless it is about timing. */
 const OTHER_BUSINESS = pattern`^${anyOf(`who where why which is are what's what-is what-are tell-me
-  write translate explain how-many how-much buy book order`)}`;
+  write translate explain how-many how-much buy book(?!-club|-group) order`)}`;
 const ABOUT_TIMING = pattern`\d|${anyOf('plan schedule time timings? timeline start ready minutes? hours? tonight')}`;
 
 const NOT_UNDERSTOOD: Attempt = { ok: false, faults: ['The prompt names nothing to do.'] };

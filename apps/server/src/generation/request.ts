@@ -22,6 +22,8 @@ export type Repeat = {
   /** Copies each have a track of their own; rounds follow one another. */
   copies: boolean;
   dropLastRest: boolean;
+  /** One of the tasks that only one round has. */
+  interval?: { task: Task; afterRound: number };
 };
 
 export type Equipment = {
@@ -31,7 +33,7 @@ export type Equipment = {
   holds?: number;
 };
 
-/** A time of day, in minutes since midnight: the start of `task`, or else of the whole. */
+/** A time of day, in minutes since midnight: the start or finish of `task`, or else of the whole. */
 export type StatedTime = { kind: 'start' | 'finish'; minutes: number; task?: Task; words: string };
 
 /** What the draft owns up to. Each stage of the generator adds its own. */

@@ -15,3 +15,9 @@ export function minutesOf(time: string): number {
 export function minutesUntil(from: number, to: number): number {
   return (((to - from) % DAY_MINUTES) + DAY_MINUTES) % DAY_MINUTES;
 }
+
+/** As `minutesUntil`, but a time a few hours earlier is before the other, and not on the next day. */
+export function minutesAfter(from: number, to: number): number {
+  const minutes = minutesUntil(from, to);
+  return to < from && minutes > HALF_DAY_MINUTES ? to - from : minutes;
+}

@@ -4,11 +4,11 @@ import { entryNotes } from '../../catalog/entry-text';
 import { withPreheats } from '../../catalog/preheat';
 import { type Attempt, invalidAttempt } from '../generator';
 import type { Remarks, Request, Task } from '../request';
-import { timeOfDay } from '../time-of-day';
+import { keepAppointments } from './appointments';
 import { capacitiesOf, spreadOverOvens, unusedEquipment } from './equipment';
 import { asMeal, assumedKitchen } from './meal';
 import { withRepeats } from './repeat';
-import { anchoringTime, keepAppointments, keyAt } from './stated-times';
+import { anchorOf, appointmentsOf } from './stated-times';
 import { stepsByTask } from './task-steps';
 
 export function buildDraft(request: Request, remarks: Remarks): Attempt {
@@ -18,7 +18,6 @@ export function buildDraft(request: Request, remarks: Remarks): Attempt {
     steps: spreadOverOvens(steps, request),
     capacities: capacitiesOf(request, steps),
   };
-  const time = anchoringTime(request);
   const single = scheduleFromOutline(
     asMeal(outline, request),
     {
@@ -26,7 +25,6 @@ export function buildDraft(request: Request, remarks: Remarks): Attempt {
       category: request.category,
       notes: notesOf(request.tasks),
       timing: request.together ? 'together' : 'asap',
-      anchor: time && { kind: time.kind, time: timeOfDay(time.minutes) },
     },
     randomUUID
   );
@@ -38,11 +36,9 @@ export function buildDraft(request: Request, remarks: Remarks): Attempt {
   const repeated = withRepeats(single, request, stepIds);
   if (!repeated.ok) return invalidAttempt(repeated.problems);
 
-  const appointments = request.times.flatMap((stated) => {
-    const stepId = idsByKey.get(keyAt(stated, request));
-    return stepId ? { stepId, minutes: stated.minutes } : [];
-  });
-  const schedule = keepAppointments(repeated.schedule, appointments, remarks);
+  const appointments = appointmentsOf(request, steps, idsByKey);
+  const { anchor, anchoredStepId } = anchorOf(request, appointments);
+  const schedule = keepAppointments({ ...repeated.schedule, anchor }, appointments, remarks);
   remarks.assumptions.push(...assumedKitchen(request, steps), ...unusedEquipment(request, steps));
   return {
     ok: true,
@@ -51,7 +47,7 @@ export function buildDraft(request: Request, remarks: Remarks): Attempt {
       assumptions: [...new Set(remarks.assumptions)],
       unrecognised: [...new Set(remarks.unrecognised)],
       wantedSec: request.wantedSec,
-      anchoredStepId: time?.kind === 'finish' ? undefined : appointments[0]?.stepId,
+      anchoredStepId,
     },
   };
 }

@@ -1,6 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import {
   createStep,
+  deleteStep,
+  HANDS,
   lookUp,
   type ParsedSchedule,
   repeatSteps,
@@ -12,6 +14,7 @@ import type { Repeat, Request, Task } from '../request';
 
 /** These go through each step one after another, even where no equipment is named. */
 const TAKE_TURNS = /^(?:batch|load|tray|pizza|loaf|room|candidate)$/;
+const NEEDS_NO_TURN = /\b(?:cool|rest|rise|chill)\b/i;
 
 /** Writes out every repeat. `stepIds` gains the copies, so that an outer repeat takes them in. */
 export function withRepeats(
@@ -27,10 +30,22 @@ export function withRepeats(
       : repeatSteps(current, { ...repeat, stepIds: ids.flat() }, randomUUID);
     if (!repeated.ok) return repeated;
     const known = new Set(current.steps.map(({ id }) => id));
-    ids[0]?.push(...repeated.schedule.steps.map(({ id }) => id).filter((id) => !known.has(id)));
-    current = repeated.schedule;
+    current = withOneInterval(repeated.schedule, repeat);
+    ids[0]?.push(...current.steps.map(({ id }) => id).filter((id) => !known.has(id)));
   }
   return { ok: true, schedule: current };
+}
+
+/** Every round was written out with the interval, and all but one now lose it. */
+function withOneInterval(schedule: Schedule, { interval }: Repeat): Schedule {
+  if (!interval) return schedule;
+  const { task, afterRound } = interval;
+  const copies = schedule.steps.filter(({ name }) => name.startsWith(`${task.name} (`));
+  const kept = copies[afterRound - 1] ?? copies.at(-1);
+  const steps = schedule.steps.map((step) => (step === kept ? { ...step, name: task.name } : step));
+  return copies
+    .filter((step) => step !== kept)
+    .reduce((result, { id }) => deleteStep(result, id), { ...schedule, steps });
 }
 
 function copy(
@@ -48,17 +63,21 @@ function copy(
     .filter(({ id }) => id === trackId || !schedule.tracks.some((track) => track.id === id))
     .map(({ id }) => steps.filter((step) => step.trackId === id));
   if (staggerSec) steps.push(stagger(copies, staggerSec, trackId));
-  else if (TAKE_TURNS.test(unit))
-    copies.forEach((later, index) => takeTurns(copies[index - 1] ?? [], later));
+  else if (TAKE_TURNS.test(unit)) {
+    copies.forEach((later, index) => takeTurns(copies[index - 1] ?? [], later, schedule));
+  }
   return copied;
 }
 
-function takeTurns(earlier: Step[], later: Step[]): void {
+function takeTurns(earlier: Step[], later: Step[], { resources }: Schedule): void {
+  const handsId = resources.find(({ name }) => name === HANDS)?.id;
   for (const [index, step] of later.entries()) {
     const fromStepId = earlier[index]?.id;
-    const needsNoRoom =
-      step.resources.length > 0 || /\b(?:cool|rest|rise|chill)\b/i.test(step.name);
-    if (fromStepId && !needsNoRoom) step.dependencies.push({ fromStepId, lagSec: 0 });
+    // Equipment decides for itself how many of its steps fit at once.
+    const used = step.resources.map(({ resourceId }) => resourceId);
+    const isUpToEquipment = used.length > 0 && used.every((id) => id !== handsId);
+    const mayOverlap = isUpToEquipment || NEEDS_NO_TURN.test(step.name);
+    if (fromStepId && !mayOverlap) step.dependencies.push({ fromStepId, lagSec: 0 });
   }
 }
 

@@ -1,60 +1,70 @@
-import { lookUp, MINUTE_SEC, planSchedule, type Schedule, timesByStepId } from '@meanwhile/core';
+import { HOUR_SEC, type OutlineStep, type Schedule } from '@meanwhile/core';
+import type { Entry } from '../../catalog/entry';
 import { stepsNamed } from '../choosing/adjust-entry';
-import type { Remarks, Request, StatedTime } from '../request';
-import { minutesUntil, timeOfDay } from '../time-of-day';
-import { ARRIVAL } from '../words/vocabulary';
+import type { Request, StatedTime } from '../request';
+import { timeOfDay } from '../time-of-day';
+import { ARRIVAL, SETTING_UP } from '../words/vocabulary';
 import { countShared, stemsOf } from '../words/words';
+import type { Appointment } from './appointments';
 import { keyOf } from './task-steps';
 
-/** A step that is to start at a time of day. */
-export type Appointment = { stepId: string; minutes: number };
+const OVERNIGHT_SEC = 8 * HOUR_SEC;
+const ANOTHER_DAY = /tomorrow|\w{3}day/i;
 
-export function anchoringTime({ times, category }: Request): StatedTime | undefined {
+/** The stated times that belong to particular steps. */
+export function appointmentsOf(
+  request: Request,
+  steps: OutlineStep[],
+  idsByKey: Map<string | undefined, string>
+): Appointment[] {
+  const overnight = steps.find(({ durationSec }) => durationSec >= OVERNIGHT_SEC);
+  return request.times.flatMap((time) => {
+    // In a lab, "leave by 6" is when the overnight step must be under way.
+    const endsTheDay =
+      overnight &&
+      request.category === 'lab' &&
+      time.kind === 'finish' &&
+      !ANOTHER_DAY.test(time.words);
+    const stepId = idsByKey.get(endsTheDay ? overnight.key : keyAt(time, request));
+    return stepId ? { kind: endsTheDay ? 'start' : time.kind, minutes: time.minutes, stepId } : [];
+  });
+}
+
+/** A meal is anchored by its finish, and anything else by its start, where the prompt gives both. */
+export function anchorOf(
+  { times, category }: Request,
+  appointments: Appointment[]
+): Pick<Schedule, 'anchor'> & { anchoredStepId?: string } {
   const start = times.find(({ kind }) => kind === 'start');
   const finish = times.findLast(({ kind }) => kind === 'finish');
-  return category === 'cooking' && !start?.task ? (finish ?? start) : (start ?? finish);
+  const opening = appointments.find(({ kind }) => kind === 'start');
+  const time =
+    category === 'cooking' && !start?.task && finish ? finish : (opening ?? start ?? finish);
+  return {
+    anchor: time && { kind: time.kind, time: timeOfDay(time.minutes) },
+    anchoredStepId: time === opening ? opening?.stepId : undefined,
+  };
 }
 
-/** The step that a start time is the time of: "guests arrive at 7" comes after the setting up. */
-export function keyAt(stated: StatedTime, request: Request): string | undefined {
-  const { kind, task, words } = stated;
-  const [first] = request.tasks;
-  if (kind === 'finish' || !first) return undefined;
-  if (task) return keyOf(task, request);
-  if (!first.entry) return stated === request.times[0] ? keyOf(first, request) : undefined;
-  const { title, otherNames } = first.entry;
-  const namesTheWhole = countShared(stemsOf(words), stemsOf([title, ...otherNames].join(' '))) > 0;
-  const [step] = namesTheWhole || ARRIVAL.test(words) ? [] : stepsNamed(first.entry, words);
-  const stepId = step?.id ?? first.entry.opensWith;
-  return stepId && keyOf(first, request, stepId);
+/** The step that a time is the time of: "guests arrive at 7" comes after the setting up. */
+function keyAt(time: StatedTime, request: Request): string | undefined {
+  const { tasks, times, category } = request;
+  const [first] = tasks;
+  if (time.task) return keyOf(time.task, request);
+  if (time.kind === 'finish' || !first) return undefined;
+  if (first.entry) {
+    const stepId = entryStepAt(time, first.entry);
+    return stepId && keyOf(first, request, stepId);
+  }
+  const isOfOccasion = category === 'event' && time.words !== '';
+  const opening = tasks.find(({ name }) => !(isOfOccasion && SETTING_UP.test(name))) ?? first;
+  const hasOwnTime = times.some(({ task, kind }) => task === opening && kind === 'start');
+  return time === times[0] && !hasOwnTime ? keyOf(opening, request) : undefined;
 }
 
-/** Holds each later appointment back, with a lag, to its time after the first. */
-export function keepAppointments(
-  schedule: Schedule,
-  [first, ...later]: Appointment[],
-  remarks: Remarks
-): Schedule {
-  if (!first) return schedule;
-  return later.reduce((current, { stepId, minutes }) => {
-    const times = timesByStepId(planSchedule(current).steps);
-    const wantedSec =
-      lookUp(times, first.stepId).startSec + minutesUntil(first.minutes, minutes) * MINUTE_SEC;
-    const steps = current.steps.map((step) => {
-      const earlySec = wantedSec - lookUp(times, step.id).startSec;
-      if (step.id !== stepId || earlySec === 0) return step;
-      if (earlySec < 0 || step.dependencies.length === 0) {
-        remarks.assumptions.push(`"${step.name}" couldn't be placed at ${timeOfDay(minutes)}.`);
-        return step;
-      }
-      return {
-        ...step,
-        dependencies: step.dependencies.map((link) => ({
-          ...link,
-          lagSec: link.lagSec + earlySec,
-        })),
-      };
-    });
-    return { ...current, steps };
-  }, schedule);
+function entryStepAt({ words }: StatedTime, entry: Entry): string | undefined {
+  const names = stemsOf([entry.title, ...entry.otherNames].join(' '));
+  const isOfTheWhole = countShared(stemsOf(words), names) > 0 || ARRIVAL.test(words);
+  const [step] = isOfTheWhole ? [] : stepsNamed(entry, words);
+  return step?.id ?? entry.opensWith;
 }

@@ -49,7 +49,7 @@ function catalogueSteps(entry: Entry, task: Task, request: Request): OutlineStep
   return entrySteps(entry).map((step) => ({
     ...step,
     key: keyOf(task, request, step.key),
-    track: isAlone && step.track !== FIRST_TRACK ? step.track : entry.title,
+    track: isAlone && step.track !== FIRST_TRACK ? step.track : (task.clause.owner ?? entry.title),
     after: step.after.map((link) => ({ ...link, key: keyOf(task, request, link.key) })),
   }));
 }

@@ -1,13 +1,14 @@
 import { randomUUID } from 'node:crypto';
 import { planSchedule, scheduleFromOutline } from '@meanwhile/core';
-import type { Entry } from '../../catalog/entry';
+import type { Entry, EntryStep } from '../../catalog/entry';
 import { entrySteps } from '../../catalog/entry-outline';
 import { lengthSec, withRounds } from './adjust-entry';
 
 const MOST_ROUNDS = 24;
 
-/** Fits a workout or an event to a length: by its rounds where it has any, then by its other steps. */
+/** Fits an outline to a length: by its rounds where it has any, then by its other steps. */
 export function fitEntry(entry: Entry, wantedSec: number): Entry {
+  if (entry.section === 'chores' && runningSec(entry) <= wantedSec) return entry;
   const nearest = entry.repeat.length > 0 ? withRounds(entry, roundsIn(entry, wantedSec)) : entry;
   const repeatedSec = runningSec(scaled(nearest, 0));
   const factor = (wantedSec - repeatedSec) / (runningSec(nearest) - repeatedSec);
@@ -35,13 +36,17 @@ function runningSec(entry: Entry): number {
 function scaled(entry: Entry, factor: number): Entry {
   const repeated = entry.repeat.flatMap((block) => block.steps);
   const opening = entry.steps.findIndex(({ id }) => id === entry.opensWith);
-  const unitSec = entry.section === 'events' ? 60 : 5;
+  const unitSec = entry.section === 'workouts' ? 5 : 60;
   const steps = entry.steps.map((step, index) => {
-    // A step that uses equipment is cooking, which is never shortened.
-    if (index < opening || repeated.includes(step.id) || step.uses.length > 0) return step;
+    if (index < opening || repeated.includes(step.id) || cannotBeHurried(step, entry)) return step;
     return { ...step, length: `${Math.round((lengthSec(step) * factor) / unitSec) * unitSec} s` };
   });
   return { ...entry, steps };
+}
+
+/** Ovens, machines and drying paint take as long as they take. */
+function cannotBeHurried({ uses, handsOn }: EntryStep, { section }: Entry): boolean {
+  return uses.length > 0 || (section === 'chores' && !handsOn);
 }
 
 function withLastStepLonger(entry: Entry, extraSec: number): Entry {

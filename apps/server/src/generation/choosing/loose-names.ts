@@ -1,12 +1,12 @@
 import type { Entry } from '../../catalog/entry';
 import type { FindByName } from '../../catalog/name-lookup';
 import { isSpellingOf, keywords } from '../../catalog/words';
-import { FOOD } from '../words/category';
+import { FOOD } from '../words/food';
 import { anyOf, pattern } from '../words/pattern';
 import { ACTIVITY } from '../words/vocabulary';
 import { isFiller } from '../words/words';
 
-const LOOSE_NAME = pattern`^(?:${FOOD}|${anyOf('workout run swim stretch party tart pudding sandwich(?:es)? biscuits')})$`;
+const LOOSE_NAME = pattern`^(?:${FOOD}|${anyOf('workout run swim stretch tart pudding sandwich(?:es)? biscuits')})$`;
 
 /** Finds what one word could mean when it is no entry's whole name, the likeliest first. */
 export function createLooseLookup(

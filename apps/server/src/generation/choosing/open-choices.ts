@@ -2,7 +2,7 @@ import { type Category, HOUR_SEC } from '@meanwhile/core';
 import type { Entry } from '../../catalog/entry';
 import { LENGTH } from '../marks/marks';
 import { anyOf, everywhere, pattern } from '../words/pattern';
-import { CUISINE, MEAL } from '../words/vocabulary';
+import { CUISINE, FEAST, MEAL } from '../words/vocabulary';
 import { countShared, wordsOf } from '../words/words';
 import { lengthSec } from './adjust-entry';
 import type { Choosing } from './named-entries';
@@ -32,7 +32,6 @@ const LIST_START = /(?<=^|[,:.\n(] ?|\b(?:with|and|plus|pick|choose|suggest|make
 const LIST_END =
   /(?= *(?:$|[,.;\n)<{])| (?:and|with|for|to|ready|of your|that|please|tonight|on|in)\b)/;
 const COURSES = /\b([2-5])[- ]course\b/i;
-const FEAST = anyOf('thanksgiving christmas xmas easter sunday-roast sunday-lunch roast-dinner');
 const MOST_OF_A_KIND = 6;
 
 /** Takes "two sides", "a dessert" and "three-course" out of a marked prompt about food. */

@@ -9,6 +9,8 @@ export type Wishes = {
   /** What to leave out, in the user's words. */
   excluded: string[];
   diners?: number;
+  audience?: 'adults' | 'children';
+  isInAHurry: boolean;
 };
 
 const DIETS: [string, RegExp][] = [
@@ -36,13 +38,25 @@ const EXCLUSIONS = [
   /\b([a-z]+)[- ](?:free|allergy)\b/i,
 ];
 
+const ADULT_AGE = /1[6-9]|[2-9]\d/;
+const GROWN_UP = pattern`\b${ADULT_AGE}(?:st|nd|rd|th) b|turning ${ADULT_AGE}
+  |${anyOf('wife husband partner boyfriend girlfriend mum mom dad grandma grandpa')}`;
+
+const YOUNG = anyOf('kids? children toddlers? (?:\\d|1[012])-(?:years?|yrs?)-olds?');
+const HURRY = anyOf('quick fast weeknight');
+
 const GUESTS = anyOf('people persons guests adults kids children friends of-us');
 const DINERS = pattern`\b(?:for|serves|serving|feeds?|feeding) (?:about |a family of )?(\d+)
   (?: ${GUESTS}|${CLAUSE_END}|(?= [<{]| (?:with|and|on|tonight|tomorrow|ready|this)\b))|\b(\d+) ${GUESTS}`;
 
 /** Takes diets, exclusions and the number of diners out of a marked prompt. */
 export function takeWishes(prompt: string): { wishes: Wishes; rest: string } {
-  const wishes: Wishes = { diets: [], excluded: [] };
+  const wishes: Wishes = {
+    diets: [],
+    excluded: [],
+    audience: audienceOf(prompt),
+    isInAHurry: HURRY.test(prompt),
+  };
   let rest = prompt.replace(DINERS, (_words, afterFor?: string, beforeGuests?: string) => {
     wishes.diners = Number(afterFor ?? beforeGuests);
     return '';
@@ -61,6 +75,11 @@ export function takeWishes(prompt: string): { wishes: Wishes; rest: string } {
     });
   }
   return { wishes, rest };
+}
+
+function audienceOf(prompt: string): Wishes['audience'] {
+  if (YOUNG.test(prompt)) return 'children';
+  return GROWN_UP.test(prompt) ? 'adults' : undefined;
 }
 
 /** "Simmer 10 min without a lid" is the user's own step, and keeps all its words. */

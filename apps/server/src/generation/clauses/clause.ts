@@ -1,7 +1,14 @@
+import { LENGTH } from '../marks/marks';
 import { anyOf, pattern } from '../words/pattern';
 
 /** How a clause is timed against something that is named elsewhere: "once the dough has risen". */
-export type Relation = { kind: 'after' | 'before' | 'during'; words: string; lagSec?: number };
+export type Relation = {
+  kind: 'after' | 'before' | 'during';
+  words: string;
+  lagSec?: number;
+  /** It comes before its clause, and so may govern those that follow too. */
+  opensSentence?: boolean;
+};
 
 /** A stretch of the prompt that says one thing, and has one length at most. */
 export type Clause = {
@@ -23,6 +30,9 @@ export const AT_ONCE = anyOf(
 );
 
 export const MEANWHILE = pattern`${anyOf('meanwhile in-the-meantime separately while')}|${AT_ONCE}`;
+
+/** "The rice takes 20 min" says how long, and nothing about when. */
+export const STATES_A_NEED = pattern`${anyOf('takes? needs?')} ${LENGTH}`;
 
 export const FULL_STOP = /[.!?]/;
 export const NEW_SENTENCE = /[.!?;\n]/;

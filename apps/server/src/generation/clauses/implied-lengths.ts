@@ -1,25 +1,32 @@
 import { readClockMark } from '../marks/clocks';
 import { CLOCK, COUNT, LENGTH, mark } from '../marks/marks';
-import { minutesUntil } from '../time-of-day';
+import { minutesAfter } from '../time-of-day';
 import { anyOf, pattern } from '../words/pattern';
 import { EXERCISE, REST } from '../words/vocabulary';
 import { stemsOf } from '../words/words';
 import { type Clause, FULL_STOP, withoutClauses } from './clause';
+import { eachThing, isBare, listAround } from './lists';
+import { withSharedSets } from './shared-sets';
 import { stepName } from './step-name';
 
 const FOR_EACH = pattern`(${LENGTH}) (?:(?:for |on )?each|apiece|per)(?: of| exercise| move| station| room)?\b(?! side| leg| arm)|(?:^\w+ )?\beach (?:\w+ )?(?:takes? )?(${LENGTH})`;
+const EACH_SIDE = /(\{[^}]*_side\})/i;
+const SWAP = /^(?:swap|switch)(?: over| places)?$/i;
 const BOUNDARY = pattern`^${anyOf('ends? ending finish(?:es|ed)? done close home curfew leave bed')}$`;
 
 /** Gives clauses the lengths that they only imply. */
 export function withImpliedLengths(clauses: Clause[]): Clause[] {
-  return fromAgenda(fromWorkAndRest(fromEach(clauses)));
+  const stages = [withSharedSets, fromEach, fromWorkAndRest, fromNamesakes, fromAgenda];
+  return stages.reduce((result, stage) => stage(result), clauses);
 }
 
 /** "Squats, lunges and plank, 45 s each". */
 function fromEach(clauses: Clause[]): Clause[] {
+  const isOnlyLength = clauses.filter(({ text }) => LENGTH.test(text)).length === 1;
   const lengths = new Map<Clause, string>();
   for (const [index, clause] of clauses.entries()) {
-    const [, before, after] = FOR_EACH.exec(clause.text) ?? [];
+    const [, before, after] =
+      FOR_EACH.exec(clause.text) ?? (isOnlyLength ? EACH_SIDE.exec(clause.text) : null) ?? [];
     const length = before ?? after;
     if (!length || COUNT.test(clause.text)) continue;
     const listed = listAround(clauses, index);
@@ -29,32 +36,11 @@ function fromEach(clauses: Clause[]): Clause[] {
   return clauses.flatMap((clause) => {
     const length = lengths.get(clause);
     if (!length) return clause;
-    return eachThing({ ...clause, text: clause.text.replace(FOR_EACH, '') }, length);
+    return eachThing(
+      { ...clause, text: clause.text.replace(FOR_EACH, '').replace(length, '') },
+      length
+    );
   });
-}
-
-function listAround(clauses: Clause[], index: number): Clause[] {
-  const isListed = (at: number): boolean => isBare(clauses[at]) && clauses[at + 1]?.lead !== ':';
-  const carriesOn = (at: number): boolean =>
-    !pattern`${FULL_STOP}|then`.test(clauses[at]?.lead ?? '');
-  let [first, last] = [index, index];
-  while (isListed(first - 1) && carriesOn(first)) first -= 1;
-  if (first < index) return clauses.slice(first, index + 1);
-  while (isListed(last + 1) && carriesOn(last + 1)) last += 1;
-  return clauses.slice(first, last + 1);
-}
-
-function isBare(clause?: Clause): boolean {
-  return clause !== undefined && !/[{<[]/.test(clause.text) && stemsOf(clause.text).length > 0;
-}
-
-function eachThing(clause: Clause, length: string): Clause[] {
-  const things = clause.text.split(' and ').filter((thing) => thing.trim());
-  return things.map((thing, index) => ({
-    ...clause,
-    lead: index === 0 ? clause.lead : ',',
-    text: `${thing} ${length}`,
-  }));
 }
 
 /** "40 s on, 20 s off: squats, burpees" is a spell of work and a rest for each exercise. */
@@ -81,10 +67,27 @@ function fromWorkAndRest(clauses: Clause[]): Clause[] {
   return withoutClauses(expanded, (clause) => [...exercises, ...rests].includes(clause));
 }
 
+/** A step that comes again takes as long as before, and so do partners after they swap. */
+function fromNamesakes(clauses: Clause[]): Clause[] {
+  const lengths = new Map<string, string>();
+  return clauses.map((clause, index) => {
+    const name = stepName(clause.text).replace(/ again$/i, '');
+    const [own] = LENGTH.exec(clause.text) ?? [];
+    if (own) lengths.set(name, own);
+    if (own || !name || CLOCK.test(clause.text)) return clause;
+    const previous = clauses[index - 1];
+    const swaps = SWAP.test(name) && previous?.lead === 'while';
+    const length = swaps ? LENGTH.exec(previous.text)?.[0] : lengths.get(name);
+    return length ? { ...clause, text: `${clause.text} ${length}` } : clause;
+  });
+}
+
 /** "9:00 welcome, 9:15 keynote": each lasts until the next begins, or until its own end. */
 function fromAgenda(clauses: Clause[]): Clause[] {
   const slots = clauses.filter(({ text }) => CLOCK.test(text) && namesSlot(text));
-  if (slots.length < 2) return clauses;
+  // On its own, "party 2-4pm" is the time of the whole, unless it is listed after other steps.
+  const [first] = clauses.filter((clause) => slots.includes(clause) || LENGTH.test(clause.text));
+  if (slots.every((slot) => slot === first)) return clauses;
   return clauses.map((clause, index) => {
     if (!slots.includes(clause) || LENGTH.test(clause.text)) return clause;
     const [own, next] = [clause, clauses[index + 1]].map((slot) =>
@@ -92,8 +95,9 @@ function fromAgenda(clauses: Clause[]): Clause[] {
     );
     const end = own?.to ?? next?.from ?? next?.to;
     if (!own?.from || !end || clauses[index + 1]?.lead === ':') return clause;
-    const length = mark('length', `${minutesUntil(own.from.minutes, end.minutes)} min`);
-    return { ...clause, text: `${clause.text} ${length}` };
+    const minutes = minutesAfter(own.from.minutes, end.minutes);
+    if (minutes < 0) return clause;
+    return { ...clause, text: `${clause.text} ${mark('length', `${minutes} min`)}` };
   });
 }
 

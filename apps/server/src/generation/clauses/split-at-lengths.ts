@@ -12,6 +12,7 @@ const LINKS = [
   / (?=(?:while|whilst|after|before) )(?!.* and )()/i,
   / ?(\/) /,
   pattern` (and|plus) (?=${ACTIVITY})`,
+  /^() (?=while )/i,
   / (and|plus) /i,
   pattern` (with) (?=(?:an? )?$|(?:an? )?${REST})`,
 ];
@@ -19,6 +20,7 @@ const LINKS = [
 /** One length, but two things: "squats with 60 s rest", "bake 20 min and serve". */
 const ONE_LENGTH_CUTS = [
   pattern`(?<!start|begin|finish|end) (with|and|plus) (?=(?:an? )?(?:${COUNT} )?${LENGTH} \w)`,
+  pattern` (with) (?=(?:an? )?\d+ metres ${EASY_SPELL})`,
   pattern`(?<=${LENGTH}) (and) (?!starts|begins)`,
   pattern`(?<=\d|metres|km|miles?|reps)() (?=${LENGTH} ${EASY_SPELL}|${REST} ${LENGTH})`,
   pattern`(?<=\d [a-z -]+)() (?=${LENGTH} ${REST}|${REST} ${LENGTH})`,

@@ -1,6 +1,7 @@
 import { CLAUSE_END, CLOCK, COUNT, LENGTH } from '../marks/marks';
+import { FOOD } from '../words/food';
 import { anyOf, countMatches, pattern } from '../words/pattern';
-import { AT_ONCE, type Clause, THEN, withoutClauses } from './clause';
+import { AT_ONCE, type Clause, STATES_A_NEED, THEN, withoutClauses } from './clause';
 import { withRelations } from './relations';
 import { splitAtLengths } from './split-at-lengths';
 import { stepName } from './step-name';
@@ -13,6 +14,8 @@ const LINKING_WORD = pattern`(?:\band )?(?:
 
 const JOINT = pattern`(\n|[,;:.!?]+(?=\s|$)|(?<!\S)[()](?![^\s,;:.])|${LINKING_WORD})`;
 
+const STEP_BESIDE = pattern`^meanwhile|${FOOD} ${STATES_A_NEED}|\w \S+ ${anyOf('meanwhile while during')}`;
+
 /** Cuts marked text into clauses. */
 export function splitClauses(text: string): Clause[] {
   const parts = ['', ...withAsidesInline(text).split(JOINT)];
@@ -23,16 +26,12 @@ export function splitClauses(text: string): Clause[] {
   return withRelations(rejoinFigures(clauses.flatMap(splitAtLengths)));
 }
 
-/** Brackets part clauses only when they hold a list: "shape (5 min)" is one clause. */
+/** Brackets part clauses only when they hold a list or a step: "shape (5 min)" is one clause. */
 function withAsidesInline(text: string): string {
   return text.replace(/\( ([^()]*) \)/g, (bracketed, inside: string) => {
     const lengths = countMatches(inside, LENGTH);
-    if (
-      lengths > 1 ||
-      inside.startsWith('meanwhile') ||
-      (lengths === 0 && /,| and |^no /.test(inside))
-    )
-      return bracketed;
+    const isList = lengths > 1 || (lengths === 0 && /,| and |^no /.test(inside));
+    if (isList || STEP_BESIDE.test(inside)) return bracketed;
     return /[{<[]/.test(inside) ? inside.replaceAll(', ', ' ') : `(${inside})`;
   });
 }

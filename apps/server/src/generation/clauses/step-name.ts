@@ -9,7 +9,7 @@ const TAKES = pattern`(?:${anyOf("which that that'll it'll each will should usua
 
 const AROUND_FIGURES: Rewrite[] = [
   [pattern`(?:^(?:it|this|they) )?${TAKES}(?: me| us)? (?=${LENGTH})`, ''],
-  [pattern`(?<=${LENGTH}) (?:each(?! side| leg| arm| way)|long(?! \w)|apiece)\b`, ''],
+  [pattern`(?<=${LENGTH}) (?:each(?! side| leg| arm| way)|long(?! \w)|apiece|apart)\b`, ''],
   [pattern`(?<=${LENGTH} )on(?! \w)`, 'work'],
   [pattern`(?<=${LENGTH} )off(?! \w)`, 'rest'],
   [pattern`(?<= )a (?=${LENGTH}$)`, ''],
@@ -19,13 +19,14 @@ const AROUND_FIGURES: Rewrite[] = [
 
 const OPENING =
   anyOf(`i'll i'd i'm i've we'll we're let's i we you please and also plus so first(?=-(?:i|we|do|a)\\b) now
+  today tonight tomorrow
   just an the some my our of for with to it it's each will should must can gotta
   (?:need|needs|have|has|want|like|going|got)-to needs? wants? do does doing gets is are
   (?:start|starting|begin|finish|finishing|end|ending)(?:-off)?-(?:with|by) there's there-is
   alternate(?:-between)? alternating(?:-between)? repeat`);
 
 const CLOSING =
-  anyOf(`for of and at with each is are (?:with|for|and)-a an the to first too as-well total please
+  anyOf(`for of and at with (?<!after-)each after is are (?:with|for|and)-a an the to first too as-well total please
   thanks in-total which that afterwards at-the-end to-finish to-start ready`);
 
 const ENDS: Rewrite[] = [

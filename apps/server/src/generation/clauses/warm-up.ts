@@ -1,12 +1,29 @@
 import { LENGTH } from '../marks/marks';
 import type { Clause } from './clause';
 
-/** "…, with a 5 minute warm-up" is said last and done first. */
+const AFTERTHOUGHT_LEAD = /^(?:|with|plus|and|[,.]|, (?:with|plus))$/i;
+
+/** "…, with a 5 minute warm-up" is said last and done first. "Before and after" is done twice. */
 export function withWarmUpFirst(clauses: Clause[]): Clause[] {
-  const warmUp = clauses.find(({ text }) => LENGTH.test(text) && /\bwarm[- ]?up/i.test(text));
-  const [first, ...others] = clauses.filter((clause) => clause !== warmUp);
-  if (!warmUp || !first || !/^(?:|with|plus|and|[,.]|, (?:with|plus))$/i.test(warmUp.lead))
-    return clauses;
-  const isLate = clauses.slice(0, clauses.indexOf(warmUp)).some(({ text }) => LENGTH.test(text));
-  return isLate ? [{ ...warmUp, lead: '' }, { ...first, lead: 'then' }, ...others] : clauses;
+  const [firstTimed, ...laterTimed] = clauses.filter(({ text }) => LENGTH.test(text));
+  const atBothEnds = laterTimed.find(({ relation }) => relation?.words === 'and after');
+  if (atBothEnds) return startingWith(atBothEnds, clauses);
+
+  const warmUp = laterTimed.find(isWarmUp);
+  if (!warmUp || isWarmUp(firstTimed) || !AFTERTHOUGHT_LEAD.test(warmUp.lead)) return clauses;
+  return startingWith(
+    warmUp,
+    clauses.filter((clause) => clause !== warmUp)
+  );
+}
+
+function isWarmUp(clause?: Clause): boolean {
+  return /\bwarm[- ]?up/i.test(clause?.text ?? '');
+}
+
+function startingWith({ text }: Clause, clauses: Clause[]): Clause[] {
+  const following = clauses.map((clause, index) =>
+    index > 0 ? clause : { ...clause, lead: 'then' }
+  );
+  return [{ lead: '', text }, ...following];
 }

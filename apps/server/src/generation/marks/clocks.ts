@@ -27,6 +27,8 @@ const NO_SETTING = pattern`(?<!${anyOf(
   'incubate spin centrifuge overnight store hold treadmill'
 )}(?:(?!start)[^,.\n]){0,30})`;
 
+const AMONG_TIMES = /(?<=>[^]*)|(?=[^]*<)/;
+
 const FORMS = [
   pattern`${WORD_START}(?:from ${LOOSE}${TO}${LOOSE}|(?:at )?(?:${LOOSE}${TO}${PLAIN}|${PLAIN}${TO}${LOOSE}))`,
   pattern`${WORD_START}(?:(?:at|by|for|from|before|${UNTIL}) )?(?:about |around )?${PLAIN}`,
@@ -35,12 +37,16 @@ const FORMS = [
   // Once one time has been given, an agenda's others need less to go on.
   pattern`(?<=>[^]*\b(?:curfew|ends?|finish|close) )${LOOSE}`,
   pattern`(?<=>[^]*[,\n] ?)${LOOSE}${TO}${LOOSE}`,
+  pattern`${WORD_START}${HOUR}-${HOUR}${CLAUSE_END}${AMONG_TIMES}`,
+  pattern`(?<=doors )${HOUR}${CLAUSE_END}${AMONG_TIMES}`,
 ];
 
 const SPOKEN: Rewrite[] = [
   [pattern`\bhalf past (${HOUR})\b`, '$1:30'],
   [pattern`\b(at|by) half (${HOUR})\b`, '$1 $2:30'],
   [pattern`\b(?:a )?quarter past (${HOUR})\b`, '$1:15'],
+  [pattern`\bbetween (${LOOSE}) and (?=${LOOSE})`, 'from $1 to '],
+  [pattern`(?<=\w{3}day |tomorrow )(?=${HOUR}-${HOUR}${CLAUSE_END})`, 'from '],
   [/(?<=\d|[ap]m)[- ]?ish\b/i, ''],
   [/(?<=\d) in the morning\b/i, 'am'],
   [/(?<=\d) in the (?:afternoon|evening)\b/i, 'pm'],

@@ -1,5 +1,6 @@
 import { readDuration } from '@meanwhile/core';
 import { anyOf, everywhere, pattern } from '../words/pattern';
+import { EXERCISE, VERB } from '../words/vocabulary';
 import { singular } from '../words/words';
 import { COUNT, LENGTH, mark, markAll, unmark, WORD_START } from './marks';
 
@@ -12,7 +13,7 @@ export type Count = {
   /** In place of `times`: how long the rounds go on for. */
   spanSec?: number;
   /** Where the wording says that the counted steps are. */
-  points?: 'ahead' | 'back';
+  points?: 'ahead' | 'back' | 'here';
 };
 
 const ROUNDS = anyOf(`times rounds? sets? cycles? intervals circuits repeats pomodoros exercises
@@ -46,8 +47,11 @@ const COUNTED_NOUNS = [
 /** "4 pizzas, each: stretch 5 min, bake 8 min". */
 const COPIES_OF_ANYTHING = [
   pattern`${WORD_START}(?:for )?each of (?:the |my )?\d+ ${NOUNS}`,
-  pattern`${WORD_START}\d+ ${NOUNS}(?=[,.: ]+(?:for )?each\b)`,
+  pattern`${WORD_START}\d+ (?!reps|${EXERCISE})${NOUNS}(?=[,.: ]+(?:for )?each\b(?! (?:side|leg|arm)))`,
 ];
+
+const VERB_OBJECT = pattern`${COUNT}(?<=${VERB} ${COUNT})(?![^.\n]*\b(?:each|per)\b|:)
+  (?:(?<=\}[^]*)|(?= (?:\( )?${LENGTH}))`;
 
 export function markCounts(text: string): string {
   return markAll(text, 'count', FORMS);
@@ -59,11 +63,18 @@ export function markCountedNouns(text: string): string {
     (result, form) =>
       result.replace(everywhere(form), (words) => {
         const { times, length, nouns = '' } = form.exec(words)?.groups ?? {};
-        return `${mark('count', `${times} x`)} ${length} ${nouns.split(' of ').map(singular).join(' of ')}`;
+        return `${mark('count', `${times} x each`)} ${length} ${nouns.split(' of ').map(singular).join(' of ')}`;
       }),
     text
   );
   return markAll(spelledOut, 'count', COPIES_OF_ANYTHING);
+}
+
+/** "Pour 20 plates" is one step, unlike "spin 4 tubes, 5 min each". */
+export function unmarkSamplesHandledAtOnce(text: string): string {
+  return text.replace(everywhere(VERB_OBJECT), (count) =>
+    countsCopies(count) ? unmark(count) : count
+  );
 }
 
 export function readCountMark(countMark: string): Count {
@@ -71,7 +82,8 @@ export function readCountMark(countMark: string): Count {
   const spanSec = readDuration(words)?.maxSec;
   if (spanSec) return { times: 1, unit: 'round', copies: false, spanSec, points: direction(words) };
   const rounds = ROUNDS.exec(words)?.[0];
-  const things = rounds ? undefined : /\d.* ([a-z]{3,})(?: of)?$/.exec(words)?.[1];
+  const things =
+    rounds || words.endsWith(' each') ? undefined : /\d.* ([a-z]{3,})(?: of)?$/.exec(words)?.[1];
   return {
     times: Number(/\d+/.exec(words)?.[0]) + (words.includes(' more ') ? 1 : 0),
     unit: singular(rounds ?? things ?? 'x').replace(/^time$/, 'x'),
@@ -85,6 +97,7 @@ export function countsCopies(text: string): boolean {
 }
 
 function direction(words: string): Count['points'] {
+  if (words.endsWith(' x each')) return 'here';
   if (words.endsWith(' of')) return 'ahead';
   return /^(?:repeat|do|x)/.test(words) ? 'back' : undefined;
 }

@@ -16,7 +16,7 @@ const NAMES_NO_LENGTH =
 
 /** Before a number, these make it a setting, a label or a count. */
 const NO_LENGTH_AFTER =
-  anyOf(`at in with to of x by and or the serves feeds gas mark level zone room day week
+  anyOf(`at in with to of x by and or the serves feeds gas mark level zone (?<!(?:living|dining|guest|my)-)room day week
   step part act round set stage phase speaker chapter sample ph age aged turning all than`);
 
 const BARE_NUMBER = pattern`(?<=[a-z)][ :,(-]* )(?<!${NO_LENGTH_AFTER} )\d{1,3}(?:-\d{1,3})?
@@ -34,6 +34,10 @@ export function lengthIn(text: string): StepLength | undefined {
   if (!found) return undefined;
   const { guessed: _guessed, ...length } = readLength(unmark(found));
   return { ...length, variable: length.variable || / (?:until|till?) /i.test(text) };
+}
+
+export function secondsIn(text: string): number {
+  return lengthIn(text)?.durationSec ?? 0;
 }
 
 function markWrittenLengths(line: string): string {

@@ -1,60 +1,68 @@
 import type { Category } from '@meanwhile/core';
-import { type Rewrite, rewrite } from '../words/pattern';
+import { anyOf, pattern, type Rewrite, rewrite } from '../words/pattern';
+import { CLAUSE_END } from './marks';
+import { expandWorkoutShorthand } from './workout-shorthand';
+
+const HOURS = /h|hrs?|hours?/;
 
 const ANYWHERE: Rewrite[] = [
+  // "4 pomodoros"
   [
     /\b(?:(\d+) pomodoros|(?:25\/5 )?pomodoro x ?(\d+))\b(?! of|.*\b(?:work|focus|(?<!long )break)\b)/i,
     '$1$2 x ( focus 25 min, break 5 min )',
   ],
+  // "3 tabatas"
   [
     /\b(\d) (?:tabatas|(?:x|sets of) tabata)\b|\btabata x ?(\d)\b/i,
     '$1$2 sets of 8 rounds of 20 sec work, 10 sec rest',
   ],
+  // "spin 5'"
   [/(?<=\d)'(?! ?end|\w)/i, ' min'],
+  // "dumplings for the last 20 min"
   [
     /(?:[,.]| and| with) ([a-z ]+) (?:for|in|during) the last (\d+ ?[a-z]+)/i,
     ' while $1 for $2, ready together',
-  ],
-  // "Talk 1 - 20 min" is no range.
-  [
-    /(?<=\b(?:talk|act|part|day|sample|round|session|speaker|chapter|task|zone) \d) - (?=\d)/i,
-    ': ',
   ],
   // "0:45" is no time of day.
   [/(?<![\d:]|(?:at|by) )0?:([0-5]\d)\b/i, '$1 sec'],
   // "45 on 15 off"
   [/\b(\d\d) (on|work)\b[ ,/]*(?:and )?(\d\d?) (off|rest)\b/i, '$1 sec $2, $3 sec $4'],
+  // "30 s on 30 s off"
+  [/(?<=\d ?[a-z]+ on) (?:and )?(?=\d+ ?[a-z]+ off\b)/i, ' / '],
+  // "1 hour 40"
+  [pattern`(?<=\d ?${HOURS} [1-5][05])(?:${CLAUSE_END}|(?= ${anyOf('at in and then')}))`, ' min'],
+  // "both bathrooms, 20 min each"
+  [/\bboth(?= \w+s\b[^.\n]{0,20} each)/i, '2'],
   // "400m"
   [/\b(\d+00|[1-9]50) ?m\b/i, '$1 metres'],
+  // "cocktail hour"
   [/\b((?:cocktail|happy|lunch) hour)\b(?= *(?:[,.\n]|then\b|$))/i, '$1 60 min'],
+  // "10 min prep, 25 bake"
+  [
+    pattern`(?<=min\w* \w+,? (?:and )?)(\d+) (?=${anyOf('prep bake cook rest')}${CLAUSE_END})`,
+    '$1 min ',
+  ],
+  // "10 min to dress and 15 for breakfast"
+  [/(?<=min\w* (?:to|for) [a-z ]+(?:,|,? and) )(\d+) (?=(?:to|for) [a-z])/i, '$1 min '],
+  // "lunch afterwards for an hour"
+  [/(?<=[,.] )([a-z ]+) afterwards? (?=for )/i, 'then $1 '],
+  // "next day, treat"
+  [
+    /(?<!(?:overnight|o\/n|\d\d ?h\w*)[^,.\n]*)[,.\n] ?(?:then )?(?:the )?next (?:day|morning)[,:]?/i,
+    ', then wait overnight, then',
+  ],
 ];
 
-const IN_WORKOUTS: Rewrite[] = [
-  [/\b(\d+[- ]?min\w*) (warm[- ]?up) and (cool[- ]?down)(?! (?:for )?\d)/i, '$1 $2 and $1 $3'],
-  [/\b(1?\d) (easy|hard|steady)(?= *(?:[,./)]|$))/i, '$1 min $2'],
-  // "squats 5 x 5"
-  [/(?<=\d x \d\d?)(?= *(?:[,.;\n](?!\d)|$|at |with |then |and ))/i, ' reps'],
-  // "plank 1:30"
-  [
-    /(?<!(?:at|by|from|until) )\b(\d):([0-5]\d)\b(?! ?[ap]m| ?pace|\/)(?: min\w*)?/i,
-    '$1 min $2 sec',
-  ],
-  // "40/20"
-  [/\b(\d\d)(?: ?s| secs?)? ?\/ ?(\d\d)(?: ?s| sec\w*)?\b(?! min)/i, '$1 sec on, $2 sec off,'],
-  // "8 x 50m"
-  [/(?<=x )(25|50|75) ?m\b/i, '$1 metres'],
-  // What is listed after AMRAP or EMOM is all done within the one length.
-  [/(?<=\b(?:amrap|emom)\b[^.\n:]*:(?:(?!then|min)[^.\n])*),(?= \d+ (?!min|sec))/i, ' /'],
-  [/(?<=\bamrap\b[^.\n:]*):/i, ' '],
-  // "12 min EMOM", "EMOM 12"
-  [/\b(\d+)[- ]?min\w* emom\b:?(?: of)?/i, 'EMOM $1'],
-  [
-    /\b(?:emom|every minute on the minute)(?: for)? (\d+)(?: ?min\w*)?:?/i,
-    'every 1 min for $1 min',
-  ],
+const IN_LABS: Rewrite[] = [
+  // "wash 3 x 5"
+  [pattern`(?<=\d x \d\d?)${CLAUSE_END}`, ' min'],
+  // "3 more washes"
+  [pattern`\b(\d) (?:more )?washes${CLAUSE_END}(?!, \d+ ?\w+ each)`, 'wash $1 times'],
 ];
 
 /** Spells out the short forms that only make sense in context. */
 export function expandShorthand(text: string, category: Category): string {
-  return rewrite(text, category === 'workout' ? [...ANYWHERE, ...IN_WORKOUTS] : ANYWHERE);
+  const expanded = rewrite(text, ANYWHERE);
+  if (category === 'workout') return expandWorkoutShorthand(expanded);
+  return category === 'lab' ? rewrite(expanded, IN_LABS) : expanded;
 }

@@ -1,12 +1,10 @@
 import { anyOf, everywhere, pattern } from '../words/pattern';
-import { lengthIn } from './lengths';
+import { secondsIn } from './lengths';
 import { CLAUSE_END, LENGTH, mark, markAll, unmark } from './marks';
 
 const FOR_LENGTH = /\{for_[^}]*\}/;
 
 const EVERY_FOR = pattern`\bevery (${LENGTH})([^,.{\n]*),? (${FOR_LENGTH})`;
-const LATER = pattern`(${LENGTH}) later\b`;
-const AFTER_A_WAIT = pattern`(?<=[,.] |then )([a-z ]+) after (${LENGTH})${CLAUSE_END}`;
 const ASIDES = pattern`(?<=\b(?:every|(?:the|at) (?:last|first)) )${LENGTH}`;
 
 const SPANS = [
@@ -21,16 +19,9 @@ export function markSpans(text: string): string {
   const counted = text.replace(
     everywhere(EVERY_FOR),
     (_words, each: string, between: string, span: string) => {
-      const times = Math.floor(seconds(span) / Math.max(seconds(each), 1));
+      const times = Math.floor(secondsIn(span) / Math.max(secondsIn(each), 1));
       return `${mark('count', `${times} x`)} ${each}${between}`;
     }
   );
-  return markAll(counted, 'count', SPANS)
-    .replace(everywhere(LATER), 'wait $1, then')
-    .replace(everywhere(AFTER_A_WAIT), 'wait $2, then $1')
-    .replace(everywhere(ASIDES), unmark);
-}
-
-function seconds(lengthMark: string): number {
-  return lengthIn(lengthMark)?.durationSec ?? 0;
+  return markAll(counted, 'count', SPANS).replace(everywhere(ASIDES), unmark);
 }

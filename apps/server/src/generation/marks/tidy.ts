@@ -10,8 +10,10 @@ const CHARACTERS: Rewrite[] = [
   [/[<_"#]|\*\*|\p{Extended_Pictographic}|\p{Variation_Selector}|[^\P{C}\n]/u, ' '],
 ];
 
+const BULLET = /^ *(?:[-*•·]+|(?:step )?\d{1,2}[.)](?!\d)|step \d+ ?[:-]?|[a-z]\))/im;
+
 const LIST_MARKERS: Rewrite[] = [
-  [/^ *(?:[-*•·]+|(?:step )?\d{1,2}[.)](?!\d)|step \d+ ?[:-]?|[a-z]\))/im, ''],
+  [BULLET, ''],
   [/(?<=[a-z,.:]) (?:step \d+ ?[:.)-]|(?<!\([^)]*)\d{1,2}\))/i, '\n'],
 ];
 
@@ -34,11 +36,17 @@ const ABBREVIATIONS: Rewrite[] = [
   [/\btwice\b(?!-)/i, '2 times'],
 ];
 
+const NUMBERED_THING = anyOf(
+  'day week part phase room talk act sample round session speaker chapter task zone'
+);
+
 const SPACING: Rewrite[] = [
   [/(?<=\d)x(?=\d)/i, ' x '],
   [/[;|]/, '; '],
   [/(?<=^[^\d,:\n-]+(?:at \d[\d:]* ?(?:[ap]m)?)?) - (?=[a-z]|\d+ (?:x|rounds|sets))/i, ': '],
-  [/(?<=\b(?:day|part|phase|room) \d) - (?=[a-z])/i, ': '],
+  [/(?<=\d ?[ap]m) - (?=[a-z])/i, ': '],
+  // "Talk 1 - 20 min" is no range.
+  [pattern`(?<=${NUMBERED_THING} \d) - `, ': '],
   [/(?<=[a-z] \d+(?: ?min\w*)?) - (?=[a-z])/i, ', '],
   [/(?<!\d)([,:])|([,:])(?!\d)/, '$1$2 '],
   [/(?<=[a-z])\/(?=\d)/i, ' / '],
@@ -60,6 +68,10 @@ export function tidy(prompt: string): string {
   const rules = [...CHARACTERS, ...LIST_MARKERS, ...ABBREVIATIONS, ...SPACING];
   const isShouted = !/[a-z]/.test(prompt);
   return inFigures(rewrite(cleanText(isShouted ? prompt.toLowerCase() : prompt), rules)).trim();
+}
+
+export function opensWithBullet(prompt: string): boolean {
+  return BULLET.exec(prompt.replaceAll('**', '').trim())?.index === 0;
 }
 
 function inFigures(text: string): string {

@@ -1,28 +1,16 @@
-import type { Category } from '@meanwhile/core';
-import { AT_ONCE, FULL_STOP, MEANWHILE, THEN } from '../clauses/clause';
+import { AT_ONCE, FULL_STOP, MEANWHILE, STATES_A_NEED, THEN } from '../clauses/clause';
+import { CLOCK } from '../marks/marks';
 import type { Task } from '../request';
-import { isAction } from '../words/actions';
-import { FOOD } from '../words/category';
-import { anyOf, everywhere, pattern } from '../words/pattern';
-import { GATHERING, HEATING_VERB } from '../words/vocabulary';
-import { countShared, stem } from '../words/words';
+import { FOOD } from '../words/food';
+import { LEFT_TO_WORK, SEPARATE_CHORE } from '../words/housework';
+import { pattern } from '../words/pattern';
+import { COMPANION, CREW, GATHERING } from '../words/vocabulary';
+import { countShared, stemsOf } from '../words/words';
+import { isNewDish } from './dishes';
 import { namedTasks } from './named-tasks';
-import type { Wording } from './wording';
+import type { Setting, Wording } from './wording';
 
-export type Setting = {
-  category: Category;
-  /** The prompt asks for everything to finish at once. */
-  together: boolean;
-  /** It speaks of a meal, or of a time to eat. */
-  isMeal: boolean;
-  /** It names helpers or equipment to share the work between. */
-  isShared: boolean;
-};
-
-const INGREDIENT = anyOf('onions? garlic mushrooms dough batter');
-const SWITCHES_ON = /^(?:put .* on$|start the |run the dishwasher)/i;
-const FOLLOWS_A_WASH = anyOf('dry dryer hang fold unload');
-const COOKS = pattern`^(?:${HEATING_VERB}|make)`;
+const SOMEONE_ELSE = pattern`^${COMPANION} (?:can|will|\w+s) `;
 
 /** The tasks that needn't wait for the one listed before them, though no "meanwhile" says so. */
 export function independentTasks(wording: Wording, setting: Setting): Set<Task> {
@@ -35,20 +23,34 @@ export function independentTasks(wording: Wording, setting: Setting): Set<Task> 
       if (!previous || MEANWHILE.test(lead)) return false;
       if (task.entry?.role && previous.entry?.role && setting.isMeal) return true;
       if (THEN.test(lead) || GATHERING.test(task.name)) return false;
-      if (joined.includes(task)) return true;
-      if (task.entry ?? previous.entry) return standsAlone(task, previous);
-      if (setting.category === 'cooking') return isNewDish(task, wording, setting);
-      const leftRunning = SWITCHES_ON.test(previous.name) && !FOLLOWS_A_WASH.test(task.name);
-      return setting.together || setting.isShared || (leftRunning && setting.category === 'other');
+      if (joined.includes(task) || SOMEONE_ELSE.test(task.name)) return true;
+      return isSeparate(task, previous, wording, setting);
     })
   );
 }
 
-export function dishOf({ name }: Task): string | undefined {
-  return name
-    .match(everywhere(FOOD))
-    ?.findLast((food) => !INGREDIENT.test(food))
-    ?.toLowerCase();
+/** Where the wording is silent, it depends on what the two tasks are. */
+function isSeparate(task: Task, previous: Task, wording: Wording, setting: Setting): boolean {
+  if (task.entry ?? previous.entry) return standsAlone(task, previous);
+  if (CLOCK.test(previous.clause.text) && CLOCK.test(task.clause.text)) return false;
+  if (setting.category === 'cooking') return isNewDish(task, wording, setting);
+  if (setting.together) return true;
+  if (setting.category === 'event') return isCrewsNeed(task, wording.tasks);
+  if (setting.category === 'other' && fillsAWait(task, previous, wording.tasks)) return true;
+  return setting.isShared && SEPARATE_CHORE.test(task.name);
+}
+
+/** "The caterers need 2 hours, the flowers take 1": each crew sets up for itself. */
+function isCrewsNeed(task: Task, tasks: Task[]): boolean {
+  const needs = tasks.filter(({ clause }) => STATES_A_NEED.test(clause.text));
+  return needs.includes(task) && needs.some(({ name }) => CREW.test(name));
+}
+
+/** "Soak the racks, wipe the fridge, scrub the racks": the fridge is done during the soak. */
+function fillsAWait(task: Task, previous: Task, tasks: Task[]): boolean {
+  if (!LEFT_TO_WORK.test(previous.name)) return false;
+  const later = tasks.slice(tasks.indexOf(task));
+  return later.findIndex(({ name }) => countShared(stemsOf(name), stemsOf(previous.name)) > 0) > 0;
 }
 
 /** Dishes are made side by side. Workouts follow one another, and so do protocols of one field. */
@@ -56,24 +58,6 @@ function standsAlone({ entry, name }: Task, previous: Task): boolean {
   if (!entry) return previous.entry?.role !== undefined && FOOD.test(name);
   if (entry.section !== 'protocols' || !previous.entry) return entry.role !== undefined;
   return countShared(entry.tags, previous.entry.tags) === 0;
-}
-
-/** "Chicken 45 min, rice 20" are two dishes; "fry the chicken, add the rice" is one. */
-function isNewDish(task: Task, wording: Wording, { together, isMeal, isShared }: Setting): boolean {
-  const earlier = wording.tasks.slice(0, wording.tasks.indexOf(task));
-  const dishes = earlier.flatMap((other) => dishOf(other) ?? []).map(stem);
-  const dish = dishOf(task);
-  const listsOnlyDishes = [...earlier, task].every(({ name }) => !isAction(name));
-  if (!dish) return listsOnlyDishes && (together || (isMeal && dishes.length > 0));
-  const isFirstDish = dishes.length === 0 && !listsOnlyDishes && !(together && earlier.length > 1);
-  if (isFirstDish || dishes.includes(stem(dish))) return false;
-  if (!isAction(task.name) && !COOKS.test(task.name)) return true;
-  const eachCooksADish = earlier.every(
-    (other) => dishOf(other) && (COOKS.test(other.name) || !isAction(other.name))
-  );
-  const standsApart =
-    together || isShared || eachCooksADish || (isMeal && FULL_STOP.test(wording.leadOf(task)));
-  return COOKS.test(task.name) && standsApart;
 }
 
 /** "C after A and B" would be an odd thing to say if B came after A. */
@@ -105,5 +89,9 @@ export function listedAtOnce(wording: Wording): Task[] {
   const ofEverything = wording.clauses.some(
     (clause) => AT_ONCE.test(clause.text) && !wording.tasks.some((task) => task.clause === clause)
   );
-  return lists.flatMap((list) => (ofEverything || list.some(saysSo) ? list.slice(1) : []));
+  return lists.flatMap((list) => {
+    const followsOnItsOwn = list.length === 1 && list.every(saysSo);
+    if (followsOnItsOwn) return list;
+    return ofEverything || list.some(saysSo) ? list.slice(1) : [];
+  });
 }

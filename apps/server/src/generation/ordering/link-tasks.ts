@@ -1,16 +1,33 @@
-import { AT_ONCE, MEANWHILE, NEW_SENTENCE, THEN } from '../clauses/clause';
+import { MEANWHILE, NEW_SENTENCE, THEN } from '../clauses/clause';
 import type { Task } from '../request';
+import { dishOf } from '../words/food';
 import { anyOf, pattern } from '../words/pattern';
-import { GATHERING, WARM_UP, WIND_DOWN } from '../words/vocabulary';
-import { independentTasks, listedAtOnce, type Setting } from './independent-tasks';
+import { CREW, GATHERING, WARM_UP, WIND_DOWN } from '../words/vocabulary';
+import { independentTasks, listedAtOnce } from './independent-tasks';
+import { inJob, jobsOf } from './machines';
 import { namedTasks, waitsFor } from './named-tasks';
-import { beside, following, hostFor, looseEnds, type Place, strandStart } from './strands';
-import type { Wording } from './wording';
+import { awaitedBy } from './rejoining';
+import {
+  beside,
+  following,
+  hostFor,
+  looseEnds,
+  type Place,
+  startFor,
+  strandStart,
+} from './strands';
+import type { Setting, Wording } from './wording';
 
-type Context = Setting & { wording: Wording; earlier: Task[]; lead: string };
+type Context = Setting & {
+  wording: Wording;
+  earlier: Task[];
+  lead: string;
+  jobs: Map<Task, string>;
+};
 
 /** Headings such as these follow one another. Others, such as people or dishes, run side by side. */
 const PHASE = pattern`${WARM_UP}|${WIND_DOWN}|${anyOf('day part phase block morning afternoon evening prep')}`;
+const NEEDS_NO_HANDS = pattern`${CREW}|${anyOf('to-warm pre-?warm pre-?heat pre-?cool thaw')}`;
 const EVERYTHING = anyOf('both all everything everyone those these');
 
 /** Gives each task its track and the tasks that it waits for. The plainest wording decides. */
@@ -18,9 +35,10 @@ export function linkTasks(wording: Wording, setting: Setting): void {
   const { tasks } = wording;
   const atOnce = listedAtOnce(wording);
   const independent = independentTasks(wording, setting);
+  const jobs = jobsOf(setting.category === 'other' ? tasks : []);
   for (const [index, task] of tasks.entries()) {
     const earlier = tasks.slice(0, index);
-    const context = { ...setting, wording, earlier, lead: wording.leadOf(task) };
+    const context = { ...setting, wording, earlier, jobs, lead: wording.leadOf(task) };
     const { after, track } =
       byRelation(task, context) ??
       byOwner(task, context) ??
@@ -39,6 +57,8 @@ export function linkTasks(wording: Wording, setting: Setting): void {
 function byRelation(task: Task, { wording, earlier }: Context): Place | undefined {
   const { relation } = task.clause;
   if (!relation || relation.kind === 'before') return undefined;
+  const previous = earlier.at(-1);
+  if (previous?.clause === task.clause && !task.entry) return following([previous], task, earlier);
   const named = namedTasks(relation.words, task, wording.tasks);
   if (relation.kind === 'during') return beside(named[0] ?? hostFor(task, earlier), task);
   if (EVERYTHING.test(relation.words)) return following(looseEnds(earlier), task, earlier);
@@ -55,45 +75,28 @@ function byOwner(task: Task, { earlier, lead, category }: Context): Place | unde
   const branchesOff = ownLast && ownLast === earlier.at(-1) && MEANWHILE.test(lead);
   if (branchesOff) return undefined;
   if (ownLast) return { after: [ownLast], track: owner };
+  if (MEANWHILE.test(lead)) return { after: hostFor(task, earlier)?.after ?? [], track: owner };
+  // A dish waits for no other dish's steps, though those may have had no heading.
   const common = earlier.filter((other) => !other.clause.owner);
+  const isAnotherDish = dishOf(owner) && common.some(({ name }) => dishOf(name));
+  if (isAnotherDish && !THEN.test(lead)) return { after: [], track: owner };
   return { after: looseEnds(THEN.test(lead) ? earlier : common), track: owner };
 }
 
 function byLead(task: Task, context: Context): Place {
-  const { earlier, lead } = context;
-  const previous = earlier.at(-1);
-  if (!previous || MEANWHILE.test(lead)) return beside(hostFor(task, earlier), task);
-  return following(awaitedBy(task, previous, context), task, earlier);
+  const { wording, earlier, lead, jobs } = context;
+  if (MEANWHILE.test(lead)) return beside(hostFor(task, earlier), task);
+  const hasSeveralJobs = new Set(jobs.values()).size > 1;
+  if (hasSeveralJobs && !GATHERING.test(task.name)) return inJob(task, lead, earlier, jobs);
+  return following(awaitedBy(task, earlier, wording, context), task, earlier);
 }
 
-function awaitedBy(task: Task, previous: Task, context: Context): Task[] {
-  const { earlier, lead, category } = context;
-  const ends = looseEnds(earlier);
-  if (ends.length === 1 || GATHERING.test(task.name)) return ends;
-
-  // "Hang the laundry" waits for the laundry's strand, wherever it comes in the list.
-  const [kin] = namedTasks(task.name.replace(/^\S+ (?=\S)/, ''), task, earlier);
-  const kinEnd = ends.find((end) => end.track === kin?.track && end !== previous);
-  if (kinEnd) return category === 'cooking' && !THEN.test(lead) ? [kinEnd] : [kinEnd, previous];
-  return rejoins(task, previous, context) ? ends : [previous];
-}
-
-/** Whether a task comes after all that is under way, rather than after the last thing said. */
-function rejoins(task: Task, previous: Task, context: Context): boolean {
-  const { wording, lead, category, together } = context;
-  const previousLead = wording.leadOf(previous);
-  const followsPair = /\bwhile\b/.test(previousLead) || AT_ONCE.test(previous.clause.text);
-  if (followsPair || /finally|lastly|\)/i.test(lead)) return true;
-  if (NEW_SENTENCE.test(lead)) return THEN.test(lead) || !together;
-
-  // A recipe's strands meet at its end, but chores have no end to meet at.
-  if (together || category === 'other' || !/, (?:and )?then/i.test(lead)) return false;
-  const followsAside = previous.clause.relation?.kind === 'during' || /and/.test(previousLead);
-  return followsAside || task === wording.tasks.at(-1);
-}
-
+/** Someone else's job, or a wait, needn't hold anything up: it starts early enough not to. */
 function putBefore(task: Task, later: Task): void {
   if (waitsFor(later, task)) return;
-  if (waitsFor(task, later)) task.after = later.after;
+  if (waitsFor(task, later)) {
+    const host = NEEDS_NO_HANDS.test(task.name) && startFor(task, later);
+    Object.assign(task, host ? beside(host, task) : { after: later.after });
+  }
   later.after = [...later.after, task];
 }

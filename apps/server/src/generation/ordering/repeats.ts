@@ -4,8 +4,10 @@ import { stepName } from '../clauses/step-name';
 import { type Count, readCountMark } from '../marks/counts';
 import { COUNT } from '../marks/marks';
 import { type Repeat, type Task, totalSec } from '../request';
+import { SEPARATE_CHORE } from '../words/housework';
 import { anyOf, everywhere, pattern } from '../words/pattern';
 import { EASY_SPELL, REST, WARM_UP, WIND_DOWN } from '../words/vocabulary';
+import { isInterval } from './intervals';
 import { isBetween } from './rests-between';
 import type { Wording } from './wording';
 
@@ -16,7 +18,9 @@ const PREPARES = pattern`${WARM_UP}|${anyOf('preheat')}`;
 
 /** Finds which of the user's own steps each count in the prompt covers. */
 export function readRepeats(wording: Wording, category: Category): Repeat[] {
-  const steps = wording.tasks.filter((task) => task.length && !isBetween(task));
+  const steps = wording.tasks.filter(
+    (task) => task.length && !isBetween(task) && !isInterval(task)
+  );
   const repeats: Repeat[] = [];
   for (const clause of wording.clauses) {
     for (const [countMark] of clause.text.matchAll(everywhere(COUNT))) {
@@ -49,22 +53,32 @@ function countedTasks(clause: Clause, countMark: string, scope: Scope): Task[] {
   if (wording.tasks.some((task) => task.entry && task.clause === clause)) return [];
 
   if (first?.clause !== clause) {
-    const introduces =
-      first &&
-      !THEN.test(first.clause.lead) &&
-      !CLOSES_ROUNDS.test(first.name) &&
-      !(earlier.length > 0 && BREAK.test(first.clause.lead));
-    const looksAhead =
-      first?.clause.lead.startsWith(':') || (count.points !== 'back' && introduces);
-    return looksAhead || earlier.length === 0 ? ahead(later, scope) : back(earlier, scope);
+    return earlier.length === 0 || introduces(count, first)
+      ? ahead(later, scope)
+      : back(earlier, scope);
   }
   const opensClause =
     !stepName(clause.text.slice(0, clause.text.indexOf(countMark))) &&
     !/^[^[]*\{/.test(clause.text);
+  const isOfOneStep = count.points === 'here' || /\bapart\b/i.test(clause.text);
+  if (isOfOneStep) return withItsRest(later, scope);
   const opensList = count.unit !== 'x' || scope.category === 'workout';
   if (opensClause && opensList) return ahead(later, scope);
   if (!opensClause && EASY_SPELL.test(first.name)) return back([...earlier, first], scope);
   return withItsRest(later, scope);
+}
+
+/** Whether a count that stands between steps is of those after it. */
+function introduces(count: Count, next?: Task): boolean {
+  if (!next) return false;
+  const { lead } = next.clause;
+  if (lead.startsWith(':')) return true;
+  return (
+    count.points !== 'back' &&
+    !THEN.test(lead) &&
+    !BREAK.test(lead) &&
+    !CLOSES_ROUNDS.test(next.name)
+  );
 }
 
 /** "Squats 3 x 45 s, rest 1 min": the step, and the rest that is listed straight after it. */
@@ -72,7 +86,7 @@ function withItsRest(steps: Task[], { wording }: Scope): Task[] {
   const [, next] = steps;
   const rests =
     next &&
-    EASY_SPELL.test(next.name) &&
+    (EASY_SPELL.test(next.name) || /^(?:with|plus)$/i.test(wording.leadOf(next))) &&
     !CLOSES_ROUNDS.test(next.name) &&
     !wording.hasCount(next) &&
     !THEN.test(wording.leadOf(next));
@@ -85,6 +99,7 @@ function ahead(steps: Task[], scope: Scope): Task[] {
   const end = steps.findIndex((step, index) => {
     if (index === 0) return false;
     if (isBracketed) return wording.leadOf(step).includes(')');
+    if (count.unit === 'load' && SEPARATE_CHORE.test(step.name)) return true;
     if (count.copies) return CLOSES_COPIES.test(`${step.name} ${step.clause.relation?.words}`);
     return endsRounds(step, steps.slice(0, index), scope);
   });
@@ -119,9 +134,13 @@ function back(steps: Task[], { wording, count, repeats }: Scope): Task[] {
     const lead = wording.leadOf(step);
     const laterLeads = steps.slice(index + 1).map((task) => wording.leadOf(task));
     const opensList = THEN.test(lead) && !laterLeads.some((other) => THEN.test(other));
+    // "Walk 5 min, jog 3 min walk 2 min x 5": the pair is bound more closely than by a comma.
+    const isBound = laterLeads[0] === '/' || (laterLeads[0] === '' && index === 1);
+    const opensPair = lead === ',' && laterLeads.length === 1 && isBound;
     const followsRounds = repeats.some(({ tasks }) => tasks.at(-1) === previous);
     return (
-      laterLeads.length > 0 && (opensList || followsRounds || BREAK.test(lead) || /[:(]/.test(lead))
+      laterLeads.length > 0 &&
+      (opensList || opensPair || followsRounds || BREAK.test(lead) || /[:(]/.test(lead))
     );
   });
   return steps.slice(Math.max(start, 0));

@@ -1,4 +1,4 @@
-import type { Repeat, Task } from '../request';
+import { type Repeat, type Task, totalSec } from '../request';
 import { anyOf } from '../words/pattern';
 import { singular } from '../words/words';
 import { isInside } from './nesting';
@@ -7,6 +7,7 @@ import { isInside } from './nesting';
 type Slot = { step: Task; repeats: Repeat[] };
 
 const BETWEEN = / ?\b(?:in )?(between|after each|after every)\b(.*)$/i;
+const COOL_DOWN = anyOf('cool-down');
 const EACH_STEP = anyOf('exercises? moves? stations? steps? tasks? each$ them');
 
 export function isBetween({ name, length }: Task): boolean {
@@ -19,7 +20,7 @@ export function placeRestsBetween(tasks: Task[], repeats: Repeat[]): Task[] {
   const rests = tasks.filter(isBetween);
   const rested = new Set(rests);
   for (const rest of rests) {
-    const earlier = tasks.slice(0, tasks.indexOf(rest));
+    const earlier = tasks.slice(0, tasks.indexOf(rest)).filter(({ name }) => !COOL_DOWN.test(name));
     const unrested = earlier.filter((task) => !rested.has(task));
     const slots = betweenRounds(rest, earlier, repeats) ?? betweenSteps(unrested, repeats, rests);
     if (slots.length > 0) placed.splice(placed.indexOf(rest), 1);
@@ -41,11 +42,19 @@ function betweenRounds(rest: Task, earlier: Task[], repeats: Repeat[]): Slot[] |
   const parted = roundsCalled(things, earlier, repeats);
   const last = parted.at(-1);
   if (!last) return undefined;
+  if (!things.trim() && partsSteps(rest, earlier, last)) return undefined;
   last.dropLastRest = word.toLowerCase() === 'between';
   return parted.flatMap((rounds) => {
     const outer = repeats.filter((other) => isInside(rounds, other, repeats));
     return rounds.tasks.slice(-1).map((step) => ({ step, repeats: [rounds, ...outer] }));
   });
+}
+
+/** A bare "between" parts steps if the list goes on after the rounds, or the rest is only a breath. */
+function partsSteps(rest: Task, earlier: Task[], { tasks: round }: Repeat): boolean {
+  const listGoesOn = earlier.slice(-1).some((task) => !isBetween(task) && !round.includes(task));
+  const isBrief = round.length > 2 && round.every((step) => totalSec([rest]) < totalSec([step]));
+  return listGoesOn || isBrief;
 }
 
 function roundsCalled(things: string, earlier: Task[], repeats: Repeat[]): Repeat[] {
@@ -62,7 +71,7 @@ function roundsCalled(things: string, earlier: Task[], repeats: Repeat[]): Repea
 
 /** In rounds, the last step rests before the first comes round again, unless another rest is there. */
 function betweenSteps(earlier: Task[], repeats: Repeat[], rests: Task[]): Slot[] {
-  const rounds = repeats.findLast(({ tasks }) => tasks.some((task) => earlier.includes(task)));
+  const rounds = repeats.findLast(({ tasks }) => tasks.some((task) => task === earlier.at(-1)));
   const steps = earlier.filter((task) => !rounds || rounds.tasks.includes(task));
   const partsRoundsToo = rounds && rests.length === 1;
   if (partsRoundsToo) rounds.dropLastRest = true;

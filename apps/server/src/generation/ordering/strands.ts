@@ -1,6 +1,6 @@
-import { capitalised, OVEN } from '@meanwhile/core';
-import type { Task } from '../request';
-import { dishOf } from './independent-tasks';
+import { capitalised, FIRST_TRACK, OVEN } from '@meanwhile/core';
+import { type Task, totalSec } from '../request';
+import { dishOf } from '../words/food';
 
 export type Place = Pick<Task, 'after' | 'track'>;
 
@@ -15,6 +15,9 @@ export function beside(host: Task | undefined, task: Task): Place {
 
 /** After some tasks, and on the track of one that nothing else continues. */
 export function following(after: Task[], task: Task, earlier: Task[]): Place {
+  const isPlainStart =
+    earlier.length === 0 && !task.entry && ownTrack(task) === capitalised(task.name);
+  if (isPlainStart) return { after, track: FIRST_TRACK };
   const ends = looseEnds(earlier);
   const continued = after.find((other) => ends.includes(other));
   return {
@@ -37,6 +40,15 @@ export function hostFor(task: Task, earlier: Task[]): Task | undefined {
   return recent.findLast((other) => seconds(other) >= Math.min(seconds(task), longestSec));
 }
 
+/** The latest step that `task` can start with, and still be over when `later` is due. */
+export function startFor(task: Task, later: Task): Task | undefined {
+  const leadUp: Task[] = [];
+  for (let [step] = later.after; step && totalSec(leadUp) < totalSec([task]); [step] = step.after) {
+    leadUp.push(step);
+  }
+  return leadUp.at(-1);
+}
+
 /** Where the last dish begins. The next dish begins there too, and so shares its preheat. */
 export function strandStart(earlier: Task[]): Task | undefined {
   return lastStrand(earlier).find(({ name }) => !PREHEAT.test(name));
@@ -48,5 +60,5 @@ function lastStrand(tasks: Task[]): Task[] {
 
 function ownTrack(task: Task): string {
   if (PREHEAT.test(task.name)) return OVEN;
-  return task.entry ? task.name : capitalised(dishOf(task) ?? task.name);
+  return task.entry ? task.name : capitalised(dishOf(task.name) ?? task.name);
 }

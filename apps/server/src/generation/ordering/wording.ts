@@ -1,6 +1,17 @@
-import type { Clause } from '../clauses/clause';
+import type { Category } from '@meanwhile/core';
+import { type Clause, MEANWHILE } from '../clauses/clause';
 import { COUNT } from '../marks/marks';
 import type { Task } from '../request';
+
+export type Setting = {
+  category: Category;
+  /** The prompt asks for everything to finish at once. */
+  together: boolean;
+  /** It speaks of a meal, or of a time to eat. */
+  isMeal: boolean;
+  /** It names helpers or equipment to share the work between. */
+  isShared: boolean;
+};
 
 /** What the prompt says between one task and the next, headings and counts included. */
 export class Wording {
@@ -16,6 +27,15 @@ export class Wording {
 
   hasCount(task: Task): boolean {
     return this.clausesInto(task).some(({ text }) => COUNT.test(text));
+  }
+
+  opensAside(task: Task): boolean {
+    return MEANWHILE.test(this.leadOf(task)) || task.clause.relation?.kind === 'during';
+  }
+
+  /** A wait that runs beside a step is there only to time the one thing after it. */
+  isTimer(task: Task): boolean {
+    return task.name === 'Wait' && this.opensAside(task);
   }
 
   isBefore(a: Clause, b: Clause): boolean {

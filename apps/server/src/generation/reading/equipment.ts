@@ -9,14 +9,15 @@ const NAME = anyOf(
   [...USUAL, 'washing machine', 'tumble dryer', 'air fryer', 'squat rack', 'pcr machine']
     .map((name) => `${name.replaceAll(' ', '-')}s?`)
     .join(' '),
-  `hobs? (?:hob-)?rings? stoves? pans? pots? washers? dryers? bathrooms? showers? treadmills? rowers?
-  barbells? \\w+(?:ator|ometer|izer)s? projectors? printers?`
+  `hobs? (?:hob-)?rings? stoves? pans? pots? washers? dryers? (?<=1-)bathroom showers? treadmills? rowers?
+  barbells? tanks? \\w+(?:ator|ometer|izer)s? projectors? printers?`
 );
 
 const OTHER_NAMES: [RegExp, string][] = [
   [/^(?:hob|ring|stove)/, BURNER],
   [/^washing/, 'Washer'],
   [/^tumble/, 'Dryer'],
+  [/^tank/, 'Gel tank'],
   [/^pcr/, 'Thermocycler'],
 ];
 

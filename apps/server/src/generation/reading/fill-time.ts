@@ -1,19 +1,28 @@
 import { MINUTE_SEC } from '@meanwhile/core';
 import { LENGTH } from '../marks/marks';
 import { type Remarks, type Request, type Task, totalSec } from '../request';
-import { WARM_UP, WIND_DOWN } from '../words/vocabulary';
+import { EXERCISE, WARM_UP, WIND_DOWN } from '../words/vocabulary';
 import { inWords } from '../words/words';
 
 /** Spends the time that the user has on their own steps: in rounds, or on those given no length. */
-export function fillTime({ tasks, repeats, category, wantedSec }: Request): void {
+export function fillTime({ tasks, repeats, category, times, wantedSec }: Request): void {
+  if (times.some(({ task }) => task)) return;
   if (!wantedSec || repeats.length > 0 || tasks.some(({ entry }) => entry)) return;
-  const open = tasks.filter(category === 'workout' ? isMainSet : isGuessed);
+  const goesInRounds = category === 'workout' || tasks[0]?.name === 'Work';
+  const open = tasks.filter(goesInRounds ? isMainSet : isGuessed);
   const spareSec = wantedSec - totalSec(tasks) + totalSec(open);
 
-  if (category === 'workout') {
-    const times = Math.floor(spareSec / Math.max(totalSec(open), 1));
-    if (open.length > 0 && times > 1) {
-      repeats.push({ tasks: open, times, unit: 'round', copies: false, dropLastRest: false });
+  const isCircuit = open.some((task) => !isGuessed(task) || EXERCISE.test(task.name));
+  if (goesInRounds && isCircuit) {
+    const rounds = Math.floor(spareSec / Math.max(totalSec(open), 1));
+    if (open.length > 0 && rounds > 1) {
+      repeats.push({
+        tasks: open,
+        times: rounds,
+        unit: 'round',
+        copies: false,
+        dropLastRest: false,
+      });
     }
     return;
   }
@@ -29,7 +38,9 @@ export function ownUpToGuesses(tasks: Task[], remarks: Remarks): void {
 }
 
 function isGuessed({ length, clause }: Task): boolean {
-  return length?.variable === true && !LENGTH.test(clause.text);
+  return (
+    length?.variable === true && !LENGTH.test(clause.text) && !/<(?:un)?til/i.test(clause.text)
+  );
 }
 
 function isMainSet({ name }: Task): boolean {

@@ -1,14 +1,16 @@
 import type { EntryFinder } from '../choosing/entry-finder';
+import { withChoresApart } from '../choosing/named-chores';
 import type { Choosing } from '../choosing/named-entries';
 import { chooseDishes, type OpenChoice, takeOpenChoices } from '../choosing/open-choices';
 import { takeWishes } from '../choosing/wishes';
-import { MEANWHILE } from '../clauses/clause';
 import { withImpliedLengths } from '../clauses/implied-lengths';
 import { splitClauses } from '../clauses/split-clauses';
 import { withWarmUpFirst } from '../clauses/warm-up';
 import { markFigures } from '../marks/mark-figures';
 import { CLOCK } from '../marks/marks';
-import { tidy } from '../marks/tidy';
+import { opensWithBullet, tidy } from '../marks/tidy';
+import { listsDishes } from '../ordering/dishes';
+import { placeIntervals } from '../ordering/intervals';
 import { linkTasks } from '../ordering/link-tasks';
 import { innerFirst } from '../ordering/nesting';
 import { readRepeats } from '../ordering/repeats';
@@ -19,14 +21,15 @@ import { MEAL } from '../words/vocabulary';
 import { inSentence, inWords } from '../words/words';
 import { takeEquipment } from './equipment';
 import { fillTime, ownUpToGuesses } from './fill-time';
+import { settleClocks } from './half-of-day';
 import { readHeadings } from './headings';
 import { readSubject } from './subject';
 import { tailorEntries } from './tailor-entries';
 import { TaskReader } from './tasks';
-import { readTimes, secondsBetween, settleClocks } from './times';
+import { readTimes, secondsBetween } from './times';
 import { takeTiming } from './timing';
 import { titleFor } from './title';
-import { takeWorkers } from './workers';
+import { handsForChores, takeWorkers } from './workers';
 
 /** Reads a prompt. What it assumes or can't place on the way goes into `remarks`. */
 export function readRequest(prompt: string, finder: EntryFinder, remarks: Remarks): Request {
@@ -45,13 +48,16 @@ export function readRequest(prompt: string, finder: EntryFinder, remarks: Remark
   const choosing = { finder, wishes, category };
 
   const written = withImpliedLengths(splitClauses(list));
-  const headed = readHeadings(written, choosing);
-  const clauses = category === 'workout' ? withWarmUpFirst(headed.clauses) : headed.clauses;
+  const headed = readHeadings(written, choosing, !opensWithBullet(prompt));
+  const clauses =
+    category === 'workout'
+      ? withWarmUpFirst(headed.clauses)
+      : withChoresApart(headed.clauses, finder);
   const named = new TaskReader(clauses, choosing, remarks).read();
   const listed = [...named, ...chosenTasks(text, named, choices, choosing, remarks)];
 
   const repeats = readRepeats(new Wording(clauses, listed), category);
-  const tasks = placeRestsBetween(listed, repeats);
+  const tasks = placeIntervals(placeRestsBetween(listed, repeats), repeats);
   const wording = new Wording(clauses, tasks);
   const hasRoomToShare = equipment.some(({ units, holds = 1 }) => units * holds > 1);
   linkTasks(wording, {
@@ -63,14 +69,15 @@ export function readRequest(prompt: string, finder: EntryFinder, remarks: Remark
   });
 
   const times = readTimes(written, tasks, category);
+  const isTimetable = times.filter(({ task }) => task).length > 1;
   const request: Request = {
     title: headed.title ?? titleFor(tasks, category),
     category,
-    together: together || (category === 'cooking' && listsDishes(tasks, list)),
+    together: together || (category === 'cooking' && !isTimetable && listsDishes(wording)),
     tasks,
     repeats: innerFirst(repeats),
     staggerSec,
-    equipment,
+    equipment: hands.length > 0 ? equipment : [...machines, ...handsForChores(tasks)],
     times,
     wantedSec: wantedSec ?? headed.wantedSec ?? secondsBetween(times),
   };
@@ -97,10 +104,4 @@ function chosenTasks(
   if (dishes.length > 0)
     remarks.assumptions.push(`Chose ${inWords(dishes.map(({ title }) => inSentence(title)))}.`);
   return dishes.map((dish) => entryTask(dish, { lead: 'and', text: '' }));
-}
-
-/** Dishes that are merely listed finish together. Where the user says "meanwhile", that holds. */
-function listsDishes(tasks: Task[], text: string): boolean {
-  const strands = new Set(tasks.map(({ track }) => track)).size;
-  return tasks.some(({ entry }) => entry) || (strands > 1 && !MEANWHILE.test(text));
 }

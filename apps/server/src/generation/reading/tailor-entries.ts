@@ -3,6 +3,7 @@ import type { Entry } from '../../catalog/entry';
 import { SECTION_TRAITS } from '../../catalog/sections';
 import { stepsNamed, withoutSteps, withRounds } from '../choosing/adjust-entry';
 import { fitEntry } from '../choosing/fit-entry';
+import { atWeight } from '../choosing/roast-weight';
 import { clashes } from '../choosing/suits';
 import type { Wishes } from '../choosing/wishes';
 import { type Count, readCountMark } from '../marks/counts';
@@ -10,6 +11,10 @@ import { COUNT } from '../marks/marks';
 import type { Wording } from '../ordering/wording';
 import type { Remarks, Request, Task } from '../request';
 import { inSentence } from '../words/words';
+
+type Asked = { wishes: Wishes; count?: Count; remarks: Remarks };
+
+const ROOMS = /\b\d (?:bath|bed)rooms\b/i;
 
 /** Adapts the catalogue's entries to what the prompt asks, and owns up where they can't be. */
 export function tailorEntries(
@@ -22,36 +27,44 @@ export function tailorEntries(
     if (!task.entry) continue;
     const count = countOf(task, wording);
     const asked = { wishes, count, remarks };
-    if (SECTION_TRAITS[task.entry.section].runsByTheClock) {
-      task.entry = tailorProgramme(task.entry, task, request, asked);
-    } else if (task.entry.role) {
-      if (count && count.times > 1) {
-        request.repeats.push({ ...count, tasks: [task], copies: true, dropLastRest: false });
-      }
-      remarks.assumptions.push(...dishCautions(task.entry, wishes));
-    } else {
-      remarks.assumptions.push(protocolCaution(task.entry, count));
+    const { category, runsByTheClock } = SECTION_TRAITS[task.entry.section];
+    // Samples go through a protocol together, unless they are staggered.
+    const isCopied = !runsByTheClock && (category !== 'lab' || request.staggerSec !== undefined);
+    if (isCopied && count && count.times > 1) {
+      request.repeats.push({ ...count, tasks: [task], copies: true, dropLastRest: false });
+    }
+
+    if (category === 'cooking') {
+      task.entry = tailorDish(task.entry, task, asked);
+    } else if (category === 'lab') {
+      remarks.assumptions.push(protocolCaution(task.entry, isCopied ? undefined : count));
       remarks.unrecognised.push(...wishes.excluded.map((thing) => `without ${thing}`));
+    } else {
+      task.entry = tailorProgramme(task.entry, task, request, asked);
     }
   }
 }
 
 /** The count in the task's own clause, or in a clause of its own: "HIIT, 6 rounds". */
 function countOf(task: Task, { clauses, tasks }: Wording): Count | undefined {
+  const place = clauses.indexOf(task.clause);
+  const nearby = tasks.length === 1 ? clauses : clauses.slice(place + 1, place + 2);
   const loose = tasks.every(({ entry }) => entry)
-    ? clauses.filter((clause) => !tasks.some((other) => other.clause === clause))
+    ? nearby.filter((clause) => !tasks.some((other) => other.clause === clause))
     : [];
   const isFirstNamed = tasks.find(({ clause }) => clause === task.clause) === task;
-  const [countMark] = [task.clause, ...loose].flatMap(({ text }) => COUNT.exec(text) ?? []);
+  const [countMark] = [task.clause, ...loose].flatMap(
+    ({ text }) => COUNT.exec(text) ?? ROOMS.exec(text) ?? []
+  );
   return countMark && isFirstNamed ? readCountMark(countMark) : undefined;
 }
 
-/** Workouts and events may lose steps and change length, as cooking and lab work never do. */
+/** Workouts, events and chores may lose steps and change length, as cooking and lab work never do. */
 function tailorProgramme(
   entry: Entry,
   task: Task,
-  { tasks, wantedSec }: Request,
-  { wishes, count, remarks }: { wishes: Wishes; count?: Count; remarks: Remarks }
+  { tasks, equipment, wantedSec }: Request,
+  { wishes, count, remarks }: Asked
 ): Entry {
   const exercises = tasks.filter((other) => !other.entry?.role);
   const unwanted = [
@@ -65,9 +78,23 @@ function tailorProgramme(
   );
   // One past the limit is enough to be refused, and costs nothing to write out.
   if (count) return withRounds(trimmed, Math.max(1, Math.min(count.times, LIMITS.steps + 1)));
-  if (!wantedSec || wantedSec >= DAY_SEC || tasks.length > 1) return trimmed;
-  remarks.assumptions.push(`Fitted the usual outline to ${formatLength(wantedSec)}.`);
-  return fitEntry(trimmed, wantedSec);
+  const hasHelp = equipment.some(({ units }) => units > 1);
+  if (!wantedSec || wantedSec >= DAY_SEC || tasks.length > 1 || hasHelp) return trimmed;
+  const fitted = fitEntry(trimmed, wantedSec);
+  if (fitted !== trimmed) {
+    remarks.assumptions.push(`Fitted the usual outline to ${formatLength(wantedSec)}.`);
+  }
+  return fitted;
+}
+
+function tailorDish(dish: Entry, { clause }: Task, { wishes, remarks }: Asked): Entry {
+  const [ownWords = ''] = clause.text.split(/ (?:with|and) /);
+  const weighed = atWeight(dish, ownWords);
+  if (weighed) {
+    remarks.assumptions.push('Estimated the oven time from the weight. Check with a thermometer.');
+  }
+  remarks.assumptions.push(...dishCautions(weighed ?? dish, wishes));
+  return weighed ?? dish;
 }
 
 function dishCautions(dish: Entry, wishes: Wishes): string[] {

@@ -1,6 +1,7 @@
 import type { Entry } from '../../catalog/entry';
 import { SECTION_TRAITS } from '../../catalog/sections';
 import { withStatedLength } from '../choosing/adjust-entry';
+import { choreNamed } from '../choosing/named-chores';
 import { addsTo, type Choosing, nameEntries } from '../choosing/named-entries';
 import { type Clause, movesOn } from '../clauses/clause';
 import { stepName } from '../clauses/step-name';
@@ -8,6 +9,7 @@ import { lengthIn } from '../marks/lengths';
 import { CLOCK, COUNT, LENGTH } from '../marks/marks';
 import { entryTask, ownStep, type Remarks, type StepLength, type Task } from '../request';
 import { isAction, isActivity } from '../words/actions';
+import { dishOf } from '../words/food';
 import { anyOf, pattern } from '../words/pattern';
 import { ARRIVAL, DEADLINE, EXERCISE } from '../words/vocabulary';
 import { inSentence, stemsOf } from '../words/words';
@@ -17,7 +19,7 @@ import { untimedSteps } from './untimed-steps';
 const DETAIL = pattern`^(?:${anyOf(`at in on until covered uncovered
   \\w+ing-(?:once|often|every|halfway|occasionally)`)}|\d+ ?°?[cf]\b)[^<]*$`;
 
-const ABOUT_THE_TIME = pattern`${DEADLINE}|${ARRIVAL}`;
+const ABOUT_THE_TIME = pattern`${DEADLINE}|${ARRIVAL}|${anyOf('(?:wake|get|curtain)-up')}`;
 
 /** Turns clauses into the user's own steps and the catalogue entries that they name. */
 export class TaskReader {
@@ -40,8 +42,7 @@ export class TaskReader {
       const isDetail = DETAIL.test(clause.text) && /^[,(]$/.test(clause.lead);
       if (length) this.readTimed(clause, name, length);
       else if (previous?.length && isDetail) previous.name += `, ${inSentence(name)}`;
-      else if (stemsOf(name).length > 0 || isActivity(name))
-        this.readUntimed(clause, inSentence(name));
+      else this.readUntimed(clause, inSentence(name));
     }
     // One guess and nothing else is no schedule.
     const hasFigures = this.lengthCount > 0 || this.clauses.some(({ text }) => COUNT.test(text));
@@ -54,12 +55,12 @@ export class TaskReader {
 
   /** A step of the user's own, unless it retimes one of an entry's: "with a 2 hour primary". */
   private readTimed(clause: Clause, name: string, length: StepLength): void {
-    const previous = this.tasks.at(-1);
-    const mayRetime =
-      !movesOn(clause) && (/with|but|[:(]/i.test(clause.lead) || !previous?.entry?.role);
-    const retimed = mayRetime && previous?.entry && withStatedLength(previous.entry, name, length);
-    if (retimed) {
-      previous.entry = retimed;
+    const sinceOwnStep = this.tasks.slice(this.tasks.findLastIndex((task) => task.length) + 1);
+    for (const task of movesOn(clause) ? [] : sinceOwnStep.reverse()) {
+      if (!task.entry || (task.entry.role && !commentsOnDish(clause))) continue;
+      const retimed = withStatedLength(task.entry, name, length);
+      if (!retimed) continue;
+      task.entry = retimed;
       return;
     }
     const isEffort = this.choosing.category === 'workout' || COUNT.test(clause.text);
@@ -68,6 +69,10 @@ export class TaskReader {
 
   private readUntimed(clause: Clause, words: string): void {
     const { clauses, tasks, choosing, remarks } = this;
+    const chore = this.choreIn(words);
+    if (chore) tasks.push(entryTask(chore, clause));
+    if (chore || (stemsOf(words).length === 0 && !isActivity(words))) return;
+
     const naming = nameEntries(words, choosing, this.entries);
     const entries = naming.entries.filter((entry) => this.mayMean(entry, words));
     if (entries.length > 0) {
@@ -77,6 +82,10 @@ export class TaskReader {
       return;
     }
 
+    const isPartOfEvent =
+      choosing.category === 'event' && tasks[0]?.entry && !addsTo(this.entries, words);
+    if (isPartOfEvent) return;
+
     const steps = untimedSteps(clause, { clauses, earlier: tasks, category: choosing.category });
     const namesOccasion = this.lengthCount > 0 && !/\d/.test(words) && !isAction(words);
     const explainsTime = CLOCK.test(clause.text) && (namesOccasion || ABOUT_THE_TIME.test(words));
@@ -85,18 +94,39 @@ export class TaskReader {
       remarks.unrecognised.push(words);
   }
 
+  private choreIn(words: string): Entry | undefined {
+    const { finder, category } = this.choosing;
+    const chore = choreNamed(words, finder);
+    const fits = category === 'other' || (category === 'cooking' && isActivity(words));
+    return chore && fits && !this.entries.includes(chore) ? chore : undefined;
+  }
+
   /** Among the user's own steps, "add the rice" is one more of them, and at a party "cake" is a slot. */
   private mayMean(entry: Entry, words: string): boolean {
     const { finder, category } = this.choosing;
+    if (entry.section === 'chores') return false;
     const isOfItsField = SECTION_TRAITS[entry.section].category === category;
     if (category === 'event' || entry.section === 'events') {
       return isOfItsField && this.tasks.length === 0 && this.lengthCount < 2;
     }
+    if (entry.section === 'workouts' && category === 'cooking') return false;
     const listsOwnSteps =
       this.lengthCount > 0 || this.clauses.some(({ text }) => EXERCISE.test(text));
     if (!listsOwnSteps && category !== 'other') return true;
     if (!isOfItsField) return /^(?:make|cook|bake) /i.test(words);
+    if (this.carriesOnDish(words)) return false;
     const [opening] = finder.phrasesIn(words);
     return (opening?.entry === entry && !opening.choices) || !isAction(words);
   }
+
+  /** "Mash the potatoes", once the user has boiled them, is no second recipe. */
+  private carriesOnDish(words: string): boolean {
+    const dish = dishOf(words);
+    return dish !== undefined && this.tasks.some((own) => own.length && dishOf(own.name) === dish);
+  }
+}
+
+/** "With a 2 hour marinade", "the chicken needs to marinate for 2 hours". */
+function commentsOnDish({ lead, text }: Clause): boolean {
+  return /with|but|[:(]/i.test(lead) || /\b(?:needs?|has|have) to |\bshould /i.test(text);
 }

@@ -40,8 +40,9 @@ test("an agenda's gaps are kept", async () => {
   expect(timeline).toBe('Keynote 0-60, Panel 120-180');
 });
 
-test('a time that earlier steps overrun is reported', async () => {
-  const { assumptions } = await draftOf('talks 2 h at 9am, panel 1 h at 10am');
+test('a slot that the one before overruns keeps its time, and the draft says so', async () => {
+  const { timeline, assumptions } = await draftOf('talks 2 h at 9am, panel 1 h at 10am');
 
-  expect(assumptions).toEqual([`"Panel" couldn't be placed at 10:00.`]);
+  expect(timeline).toContain('Talks 0-120, Panel 60-120');
+  expect(assumptions).toEqual([`"Panel" at 10:00 doesn't wait for the step before it.`]);
 });

@@ -1,4 +1,5 @@
 import type { EntryFinder, Phrase } from '../choosing/entry-finder';
+import { choreNamed } from '../choosing/named-chores';
 import { countsCopies } from '../marks/counts';
 import { lengthIn } from '../marks/lengths';
 import { CLAUSE_END, COUNT, LENGTH, withoutMarks } from '../marks/marks';
@@ -45,16 +46,15 @@ export function takeTiming(prompt: string, finder: EntryFinder): Timing {
 
 /** "A 20 minute HIIT workout" and "a two-hour workshop" are outlines to fit, not single steps. */
 function namesProgramme(prompt: string, finder: EntryFinder): boolean {
-  const parts = prompt.split(/[,.:;\n]| (?:with|and|then) /);
+  const isOneName = finder.findByName(withoutMarks(prompt)) !== undefined;
+  const parts = isOneName ? [prompt] : prompt.split(/[,.:;\n]| (?:with|and|then) /);
   const timed = parts.find((part) => LENGTH.test(part)) ?? '';
   const words =
     withoutMarks(timed).replace(/\b(?:long|lasting)\b/i, '') || withoutMarks(parts[0] ?? '');
   const isProgramme = ({ entry, choices, words: name }: Phrase): boolean =>
     (entry?.section === 'workouts' || entry?.section === 'events') &&
     (!choices || !/run|swim/i.test(name));
-  return (
-    !COUNT.test(prompt) &&
-    !/ (?:then|each) /.test(prompt) &&
-    finder.phrasesIn(words).some(isProgramme)
-  );
+  if (COUNT.test(prompt) || /[ _](?:then|each)[ _]/.test(prompt)) return false;
+  const isOneChore = parts.length === 1 && choreNamed(words, finder) !== undefined;
+  return isOneChore || finder.phrasesIn(words).some(isProgramme);
 }

@@ -1,6 +1,6 @@
 import { capitalised, type Category } from '@meanwhile/core';
-import { dishOf } from '../ordering/independent-tasks';
 import type { Task } from '../request';
+import { dishOf } from '../words/food';
 import { pattern } from '../words/pattern';
 import { REST, WARM_UP, WIND_DOWN } from '../words/vocabulary';
 import { inSentence, inWords } from '../words/words';
@@ -10,18 +10,17 @@ const INCIDENTAL = pattern`${WARM_UP}|${WIND_DOWN}|${REST}|^preheat|^wait|^work$
 
 /** Names a schedule after its dishes, or else after its first few steps. */
 export function titleFor(tasks: Task[], category: Category): string {
-  const dishes =
-    category === 'cooking' ? tasks.flatMap((task) => task.entry?.title ?? dishOf(task) ?? []) : [];
+  const dishes = tasks.map(({ entry, name }) => entry?.title ?? dishOf(name));
+  const named = dishes.filter((dish) => dish !== undefined);
+  if (category === 'cooking' && (named.length > 1 || dishes[0])) return listed(named);
+
   const telling = tasks.filter(({ name, entry }) => entry ?? !INCIDENTAL.test(name));
   if (telling.length === 0 && category === 'workout') return 'Intervals';
-  const steps = (telling.length > 0 ? telling : tasks).map(({ name }) => name);
-  const names = [
-    ...new Set(
-      (dishes.length > 1 || (tasks[0] && dishOf(tasks[0]) && dishes.length > 0)
-        ? dishes
-        : steps
-      ).map(inSentence)
-    ),
-  ];
-  return capitalised(inWords(names.length > MOST_NAMES ? [...names.slice(0, 2), 'more'] : names));
+  return listed((telling.length > 0 ? telling : tasks).map(({ name }) => name));
+}
+
+function listed(names: string[]): string {
+  const distinct = [...new Set(names.map(inSentence))];
+  const shown = distinct.length > MOST_NAMES ? [...distinct.slice(0, 2), 'more'] : distinct;
+  return capitalised(inWords(shown));
 }

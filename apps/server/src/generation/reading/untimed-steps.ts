@@ -7,11 +7,12 @@ import { CLOCK, COUNT, LENGTH } from '../marks/marks';
 import { ownStep, type Task } from '../request';
 import { guessLength, isAction, isActivity } from '../words/actions';
 import { pattern } from '../words/pattern';
-import { ACTIVITY } from '../words/vocabulary';
+import { ACTIVITY, DEADLINE } from '../words/vocabulary';
 
 type Context = { clauses: Clause[]; earlier: Task[]; category: Category };
 
-const BETWEEN_ACTIVITIES = pattern` and (?=(?:do |the |\d+ )*${ACTIVITY})`;
+const BETWEEN_ACTIVITIES = pattern` and (?!water$)(?=(?:do |the |\d+ )*${ACTIVITY})`;
+const ONLY_A_NUMBER_OF = /^\d+ [a-z]+s$/i;
 const LIST_LEAD = /^[,\n]$/;
 
 /** The steps, with guessed lengths, of a clause that gives no length. None if it is a remark. */
@@ -29,10 +30,11 @@ function isStep(clause: Clause, hasLengths: boolean, context: Context): boolean 
   const { clauses, earlier, category } = context;
   const name = stepName(clause.text);
   if (countsCopies(clause.text)) return false;
-  if (CLOCK.test(clause.text)) return namesSlot(clause.text) && isInAgenda(clause, clauses);
+  if (CLOCK.test(clause.text)) return namesSlot(clause.text) && isInAgenda(clause, context);
+  if (category !== 'workout' && ONLY_A_NUMBER_OF.test(name)) return false;
 
   const followsEntries = earlier.length > 0 && earlier.every(({ entry }) => entry);
-  if (followsEntries) return isAction(name) && movesOn(clause);
+  if (followsEntries && category !== 'other') return isAction(name) && movesOn(clause);
   if (hasLengths) {
     return (
       isActivity(name) || movesOn(clause) || COUNT.test(clause.text) || isInList(clause, clauses)
@@ -48,10 +50,11 @@ function isInList(clause: Clause, clauses: Clause[]): boolean {
   return after.length > 0 ? before.length > 0 : before.length > 1 && LIST_LEAD.test(clause.lead);
 }
 
-function isInAgenda(clause: Clause, clauses: Clause[]): boolean {
+function isInAgenda(clause: Clause, { clauses, category }: Context): boolean {
   const { before, after } = timedAround(clause, clauses);
   const slots = before.filter(({ text }) => CLOCK.test(text));
-  return after.length > 0 ? before.length > 0 : slots.length > 1;
+  const isEventSlot = category === 'event' && !DEADLINE.test(clause.text);
+  return after.length > 0 ? before.length > 0 : slots.length > (isEventSlot ? 0 : 1);
 }
 
 function timedAround(clause: Clause, clauses: Clause[]): { before: Clause[]; after: Clause[] } {

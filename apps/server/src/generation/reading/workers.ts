@@ -1,14 +1,17 @@
 import { type Category, HANDS } from '@meanwhile/core';
 import { CLAUSE_END } from '../marks/marks';
-import type { Equipment } from '../request';
+import type { Equipment, Task } from '../request';
 import { anyOf, pattern } from '../words/pattern';
+import { COMPANION } from '../words/vocabulary';
 import { HAVE } from './equipment';
 
 const WORKERS = anyOf(`cooks? chefs? bakers? techs? technicians? cleaners? pairs?-of-hands
   (?:people|person|of-us|adults)(?:-are)?-(?:cooking|working|cleaning|helping|in-the-kitchen)`);
 
 const TEAM = pattern`${HAVE}{0,6}(?:for )?(?:the )?(?<team>\d+) ${WORKERS}`;
-const PEOPLE = pattern`${HAVE}{0,6}(?:for )?(?:the )?(?<team>\d+) ${anyOf('people person of-us adults')}`;
+const PEOPLE = pattern`${HAVE}{0,6}(?:for )?(?:the )?(?<team>\d+) ${anyOf('people person of-us adults')}
+  (?![^]*[,.:] each\b)`;
+const PAIR = pattern`${HAVE}{0,6}(?<help>me and my ${COMPANION}|my ${COMPANION} and (?:i|me)\b)`;
 const HELPED = pattern`${HAVE}{0,6}
   (?<help>(?<helpers>\d+) helpers?|a helper|my \w+ (?:is |can |will )?help(?:s|ing)?\b)`;
 const ALONE = pattern`${anyOf(`(?:it's-)?(?:just|only)-me(?:-cooking)?
@@ -21,11 +24,21 @@ export function takeWorkers(
 ): { hands: Equipment[]; rest: string } {
   // At a meal or an event, people are guests; at a workout they all join in.
   const peopleWork = category === 'lab' || category === 'other';
-  const forms = [TEAM, HELPED, ALONE, ...(peopleWork ? [PEOPLE] : [])];
+  const forms = [TEAM, HELPED, ALONE, ...(peopleWork ? [PEOPLE, PAIR] : [])];
   const found = forms.map((form) => form.exec(prompt)).find(Boolean);
   if (!found) return { hands: [], rest: prompt };
 
   const { team = 1, help, helpers = 1 } = found.groups ?? {};
   const units = Math.max(help ? Number(helpers) + 1 : Number(team), 1);
-  return { hands: [{ name: HANDS, units }], rest: prompt.replace(found[0], '') };
+  return {
+    hands: [{ name: HANDS, units }],
+    rest: prompt.replace(found[0], PAIR.test(found[0]) ? 'we' : ''),
+  };
+}
+
+/** The catalogue's chores take a pair of hands, and so the user's own must share them. */
+export function handsForChores(tasks: Task[]): Equipment[] {
+  if (!tasks.some(({ entry }) => entry?.section === 'chores')) return [];
+  const doers = new Set(tasks.flatMap(({ clause }) => clause.owner ?? []));
+  return [{ name: HANDS, units: Math.max(doers.size, 1) }];
 }

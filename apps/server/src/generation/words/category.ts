@@ -1,33 +1,30 @@
 import type { Category } from '@meanwhile/core';
+import { FOOD } from './food';
 import { anyOf, countMatches, pattern } from './pattern';
 import { CUISINE, EVENT_SLOT, EXERCISE, HOUSE_VERBS, KITCHEN_VERBS, LAB_VERBS } from './vocabulary';
-
-export const FOOD = anyOf(`chicken turkey beef pork lamb ham duck steaks? sausages? bacon burgers?
-  ribs brisket wings fish salmon cod prawns shrimp tofu eggs? rice pasta spaghetti noodles quinoa
-  couscous lentils beans potato(?:es)? fries chips veg veggies vegetables broccoli carrots? peas corn
-  sprouts asparagus parsnips onions? garlic mushrooms salad soup stew curry sauce gravy stuffing
-  casserole dough bread sourdough rolls pizzas? pies? cakes? cookies brownies muffins batter naan`);
 
 const HOUSE = anyOf(
   HOUSE_VERBS,
   `clean cleaning chores laundry washer dryer dishes dishwasher bathroom bedroom homework teeth school
-  bedtime bath dressed pomodoros? focus emails? lawn dog bins trash groceries`
+  bedtime bath dressed pomodoros? focus emails? lawn (?<!hot-)dog bins trash groceries garage
+  wipe deck fence car closet fridge`
 );
 
 const LAB = anyOf(
   LAB_VERBS,
   `samples? cells? antibody primary secondary pbs tbst q?pcr dna rna gels? buffer enzyme pellet tubes?
   supernatant ethanol incubation denaturation annealing extension thermocycler rpm slides? stain
-  substrate assay elisa culture reagents? membrane protocol microscope lab xylene staining od\\d* plate-reader wells?`
+  substrate assay elisa culture reagents? membrane protocol microscope lab ethanol xylene staining od\\d* plate-reader wells?`
 );
 
 const WORKOUT =
-  anyOf(`workout warm-up cool-down rounds? sets reps intervals? circuit tabata hiit emom
+  anyOf(`workout warm-up cool-down rounds? sets(?!-up) laps stations pilates drills reps intervals? circuit tabata hiit emom
   amrap jog run running swim freestyle bike rowing treadmill yoga stretch(?:es|ing)? cardio gym tempo
   exercises? training boxing sparring pace pose bench hard`);
 
 const EVENT =
   anyOf(`meetup meeting conference wedding party birthday gig concert show agenda webinar
+  bride groom fair open-house interviews? sleepover lesson lecture shoot tournament festival sale offsite caterers? movie
   guests speakers? stand-up retro band dj florist gala rehearsal hackathon quiz set-up teardown drinks venue act-\\d curtain baby-shower gifts arrivals decorat(?:e|ions)`);
 
 /** On a tie, the earlier wins. */

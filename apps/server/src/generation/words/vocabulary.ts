@@ -27,10 +27,12 @@ export const KITCHEN_VERBS = `${HEATING} preheat chop dice slice peel mince grat
 
 export const LAB_VERBS = `incubate centrifuge vortex pipette lyse elute resuspend digest ligate
   denature anneal aliquot dilute permeabilise permeabilize destain sonicate transfect trypsinise
-  trypsinize inoculate autoclave equilibrate quench titrate aspirate neutralise neutralize reflux`;
+  trypsinize inoculate autoclave equilibrate quench titrate aspirate neutralise neutralize reflux
+  seed treat induce extract purify quantify`;
 
 export const HOUSE_VERBS = `vacuum hoover mop sweep dust tidy iron scrub declutter mow rake weed sand
-  prime paint varnish shower shave dress study revise commute pack unpack`;
+  prime paint varnish shower shave dress study revise commute pack unpack remake polish organi[sz]e
+  disinfect descale prune mulch shovel caulk wax`;
 
 const GENERAL_VERBS = `add apply arrange assemble bathe blend block bring brush build call change
   check chill clean clear coat collect combine cool cover cut cycle decorate develop dissolve divide
@@ -39,7 +41,7 @@ const GENERAL_VERBS = `add apply arrange assemble bathe blend block bring brush 
   place plate pour practice practise prep prepare press print put read record reduce refrigerate
   rehearse relax remove rest review ride rinse roll row run scan serve set shake shape shop sit sleep
   soak sort spin spread sprint stain stand strain stretch swim take tape test thaw transfer trim turn
-  unload wait walk warm wash watch water weigh wipe wrap write`;
+  strip return unload wait walk warm wash watch water weigh wipe wrap write`;
 
 export const VERB = anyOf(KITCHEN_VERBS, LAB_VERBS, HOUSE_VERBS, GENERAL_VERBS);
 export const HEATING_VERB = anyOf(HEATING, 'cook');
@@ -47,12 +49,23 @@ export const HEATING_VERB = anyOf(HEATING, 'cook');
 export const EXERCISE = anyOf(`squats? lunges? push-ups? press-ups? pull-ups? chin-ups? sit-ups?
   planks? burpees? crunch(?:es)? jumping-jacks? star-jumps? mountain-climbers? high-knees deadlifts?
   bench-press curls? dips rows swings thrusters? wall-sits? box-jumps? leg-raises? calf-raises?
-  glute-bridges? sprints? jump-rope skipping`);
+  glute-bridges? rdls? ohp (?:overhead|shoulder|leg|chest)-press (?:lat-)?pull-downs? hip-thrusts? sprints? jump-rope skipping`);
 
 export const EVENT_SLOT = anyOf(`doors registration welcome intros? introductions keynote talks?
   panel q&a speech(?:es)? toasts ceremony reception networking workshop presentations? demos?
   sound-check opener headliner changeover encore intermission awards raffle photos first-dance
   dancing games presents icebreaker discussion wrap-up closing`);
+
+/** People who are hired for an event, and work without waiting for each other. */
+export const CREW = anyOf('caterers? catering dj band florist photographer crew volunteers movers');
+
+/** What is done before an event opens. */
+export const SETTING_UP = anyOf(`sets?-up setting-up decorat(?:e|ing|ions) load-in rehearsal buffer
+  (?:sound|tech|mic|av)-check prep
+  food-arrives costumes? hair make-up dress(?:ed)? first-look clean tidy bake cook pick-up balloons shower`);
+
+export const COMPANION = anyOf(`wife husband partner boyfriend girlfriend room-mate flat-mate friend
+  mum mom mother dad father sister brother son daughter in-laws parents colleague lab-mate`);
 
 export const WARM_UP = anyOf('warm-ups? initial');
 export const WIND_DOWN = anyOf(
@@ -67,10 +80,14 @@ export const EASY_SPELL = pattern`${REST}|${anyOf('walk(?:ing)? jog(?:ging)? eas
 
 /** A word that a step's name is likely to begin with. */
 export const ACTIVITY = pattern`${WARM_UP}|${WIND_DOWN}|${VERB}|${EXERCISE}|${EVENT_SLOT}|${anyOf(
-  'work breaks? breakfast lunch dinner dishes laundry homework emails? get teeth bath'
+  'work breaks? groceries trash bins breakfast lunch dinner dishes laundry homework emails? get teeth bath'
 )}`;
 
 export const MEAL = anyOf('breakfast brunch lunch dinner supper meal feast menu');
+
+export const FEAST = anyOf(
+  'thanksgiving christmas xmas easter sunday-roast sunday-lunch roast-dinner'
+);
 
 export const CUISINE = anyOf(
   'italian mexican indian chinese thai japanese greek spanish mediterranean asian bbq barbecue'
@@ -85,5 +102,5 @@ export const ARRIVAL = anyOf('arrives? arriving coming comes? gets?-(?:here|home
 
 /** Begins a step that needs all that went before it. */
 export const GATHERING = pattern`^${anyOf(
-  'serve serving plate plating assemble combine toss eat dish-up leave'
+  'serve serving plate plating assemble combine layer toss eat dish-up leave'
 )}|${anyOf('together everything both everyone')}`;

@@ -15,7 +15,7 @@ export function stem(word: string): string {
     .replace(/(?<=..)ie[sd]?$/, 'y')
     .replace(/(?<=.[^s])s$/, '')
     .replace(/(?<=...)(ing|ed|(?<=ris)en)$/, '')
-    .replace(/(?<=...)e$/, '')
+    .replace(/(?<=...)e$|(?<=....[st])ion$/, '')
     .replace(/(?<=..)([a-z])\1$/, '$1');
 }
 

@@ -1,0 +1,35 @@
+import { LENGTH, withoutMarks } from '../marks/marks';
+import { anyOf, pattern } from '../words/pattern';
+import { stemsOf } from '../words/words';
+import { type Clause, NEW_SENTENCE } from './clause';
+
+export const DONE_FIRST = pattern` ${anyOf('first before beforehand in-advance')}$(?<=${LENGTH}.*)`;
+
+/** "The reader needs 20 min to warm up first": before the step that uses it, or else before all. */
+export function readAfterthought(clause: Clause, read: Clause[]): void {
+  const step = { ...clause, text: clause.text.replace(DONE_FIRST, '') };
+  const [subject = ''] = stemsOf(withoutMarks(step.text));
+  const timed = read.filter(({ text }) => LENGTH.test(text));
+  const [firstStep] = timed;
+  const user = timed.find(({ text }) => stemsOf(text).includes(subject));
+
+  if (user) read.push({ ...step, relation: { kind: 'before', words: withoutMarks(user.text) } });
+  else if (!NEW_SENTENCE.test(step.lead)) putAhead(step, read);
+  else if (firstStep) putAt(read.indexOf(firstStep), step, read);
+  else read.push(step);
+}
+
+/** "A and B after C": C goes ahead of both. */
+export function putAhead(step: Clause, clauses: Clause[]): void {
+  putAt(
+    clauses.findLastIndex(({ lead }) => !/^(?:and|with|\/|)$/i.test(lead)),
+    step,
+    clauses
+  );
+}
+
+function putAt(index: number, step: Clause, clauses: Clause[]): void {
+  const place = Math.max(index, 0);
+  const [displaced = step] = clauses.splice(place, 1);
+  clauses.splice(place, 0, { ...step, lead: displaced.lead }, { ...displaced, lead: 'then' });
+}

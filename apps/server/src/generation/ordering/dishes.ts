@@ -1,0 +1,68 @@
+import { FULL_STOP, STATES_A_NEED } from '../clauses/clause';
+import type { Task } from '../request';
+import { isAction } from '../words/actions';
+import { dishOf } from '../words/food';
+import { anyOf, pattern } from '../words/pattern';
+import { HEATING_VERB } from '../words/vocabulary';
+import { stem } from '../words/words';
+import type { Setting, Wording } from './wording';
+
+type Context = Setting & { earlier: Task[]; dishes: string[]; lead: string };
+
+const COOKS = pattern`^(?:${HEATING_VERB}|make)`;
+const NEEDS_OWN_POT = pattern`^${anyOf('boil parboil steam blanch make')}`;
+const OTHER_PAN = pattern`${anyOf('another separate second')} ${anyOf('pan pot skillet saucepan')}`;
+
+/** "… and 50 min in the oven" goes on with the same dish, and so does whatever follows "prep". */
+const GOES_ON = pattern`^${anyOf('in on at under oven covered uncovered')}`;
+const PREPARING = anyOf('prep(?:ping)? chopping mixing marinating');
+
+/** "Chicken 45 min, rice 20" are two dishes; "fry the chicken, add the rice" is one. */
+export function isNewDish(task: Task, wording: Wording, setting: Setting): boolean {
+  const earlier = wording.tasks.slice(0, wording.tasks.indexOf(task));
+  const cooked = earlier.filter(({ name }) => !/^serve/i.test(name));
+  const dishes = cooked.flatMap(({ name }) => dishOf(name) ?? []).map(stem);
+  const context = { ...setting, earlier, dishes, lead: wording.leadOf(task) };
+  const dish = dishOf(task.name);
+
+  if (OTHER_PAN.test(task.name)) return true;
+  if (!dish) return isOnMenu(task, context);
+  if (dishes.includes(stem(dish)) || namesWhatWasBegun(task, context)) return false;
+  return COOKS.test(task.name) ? cooksApart(task, context) : !isAction(task.name);
+}
+
+/** A word that we don't know is a dish too, if it is listed among dishes. */
+function isOnMenu(task: Task, { earlier, dishes, lead, together, isMeal }: Context): boolean {
+  if (GOES_ON.test(task.name) || PREPARING.test(earlier.at(-1)?.name ?? '')) return false;
+  if ([...earlier, task].some(({ name }) => isAction(name))) return false;
+  return together || (dishes.length > (isMeal ? 0 : 1) && lead !== 'and');
+}
+
+/** "Boil water, cook the pasta": the first dish named is what the steps before it were for. */
+function namesWhatWasBegun(task: Task, { earlier, dishes, together }: Context): boolean {
+  const isAside = !isAction(task.name) && STATES_A_NEED.test(task.clause.text);
+  if (dishes.length > 0 || isAside || (together && earlier.length > 1)) return false;
+  return earlier.some(({ name }) => isAction(name)) && !endsWithRestedMeat(earlier);
+}
+
+function cooksApart(task: Task, { earlier, lead, together, isShared, isMeal }: Context): boolean {
+  if (together || isShared || NEEDS_OWN_POT.test(task.name)) return true;
+  if (endsWithRestedMeat(earlier) || (isMeal && FULL_STOP.test(lead))) return true;
+  return earlier.every(({ name }) => dishOf(name) && (COOKS.test(name) || !isAction(name)));
+}
+
+function endsWithRestedMeat(tasks: Task[]): boolean {
+  const [cooking = '', last = ''] = tasks.slice(-2).map(({ name }) => name);
+  return HEATING_VERB.test(cooking) && /\brest\b/i.test(last);
+}
+
+/** Dishes that are merely listed finish together. Where the user says "meanwhile", that holds. */
+export function listsDishes(wording: Wording): boolean {
+  const { tasks } = wording;
+  if (tasks.some((task) => wording.isTimer(task))) return false;
+  const asides = tasks.filter((task) => wording.opensAside(task)).map(({ track }) => track);
+  const dishes = new Set(
+    tasks.map(({ track }) => track).filter((track) => !asides.includes(track))
+  );
+  return tasks.some(({ entry }) => entry) || dishes.size > 1;
+}
