@@ -1,7 +1,7 @@
 import type { Run, Schedule } from '@meanwhile/core';
 import ChartGantt from 'lucide-react-native/icons/chart-no-axes-gantt';
 import Unlink from 'lucide-react-native/icons/unlink';
-import type { ComponentType, ReactNode } from 'react';
+import { type ComponentType, memo, type ReactNode } from 'react';
 import { EmptyState } from '../../components/EmptyState';
 import { t } from '../../i18n';
 import { GraphView } from './graph/GraphView';
@@ -23,7 +23,8 @@ const VIEWS: Record<ViewName, ComponentType<ViewProps>> = {
 
 type Props = { view: ViewName; schedule: Schedule; run?: Run; onOpenStep: ViewProps['onOpenStep'] };
 
-export function ScheduleView({ view, schedule, run, onOpenStep }: Props): ReactNode {
+export const ScheduleView = memo(function ScheduleView(props: Props): ReactNode {
+  const { view, schedule, run, onOpenStep } = props;
   const timetable = useTimetable(schedule, run);
   if (!timetable) {
     return (
@@ -45,4 +46,4 @@ export function ScheduleView({ view, schedule, run, onOpenStep }: Props): ReactN
   }
   const ChosenView = VIEWS[view];
   return <ChosenView timetable={timetable} onOpenStep={onOpenStep} />;
-}
+});

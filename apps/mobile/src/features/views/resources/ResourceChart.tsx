@@ -13,6 +13,9 @@ import { layOutUsageLanes, type Usage, usageBars } from './usage-layout';
 import { UsageBarButton } from './UsageBarButton';
 import { UsagePlot } from './UsagePlot';
 
+/** A narrower bar is drawn, but takes a tap only once it is zoomed. */
+const NARROWEST_BUTTON = 8;
+
 type Props = { timetable: Timetable; usages: Usage[] };
 
 export function ResourceChart({ timetable, usages }: Props): ReactNode {
@@ -38,6 +41,7 @@ export function ResourceChart({ timetable, usages }: Props): ReactNode {
         </AreaSvg>
         {plots.flatMap(({ lane, bars }) =>
           bars.map((bar) => {
+            if (bar.width < NARROWEST_BUTTON) return null;
             const description = describeBar(bar, lane.usage.resource, timetable.originAt);
             const isSelected = description === selected;
             return (

@@ -14,11 +14,10 @@ const dinner = buildSchedule({
 const bar = (name: string | RegExp) => screen.getByLabelText(name);
 const roastWidth = () => bar(/^Roast, .* to /).props.style.width;
 const canvasProps = () => screen.UNSAFE_getByType(Canvas).props;
-const nextFrames = () => settle(100);
 
 async function gesture(name: 'pan' | 'pinch', ...moves) {
   act(() => fireGestureHandler(getByGestureTestId(name), moves));
-  await nextFrames();
+  await settle();
 }
 
 describe('a plan', () => {
@@ -92,7 +91,7 @@ describe('300 steps on 20 tracks', () => {
     fireEvent(bar(/^Timeline of 300 steps/), 'accessibilityAction', {
       nativeEvent: { actionName: 'down' },
     });
-    await nextFrames();
+    await settle();
 
     expect(before).not.toContain(drawnSteps().at(-1));
   });
@@ -119,7 +118,6 @@ describe('a run', () => {
 
   test("a second's tick doesn't render the chart again", async () => {
     await openLiveView('Timeline', dinner);
-    await nextFrames();
     const drawn = canvasProps();
 
     await settle(3000);
