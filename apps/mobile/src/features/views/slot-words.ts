@@ -25,11 +25,9 @@ export function formatSpan({ startSec, endSec }: Span, originAt: number | undefi
     : t('views.step.span', { start: format(startSec), end: format(endSec) });
 }
 
-/** How long the step took or will take. One that never ran keeps its planned length. */
 export function formatSlotLength(slot: Slot): string {
-  const lengthSec = slot.endSec - slot.startSec || slot.step.durationSec;
-  if (lengthSec === 0) return t('views.step.milestone');
-  const length = formatLength(lengthSec);
+  if (slot.lengthSec === 0) return t('views.step.milestone');
+  const length = formatLength(slot.lengthSec);
   return slot.step.variable && !isOver(slot) ? t('views.step.about', { length }) : length;
 }
 

@@ -26,6 +26,15 @@ test('a run that was ended early shows nothing past its end', () => {
   expect(slots.map((slot) => slot.endSec)).toEqual([240, 240]);
 });
 
+test('a pause widens a bar but adds nothing to its length', () => {
+  const paused = runStatus(afterTaps(run, [4, 'pause']), atMinute(9));
+
+  expect(runTimetable(run.schedule, paused).slots[0]).toMatchObject({
+    endSec: 900,
+    lengthSec: 600,
+  });
+});
+
 test('the cursor follows the clock between two statuses', () => {
   expect(cursorSec(runStatus(run, atMinute(1)), atMinute(3))).toBe(180);
 });

@@ -9,6 +9,7 @@ import {
   type Schedule,
   SECOND_MS,
   type Step,
+  stepClock,
   type StepStatus,
   type TimedStep,
   type Track,
@@ -26,7 +27,13 @@ export type Phase =
   | 'unfinished';
 
 /** A step at its time. In a plan it has no phase. */
-export type Slot = TimedStep & { step: Step; track: Track; phase?: Phase };
+export type Slot = TimedStep & {
+  step: Step;
+  track: Track;
+  /** Without pauses. A step that never ran keeps its planned length. */
+  lengthSec: number;
+  phase?: Phase;
+};
 
 /** What every view draws: a plan or a run, in seconds from its start. */
 export type Timetable = {
@@ -48,7 +55,8 @@ export function planTimetable(schedule: Schedule): Timetable {
   const tracks = byId(schedule.tracks);
   const slots = plan.steps.map(({ stepId, startSec, endSec }) => {
     const step = lookUp(steps, stepId);
-    return { stepId, startSec, endSec, step, track: lookUp(tracks, step.trackId) };
+    const track = lookUp(tracks, step.trackId);
+    return { stepId, startSec, endSec, step, track, lengthSec: step.durationSec };
   });
   return { schedule, slots: slots.sort(byStart), totalSec: plan.totalSec };
 }
@@ -74,6 +82,7 @@ export function runTimetable(schedule: Schedule, status: RunStatus): Timetable {
     endSec: secondOf(current.endAt),
     step: current.step,
     track: lookUp(tracks, current.step.trackId),
+    lengthSec: lengthOf(current, status),
     phase: phaseOf(current, status),
   }));
   return {
@@ -106,6 +115,11 @@ export function isCurrent(slot: Slot): boolean {
 
 export function isOver({ phase }: Slot): boolean {
   return phase === 'done' || phase === 'skipped' || phase === 'unfinished';
+}
+
+function lengthOf(current: StepStatus, run: RunStatus): number {
+  const { elapsedSec, remainingSec } = stepClock(run, current, run.at);
+  return elapsedSec + remainingSec || current.step.durationSec;
 }
 
 function phaseOf({ state, overdue, mayStart }: StepStatus, run: RunStatus): Phase {

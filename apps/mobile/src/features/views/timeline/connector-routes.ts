@@ -3,7 +3,7 @@ import { type Box, overlaps, type Point } from '../canvas/camera';
 import { isOver } from '../timetable';
 import { type Bar, ROW_GAP } from './timeline-layout';
 
-/** How far from a bar's end an arrow leaves it, and from its start one arrives. */
+/** How far past a bar's end an arrow turns, and past its start one arrives. */
 const INSET = 3;
 const CORNER = 4;
 const HEAD = 3;
@@ -35,18 +35,18 @@ export function arrowsIn(area: Box, bars: Bar[]): Arrow[] {
   return arrows;
 }
 
-/** Down or up from one bar's end, along the gap beside the other, and into its start. */
+/** Out of one bar's end, down or up, along the gap beside the other bar, and into its start. */
 function route(from: Bar, to: Bar): Point[] {
   const entersBelow = to.y < from.y;
   const tip = { x: to.x + (to.isMilestone ? to.width / 2 : INSET), y: edgeY(to, entersBelow) };
-
   const end = { x: from.x + from.width - INSET, y: from.y + from.height / 2 };
-  const followsAtOnce = from.y !== to.y && Math.abs(tip.x - end.x) <= 2 * CORNER;
+  const x = from.x + from.width + INSET;
+
+  const followsAtOnce = from.y !== to.y && Math.abs(tip.x - x) <= 2 * INSET;
   if (followsAtOnce) return [end, { x: tip.x, y: end.y }, tip];
 
-  const x = from.isMilestone ? from.x + from.width / 2 : end.x - CORNER / 2;
   const gapY = entersBelow ? to.y + to.height + ROW_GAP - HEAD : to.y - ROW_GAP + HEAD;
-  return [{ x, y: end.y }, { x, y: gapY }, { x: tip.x, y: gapY }, tip];
+  return [end, { x, y: end.y }, { x, y: gapY }, { x: tip.x, y: gapY }, tip];
 }
 
 function edgeY(bar: Bar, isBottom: boolean): number {
