@@ -70,7 +70,7 @@ function staleFace(run: Run, current: LockScreenFace, next: RunAlert): LockScree
   const time = formatLastingMoment(at, at);
   const steps = byId(run.schedule.steps);
   const eventLines = events.slice(0, MAX_LINES).map(({ kind, stepId, stepName }) => ({
-    color: trackOf(run, lookUp(steps, stepId)).color,
+    color: trackOf(run.schedule, lookUp(steps, stepId)).color,
     stepName: clip(stepName),
     status: t(`handsFree.lockScreen.event.${kind}`, { time }),
     needsTap: kind !== 'starts' && kind !== 'ends',

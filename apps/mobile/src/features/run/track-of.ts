@@ -1,5 +1,5 @@
-import { byId, lookUp, type Run, type Step, type Track } from '@meanwhile/core';
+import { byId, lookUp, type Schedule, type Step, type Track } from '@meanwhile/core';
 
-export function trackOf(run: Run, step: Step): Track {
-  return lookUp(byId(run.schedule.tracks), step.trackId);
+export function trackOf(schedule: Schedule, step: Step): Track {
+  return lookUp(byId(schedule.tracks), step.trackId);
 }

@@ -1,8 +1,9 @@
 import {
   type Run,
   startEarly,
+  type StartConflict,
+  type Step,
   type StepAction,
-  type StepStatus,
   undoLastAction,
 } from '@meanwhile/core';
 import { impactAsync } from 'expo-haptics';
@@ -10,13 +11,14 @@ import { useMemo } from 'react';
 import { goBack } from '../../components/go-back';
 import { t } from '../../i18n';
 import type { Runtime } from '../../runtime/create-runtime';
+import { statusOf } from '../../runtime/runs';
 import { useRuntime } from '../../runtime/use-runtime';
 import { createTapGuard } from './tap-guard';
 import { describeConflict, describeLastAction } from './wording';
 
 /** What the buttons of a run do. They share one guard against double taps. */
 export type RunControls = {
-  tapStep: (kind: StepAction['kind'], stepStatus: StepStatus) => void;
+  tapStep: (kind: StepAction['kind'], step: Step) => void;
   pause: () => void;
   resume: () => void;
   startNow: () => void;
@@ -32,7 +34,7 @@ export function useRunControls(runId: string): RunControls {
   return useMemo(() => createRunControls(runtime, runId), [runtime, runId]);
 }
 
-function createRunControls({ runs, overlays }: Runtime, runId: string): RunControls {
+function createRunControls({ runs, local, overlays }: Runtime, runId: string): RunControls {
   const admitTap = createTapGuard();
   const guarded: RunControls['guarded'] = (onPress) => () => {
     if (admitTap()) onPress();
@@ -45,10 +47,17 @@ function createRunControls({ runs, overlays }: Runtime, runId: string): RunContr
     return answer;
   };
 
-  async function tapStep(kind: StepAction['kind'], { step, conflicts }: StepStatus): Promise<void> {
+  function conflictsOf(step: Step): StartConflict[] {
+    const saved = local.runs.get(runId);
+    const stepStatus = saved && statusOf(saved.run).steps.find(({ stepId }) => stepId === step.id);
+    return stepStatus?.conflicts ?? [];
+  }
+
+  async function tapStep(kind: StepAction['kind'], step: Step): Promise<void> {
     if (!admitTap(kind === 'extend' ? step.id : undefined)) return;
     void impactAsync();
-    if (kind !== 'start' || conflicts.length === 0) {
+    const conflicts = kind === 'start' ? conflictsOf(step) : [];
+    if (conflicts.length === 0) {
       runs.act(runId, { kind, stepId: step.id, at: Date.now() });
       return;
     }
@@ -88,7 +97,7 @@ function createRunControls({ runs, overlays }: Runtime, runId: string): RunContr
   }
 
   return {
-    tapStep: (kind, stepStatus) => void tapStep(kind, stepStatus),
+    tapStep: (kind, step) => void tapStep(kind, step),
     pause: guarded(() => runs.act(runId, { kind: 'pause', at: Date.now() })),
     resume: guarded(() => runs.act(runId, { kind: 'resume', at: Date.now() })),
     startNow: guarded(() => runs.change(runId, startEarly)),

@@ -6,10 +6,10 @@ import { statusOf } from '../../../runtime/runs';
 import { Badge } from '../Badge';
 import type { CardProps } from './card-props';
 import { CardBody } from './CardBody';
+import { FactsLine } from './FactsLine';
 import { stateBadge } from './state-badge';
 import { StepButtons } from './StepButtons';
 import { StepProgress, StepTimer } from './StepClocks';
-import { FactsLine } from './StepLines';
 
 /** A step that is running or ready, below the top card. */
 export function ActiveCard({ controls, onOpen, ...props }: CardProps): ReactNode {
@@ -27,7 +27,7 @@ export function ActiveCard({ controls, onOpen, ...props }: CardProps): ReactNode
             <StepTimer {...props} variant="title" />
           </View>
         </View>
-        <FactsLine {...props} />
+        <FactsLine schedule={run.schedule} step={step} />
       </CardBody>
       {state === 'running' && <StepProgress {...props} />}
       <StepButtons stepStatus={stepStatus} calmVariant="secondary" onTap={controls.tapStep} />

@@ -1,11 +1,11 @@
-import { type StepAction, stepButtons, type StepStatus } from '@meanwhile/core';
+import { stepButtons, type StepStatus } from '@meanwhile/core';
 import Check from 'lucide-react-native/icons/check';
 import Play from 'lucide-react-native/icons/play';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { Button, type ButtonVariant } from '../../../components/Button';
-import { t } from '../../../i18n';
-import { describeAction } from '../wording';
+import type { ButtonVariant } from '../../../components/Button';
+import type { RunControls } from '../use-run-controls';
+import { StepButton } from './StepButton';
 
 const MAIN_ICONS = { start: Play, done: Check, extend: undefined, skip: undefined };
 
@@ -13,7 +13,7 @@ type Props = {
   stepStatus: StepStatus;
   /** How Start or Done looks while nothing waits for it. */
   calmVariant: ButtonVariant;
-  onTap: (kind: StepAction['kind'], stepStatus: StepStatus) => void;
+  onTap: RunControls['tapStep'];
 };
 
 export function StepButtons({ stepStatus, calmVariant, onTap }: Props): ReactNode {
@@ -22,14 +22,13 @@ export function StepButtons({ stepStatus, calmVariant, onTap }: Props): ReactNod
   return (
     <View className="w-full flex-row flex-wrap gap-sm">
       {stepButtons(stepStatus).map((kind) => (
-        <Button
+        <StepButton
           key={kind}
-          size="large"
+          kind={kind}
+          step={step}
           variant={MAIN_ICONS[kind] ? mainVariant : 'secondary'}
           icon={MAIN_ICONS[kind]}
-          label={t(`run.action.${kind}`)}
-          spokenLabel={describeAction(kind, step)}
-          onPress={() => onTap(kind, stepStatus)}
+          onTap={onTap}
           className={MAIN_ICONS[kind] ? 'grow-[12]' : 'grow'}
         />
       ))}

@@ -35,7 +35,7 @@ export function StepProgress({ run, stepStatus }: StepProps): ReactNode {
     <ProgressBar
       label={t('run.step.progress', { step: step.name })}
       share={stepClock(statusOf(run), stepStatus, useSecond()).progress}
-      color={trackColor(trackOf(run, step).color)}
+      color={trackColor(trackOf(run.schedule, step).color)}
     />
   );
 }

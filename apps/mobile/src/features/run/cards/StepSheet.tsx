@@ -10,10 +10,11 @@ import { statusOf } from '../../../runtime/runs';
 import { Badge } from '../Badge';
 import type { RunControls } from '../use-run-controls';
 import type { StepProps } from './card-props';
+import { FactsLine } from './FactsLine';
 import { stateBadge } from './state-badge';
 import { StepButtons } from './StepButtons';
 import { StepProgress, StepTimer } from './StepClocks';
-import { FactsLine, WaitLine } from './StepLines';
+import { WaitLine } from './WaitLine';
 
 type Props = StepProps & { controls: RunControls; onClose: () => void };
 
@@ -23,7 +24,7 @@ export function StepSheet({ controls, onClose, ...props }: Props): ReactNode {
   const { step } = stepStatus;
 
   function tap(kind: StepAction['kind']): void {
-    controls.tapStep(kind, stepStatus);
+    controls.tapStep(kind, step);
     if (kind !== 'extend') onClose();
   }
 
@@ -35,7 +36,7 @@ export function StepSheet({ controls, onClose, ...props }: Props): ReactNode {
       <View className="gap-sm">
         <Badge {...stateBadge(statusOf(run), stepStatus)} />
         <Text variant="heading">{step.name}</Text>
-        <FactsLine {...props} />
+        <FactsLine schedule={run.schedule} step={step} />
         <Timing {...props} />
       </View>
       {step.notes ? <Text>{step.notes}</Text> : null}

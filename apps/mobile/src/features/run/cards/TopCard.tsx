@@ -7,10 +7,10 @@ import type { Tone } from '../../../theme/use-theme';
 import { Badge } from '../Badge';
 import type { CardProps } from './card-props';
 import { CardBody } from './CardBody';
+import { FactsLine } from './FactsLine';
 import { stateBadge } from './state-badge';
 import { StepButtons } from './StepButtons';
 import { StepProgress, StepTimer } from './StepClocks';
-import { FactsLine } from './StepLines';
 
 /** A longer name, such as a recipe's whole sentence, is set smaller to keep the buttons in view. */
 const TITLE_CHARS = 40;
@@ -32,7 +32,7 @@ export function TopCard({ controls, onOpen, ...props }: CardProps): ReactNode {
       <CardBody onOpen={onOpen}>
         <Badge {...badge} />
         <Text variant={step.name.length > TITLE_CHARS ? 'heading' : 'title'}>{step.name}</Text>
-        <FactsLine {...props} />
+        <FactsLine schedule={run.schedule} step={step} />
         <StepTimer {...props} variant="countdown" />
         {state === 'running' && <StepProgress {...props} />}
       </CardBody>

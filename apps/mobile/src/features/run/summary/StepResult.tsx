@@ -9,7 +9,7 @@ import { describeDifference } from './difference';
 
 export function StepResult({ run, result }: { run: Run; result: StepSummary }): ReactNode {
   const { step, outcome, plannedSec, actualSec, differenceSec = 0 } = result;
-  const track = trackOf(run, step);
+  const track = trackOf(run.schedule, step);
   const verdict =
     outcome === 'done'
       ? describeDifference(differenceSec)
