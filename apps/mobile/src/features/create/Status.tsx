@@ -12,7 +12,8 @@ import { t } from '../../i18n';
 import { locateProblem } from '../../i18n/problems';
 import { formatClock, formatDay } from '../../i18n/time';
 import { useMinute } from '../../runtime/clock';
-import { openSignIn, type RestingState } from './use-generation';
+import { openSignIn } from '../account/open-sign-in';
+import type { RestingState } from './use-generation';
 
 const ICONS = {
   ready: Sparkles,
@@ -38,7 +39,7 @@ export function Status({ state, refusal, canRetry, onRetry }: Props): ReactNode 
   return (
     <EmptyState icon={ICONS[state]} title={title} message={details ?? t(`create.${state}.message`)}>
       {state === 'signedOut' && (
-        <Button label={t('create.signedOut.action')} onPress={openSignIn} />
+        <Button label={t('create.signedOut.action')} onPress={() => openSignIn('/create')} />
       )}
       {WORTH_RETRYING.has(state) && (
         <Button label={t('common.retry')} disabled={!canRetry} onPress={onRetry} />

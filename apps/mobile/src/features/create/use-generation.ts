@@ -1,13 +1,13 @@
 import type { ErrorReply } from '@meanwhile/contracts';
 import { useMutation } from '@tanstack/react-query';
 import { format } from 'date-fns/format';
-import { router } from 'expo-router';
 import { Keyboard } from 'react-native';
 import { useUser } from '../../account/use-user';
 import { ApiError, errorCodeOf } from '../../api/api-error';
 import { useIsOnline } from '../../api/online';
 import { useRuntime } from '../../runtime/use-runtime';
 import type { Draft } from '../../storage/records';
+import { openSignIn } from '../account/open-sign-in';
 
 export type RestingState =
   | 'ready'
@@ -25,10 +25,6 @@ type Generation = {
   /** Forgets the last request. If its reply is yet to come, it opens nothing. */
   reset: () => void;
 };
-
-export function openSignIn(): void {
-  router.navigate({ pathname: '/sign-in', params: { next: '/create' } });
-}
 
 export function useGeneration(onDraft: (draft: Draft) => void): Generation {
   const { api } = useRuntime();
@@ -50,7 +46,7 @@ export function useGeneration(onDraft: (draft: Draft) => void): Generation {
 
   function send(prompt: string, startAt?: number): void {
     Keyboard.dismiss();
-    if (!user) return openSignIn();
+    if (!user) return openSignIn('/create');
     const startTime = startAt === undefined ? undefined : format(startAt, 'HH:mm');
     mutate(
       { prompt, startTime },

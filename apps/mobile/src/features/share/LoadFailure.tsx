@@ -22,7 +22,7 @@ export function LoadFailure({
     : { icon: TriangleAlert, title: t('share.loadFailed'), message };
   return (
     <EmptyState {...words}>
-      <Button variant="secondary" label={t('common.retry')} onPress={onRetry} />
+      <Button label={t('common.retry')} onPress={onRetry} />
     </EmptyState>
   );
 }
