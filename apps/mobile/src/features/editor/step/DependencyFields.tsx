@@ -1,6 +1,6 @@
-import type { Step } from '@meanwhile/core';
+import type { Dependency, Step } from '@meanwhile/core';
 import Plus from 'lucide-react-native/icons/plus';
-import { type ReactNode, useState } from 'react';
+import { memo, type ReactNode, useState } from 'react';
 import { Field } from '../../../components/Field';
 import { Group } from '../../../components/Group';
 import { Row } from '../../../components/Row';
@@ -10,19 +10,31 @@ import { DependencyRow } from './DependencyRow';
 
 const SHOWN_AT_FIRST = 8;
 
-type Props = { step: Step; steps: Step[]; error?: string; onChoose: () => void };
+type Props = {
+  stepId: string;
+  links: Dependency[];
+  steps: Step[];
+  error?: string;
+  onChoose: () => void;
+};
 
-export function DependencyFields({ step, steps, error, onChoose }: Props): ReactNode {
+export const DependencyFields = memo(function DependencyFields({
+  stepId,
+  links,
+  steps,
+  error,
+  onChoose,
+}: Props): ReactNode {
   const [shown, setShown] = useState(SHOWN_AT_FIRST);
-  const count = step.dependencies.length;
+  const count = links.length;
 
   return (
     <Field label={t('editor.dependencies.title')} error={error}>
       <Group>
-        {step.dependencies.slice(0, shown).map((link) => (
+        {links.slice(0, shown).map((link) => (
           <DependencyRow
             key={link.fromStepId}
-            stepId={step.id}
+            stepId={stepId}
             link={link}
             name={nameById(steps, link.fromStepId)}
           />
@@ -43,4 +55,4 @@ export function DependencyFields({ step, steps, error, onChoose }: Props): React
       </Group>
     </Field>
   );
-}
+});

@@ -1,5 +1,5 @@
 import type { Problem, Step } from '@meanwhile/core';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Checkbox } from '../../../components/Checkbox';
 import { t } from '../../../i18n';
@@ -7,9 +7,18 @@ import { LengthField } from '../fields/LengthField';
 import { errorAt } from '../wording';
 import { useChangeStep } from './use-change-step';
 
+type Props = Pick<Step, 'durationSec' | 'variable' | 'minSec' | 'maxSec' | 'manualStart'> & {
+  stepId: string;
+  problems: Problem[];
+};
+
 /** How long a step lasts, and whether a tap starts or ends it. */
-export function LengthFields({ step, problems }: { step: Step; problems: Problem[] }): ReactNode {
-  const change = useChangeStep(step.id);
+export const LengthFields = memo(function LengthFields({
+  stepId,
+  problems,
+  ...step
+}: Props): ReactNode {
+  const change = useChangeStep(stepId);
   return (
     <View className="gap-sm">
       <LengthField
@@ -49,4 +58,4 @@ export function LengthFields({ step, problems }: { step: Step; problems: Problem
       />
     </View>
   );
-}
+});

@@ -1,5 +1,5 @@
 import { LIMITS, problemsOf, type Review, type Step } from '@meanwhile/core';
-import type { ReactNode } from 'react';
+import { type ReactNode, useMemo } from 'react';
 import { TextField } from '../../../components/TextField';
 import { t } from '../../../i18n';
 import { useContent } from '../state/use-editor';
@@ -13,10 +13,11 @@ import { useChangeStep } from './use-change-step';
 
 type Props = { step: Step; review: Review; onChooseDependencies: () => void };
 
+/** Each part is handed only its own fields, so that a keystroke in one redraws none of the others. */
 export function StepForm({ step, review, onChooseDependencies }: Props): ReactNode {
-  const { steps, tracks, resources } = useContent().schedule;
+  const { tracks, resources } = useContent().schedule;
   const change = useChangeStep(step.id);
-  const problems = problemsOf(review.problems, step.id);
+  const problems = useMemo(() => problemsOf(review.problems, step.id), [review, step.id]);
 
   return (
     <>
@@ -28,10 +29,19 @@ export function StepForm({ step, review, onChooseDependencies }: Props): ReactNo
         maxLength={LIMITS.stepNameChars}
         enterKeyHint="done"
       />
-      <LengthFields step={step} problems={problems} />
+      <LengthFields
+        stepId={step.id}
+        durationSec={step.durationSec}
+        variable={step.variable}
+        minSec={step.minSec}
+        maxSec={step.maxSec}
+        manualStart={step.manualStart}
+        problems={problems}
+      />
       <DependencyFields
-        step={step}
-        steps={steps}
+        stepId={step.id}
+        links={step.dependencies}
+        steps={review.schedule.steps}
         error={errorAt(problems, 'dependencies', 'lagSec', 'maxWaitSec')}
         onChoose={onChooseDependencies}
       />

@@ -2,7 +2,7 @@ import { deleteStep, duplicateStep, problemsOf, type Review, type Step } from '@
 import { randomUUID } from 'expo-crypto';
 import Copy from 'lucide-react-native/icons/copy';
 import Trash from 'lucide-react-native/icons/trash';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useCallback, useState } from 'react';
 import { Keyboard, View } from 'react-native';
 import { IconButton } from '../../../components/IconButton';
 import { t } from '../../../i18n';
@@ -17,11 +17,10 @@ export function StepSheet({ step, review }: { step: Step; review: Review }): Rea
   const editor = useEditor();
   const name = nameOf(step);
   const [isChoosing, setIsChoosing] = useState(false);
-
-  function chooseDependencies(): void {
+  const chooseDependencies = useCallback(() => {
     Keyboard.dismiss();
     setIsChoosing(true);
-  }
+  }, []);
 
   function finishWith(change: Change, message: string): void {
     editor.closeSheet();
