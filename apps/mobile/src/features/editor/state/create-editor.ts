@@ -73,7 +73,8 @@ export function createEditor({ local, overlays }: Runtime, id: string, blank?: S
 
   function undo(): void {
     const { history } = store.getState();
-    if (history.length === 0) return;
+    // A toast's Undo can outlast a sign-out, and mustn't hand the draft to whoever comes next.
+    if (history.length === 0 || !(local.drafts.get(id) ?? local.schedules.get(id))) return;
     store.setState({ history: history.slice(0, -1) });
     setDraft(history.at(-1));
   }
