@@ -11,6 +11,8 @@ const RULES = [
   isInBrackets,
   isCheckpoint,
   isWarning,
+  isCondition,
+  isTimerSetting,
   isPulse,
 ];
 
@@ -26,8 +28,9 @@ function isFurther({ before, after }: Mention): boolean {
 
 /** "20 minutes at 180 °C, or 15 minutes with a fan", but not "add stock or water and boil 5 min". */
 function isChoice({ before }: Mention): boolean {
-  if (/\bor(?: for| about| even)*$/.test(before)) return true;
+  if (/\bor(?: for| about| even)*$/.test(before)) return !/\bthen\b/.test(before);
   const between = before.replace(NOT_A_CHOICE, '');
+  if (between.startsWith(', or ')) return true;
   const choice = OFFERS_CHOICE.exec(between);
   if (!choice) return false;
   const leadUp = between.slice(0, choice.index).replace(/[,;.] $/, '');
@@ -63,6 +66,17 @@ function isCheckpoint({ before }: Mention): boolean {
 /** "Boil 10 minutes; do not boil for more than 15 minutes". */
 function isWarning({ before }: Mention): boolean {
   return /\b(?:not|t|never)\b[^,;)]* (?:than|exceed|over|beyond|past)$/.test(before);
+}
+
+/** The end of "soak for 1 hour if the beans have sat for 2 weeks". */
+function isCondition({ before }: Mention): boolean {
+  return before.startsWith('if ') && !NEW_ACTION.test(before);
+}
+
+/** "Set a timer for 20 minutes and leave the dough for 20 minutes". */
+function isTimerSetting(mention: Mention, earlier: Mention): boolean {
+  const setsTimer = [mention, earlier].filter(({ before }) => /\btimer\b/.test(before));
+  return setsTimer.length === 1 && mention.maxSec === earlier.maxSec;
 }
 
 /** "Sonicate for 5 min, 30 s on and 30 s off". */

@@ -5,6 +5,7 @@ const ASIDES = [
   isFrequency,
   isPartOfStep,
   isMoment,
+  isLeadTime,
   isComparison,
   isDescription,
   isLightCycle,
@@ -22,7 +23,7 @@ function isFrequency({ before, after }: Mention): boolean {
     /\b(?:every|every other|per|intervals of|increments of)(?: about| ~)?$/.test(before) ||
     /(?:ing each|° c \/)$/.test(before) ||
     /^(?:intervals?|increments?|apart|at a time|every$)\b/.test(after) ||
-    (/\bin$/.test(before) && /^(?:bursts|blasts|pulses)\b/.test(after))
+    (/\b(?:in|use|using)$/.test(before) && /^(?:bursts|blasts|pulses)\b/.test(after))
   );
 }
 
@@ -36,16 +37,18 @@ function isPartOfStep({ before, after }: Mention): boolean {
   );
 }
 
-/** "A day ahead", "within 30 minutes", "check at 20 minutes". */
-function isMoment({ before, after }: Mention): boolean {
-  const isTimed = /\bfor(?: \S+){0,2}$/.test(before);
+/** "Within 30 minutes", "check at 20 minutes". */
+function isMoment({ before }: Mention): boolean {
   return (
-    /\bwithin(?: about| the first)?$|\b(?:check|test|start checking)(?: \w+){0,2} at$/.test(
-      before
-    ) ||
-    /\bif after$/.test(before) ||
-    (!isTimed && /^(?:ahead|in advance|ago|earlier|beforehand|before the end)\b/.test(after))
+    /\b(?:within(?: about| the first)?|if after)$/.test(before) ||
+    /\b(?:check|test|start checking)(?: \w+){0,2} at$/.test(before)
   );
+}
+
+/** "A day ahead" and "a day before", but not "chill a day before slicing". */
+function isLeadTime({ before, after }: Mention): boolean {
+  if (/\bfor(?: \S+){0,2}$/.test(before)) return false;
+  return /^(?:ahead|in advance|ago|earlier|beforehand|before the end|before(?! \w))\b/.test(after);
 }
 
 /** "2 minutes less than the packet says". */
@@ -75,11 +78,12 @@ const KEEPS = /\b(?:keeps|will (?:keep|last|stay)|stable|(?:good|fresh) for|shel
 const MAY_BE_STORED = /\b(?:can|may) (?:\w+ )?be (?:stored|kept|frozen|refrigerated|held)\b/;
 const STORES = /\b(?:stor(?:e|ed|es|ing|age)|lasts?|leftovers?)\b/;
 const HOLDS_UP_TO = /\b(?:keep|refrigerate|freeze|fridge|freezer)\b.*\bup to$/;
+const KEPT_COLD = /\bkeep\b.*\b(?:fridge|refrigerator|freezer|airtight)\b/;
 const MATURES = /\b(?:until|at least|ferment|infuse|mature|shaking)\b/;
 
 /** "Keeps for five days", "store in the fridge for up to a week". */
 export function isStorageAdvice({ maxSec, before, after }: Mention): boolean {
   if (KEEPS.test(before) || MAY_BE_STORED.test(before)) return true;
   if (maxSec < DAY_SEC || MATURES.test(`${before} ${after}`)) return false;
-  return STORES.test(before) || HOLDS_UP_TO.test(before);
+  return [STORES, HOLDS_UP_TO, KEPT_COLD].some((pattern) => pattern.test(before));
 }

@@ -33,6 +33,7 @@ const OTHER_SIDE_TOO = /\b(?:repeat|the same) (?:on|for|with) the (?:other|secon
 const OPENS_ROUNDS = counting(/COUNT (?:(?:pcr )?(?:cycles|rounds|sets)\b(?! [),;.])|x [([])/);
 const CLOSES_ROUNDS = /\b(?:final|finally|finish|hold at|cool down)\b|^[^([]*[)\]]/;
 const REPEATS = counting(/\brepeat(?: \w+){0,3}? COUNT (?:times|rounds|cycles)\b/);
+const REPEATS_IN_ALL = counting(/\brepeat\b.* total of COUNT\b/);
 const REPEATS_MORE = counting(/\brepeat(?: \w+){0,3}? COUNT (?:more times|times more)\b/);
 
 /** A sentence's lengths, each multiplied by how often it is spent. */
@@ -102,5 +103,7 @@ function repeatsOfAll(after: string): Times | undefined {
     .replace(/\bonce\b|\bone more time\b/, '1 more times')
     .replace(/\btwice\b/, '2 more times');
   const more = countIn(spelledOut, [REPEATS_MORE]);
-  return more ? { least: more.least + 1, most: more.most + 1 } : countIn(after, [REPEATS]);
+  return more
+    ? { least: more.least + 1, most: more.most + 1 }
+    : countIn(after, [REPEATS, REPEATS_IN_ALL]);
 }

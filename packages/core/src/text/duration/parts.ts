@@ -52,10 +52,15 @@ function isLimitOf({ before, maxSec }: Mention, first: Mention): boolean {
 
 function withoutAlternatives(mentions: Mention[]): Mention[] {
   const kept: Mention[] = [];
+  let isInSideNote = false;
   for (const mention of mentions) {
+    // Brackets that open with an alternative hold nothing else that counts.
+    if (isInSideNote && !mention.before.includes(')')) continue;
     const earlier = kept.at(-1);
-    if (!earlier || !isAlternative(mention, earlier)) kept.push(mention);
+    const counts = !earlier || !isAlternative(mention, earlier);
+    if (counts) kept.push(mention);
     else if (spellsOut(mention, earlier)) kept[kept.length - 1] = mention;
+    isInSideNote = !counts && isInBrackets(mention);
   }
   // Beside a real figure, "a few seconds" is noise.
   const exact = kept.filter((mention) => mention.kind !== 'vague');

@@ -28,7 +28,7 @@ type Check = (tokens: Token[], index: number) => boolean;
 
 /** One-character units mean other things too, so each has a check that it means time here. */
 const MEANS_TIME = new Map<string, Check>([
-  // "3 M NaCl", "a 400m run"
+  // "3 M NaCl", "a 400m run", "6 m/s"
   ['m', (tokens, index) => isLowerCase(tokens, index) && !isDistance(tokens, index)],
   // "16S rRNA"
   ['s', (tokens, index) => isLowerCase(tokens, index) && !namesGene(tokens, index)],
@@ -73,6 +73,7 @@ function isPrimeForMinutes(tokens: Token[], index: number): boolean {
 }
 
 function isDistance(tokens: Token[], index: number): boolean {
+  if (phrase(tokens, index + 1, index + 3) === '/ s') return true;
   const figure = Number(textAt(tokens, index - 1));
   if (figure >= 100 && figure % 50 === 0) return true;
   return figure % 25 === 0 && TRAVEL.test(phrase(tokens, index - 2, index + 2));
