@@ -18,6 +18,7 @@ export const USUAL_EQUIPMENT: ReadonlyMap<string, number> = new Map([
   ['Blender', 1],
   ['Mixer', 1],
   ['Slow cooker', 1],
+  ['Air fryer', 1],
   ['Shaker', 1],
   ['Centrifuge', 1],
   ['Thermocycler', 1],

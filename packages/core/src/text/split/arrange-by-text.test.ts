@@ -40,17 +40,31 @@ describe('meanwhile', () => {
     ]);
   });
 
-  test.each(['While stirring, add the milk.', 'Slice while it is still hot.'])(
-    '"%s" is no cue',
-    (sentence) => {
-      expect(linksIn('Simmer 10 min.', sentence)).toEqual([[], [0]]);
-    }
-  );
+  test.each([
+    'While stirring, add the milk.',
+    'Slice while it is still hot.',
+    'Press it down while it cooks.',
+    'As the stock simmers, skim it.',
+    'While the motor is running, pour in the oil.',
+    'Meanwhile, melt butter in the same pan.',
+  ])('"%s" is no cue', (sentence) => {
+    expect(linksIn('Simmer 10 min.', sentence)).toEqual([[], [0]]);
+  });
 
   test('"while you make" puts the next step beside this one', () => {
     expect(linksIn('Chill 1 hour while you make the icing.', 'Beat the butter.', 'Serve.')).toEqual(
       [[], [], [0, 1]]
     );
+  });
+
+  test('"while you make" never reaches back past its own step', () => {
+    const links = linksIn('Fry the lamb.', 'Set aside while you make the sauce.', 'Fry the leeks.');
+    expect(links).toEqual([[], [0], [1]]);
+  });
+
+  test('a side strand with no pan of its own waits for "the pan"', () => {
+    const links = linksIn('Fry the prawns.', 'Meanwhile, trim the peas.', 'Add oil to the pan.');
+    expect(links[2]).toEqual([0, 1]);
   });
 
   test('a cue looks back past a step that needs hands', () => {
@@ -143,6 +157,15 @@ describe('parts', () => {
 
   test('a part that opens by adding to something keeps its place', () => {
     expect(linksIn(...dough, 'For the topping:', 'Sprinkle with seeds.')[2]).toEqual([1]);
+  });
+
+  test("a protocol's parts keep their order", () => {
+    const links = linksIn(
+      'Incubate the cells overnight.',
+      'Prepare the stain:',
+      'Dilute 5 µl dye.'
+    );
+    expect(links).toEqual([[], [0]]);
   });
 
   test('a heading that names a stage starts no track', () => {

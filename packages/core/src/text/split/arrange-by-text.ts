@@ -11,7 +11,7 @@ export function arrangeByText(steps: OutlineStep[], workplace: Workplace): Arran
   const directions = readDirections(steps, workplace);
   const preheats = findPreheats(directions);
   const aside = new Set([...preheats.values()].filter(({ sentence }) => onlyPreheats(sentence)));
-  const places = sortIntoStrands(directions, aside);
+  const places = sortIntoStrands(directions, aside, workplace);
 
   const placings = directions.map((direction): Placing => {
     const place = lookUp(places, direction);

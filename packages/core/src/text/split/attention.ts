@@ -9,7 +9,7 @@ const WAITING_WORDS = wordList(`
 `);
 /** The same words where nobody waits: "the rest of the flour", "carve the roast". */
 const AS_NOUNS =
-  /\b(?:the|your) (?:rest|roast|steam)\b|\b(?:spin|centrifuge) (?:column|tube)|\bstand mixer|\bcool water/g;
+  /\b(?:the|your) (?:rest|roast|steam)\b|\b(?:for|release) steam\b|\b(?:spin|centrifuge) (?:column|tube)|\bstand mixer|\bcool water/g;
 const COOKS_BY_ITSELF =
   /\bcover and cook\b|\bcook\b.*\b(?:package|packet|al dente|boiling|covered)\b/;
 const NEVER_LEFT = /\b(?:constantly|continuously|continually|all the time|by hand)\b/;

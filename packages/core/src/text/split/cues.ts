@@ -4,7 +4,7 @@ import { capitalised, cutAtWord } from '../steps/step-name';
 import { wordList } from '../word-list';
 
 const PART_HEADING =
-  /^(?:for|(?:to )?(?:make|prepare)|making|preparing) (?:the )?(?!serv|assembl|finish|garnish)(.+)/;
+  /^(?:for|(?:to )?(?:make|prepare)|making|preparing) (?:the )?(?!serv|assembl|finish|garnish|each|every)(.+)/;
 const PART_OPENING = /^(?:meanwhile,? )?(?:for|to make|to prepare) the ([a-z -]{3,30})[,:]/;
 const USUAL_PARTS = wordList(`
   base batter buttercream cake crumble crust custard dip dough dressing filling frosting ganache
@@ -19,8 +19,11 @@ const STARTING_VERBS = wordList(`
 `);
 const FOLLOWING_VERBS = wordList('add knead mash reduce season simmer stir taste');
 const HANDLING_VERBS = wordList('cover drain leave let place pour put set strain transfer');
+const TENDING_VERBS = wordList('baste check continue flip keep serve skim');
 const NEW_VESSEL =
   /\b(?:in|into|to) (?:a|another) (?:\S+ ){0,2}(?:bowl|pan|pot|saucepan|skillet|jug|blender)\b/;
+const SAME_VESSEL =
+  /\bsame (?:\S+ )?(?:pan|pot|saucepan|skillet|wok)\b|\b(?:motor|mixer|blender|processor) is (?:still )?running\b/;
 const ADDS_TO_SOMETHING = /^\w+ in (?!a\b)/;
 const GOES_ON_SOMETHING = /\b(?:over|onto|cover with)\b(?! (?:\w+ )?water)/;
 
@@ -29,7 +32,7 @@ const USES_EARLIER_WORK = [
   /\b(?:serve|assemble|everything|both|same|on top|back)\b/,
   /\b(?:reserved|cooked|cooled|chilled|baked|roasted|boiling|drained)\b/,
   /\b(?:juices|drippings|cooking water|cooking liquid)\b/,
-  /^(?:once|when|after)\b/,
+  /^(?:once|when|after|during the last|halfway)\b/,
   /^(?:cut|slice) (?:into|and|it)\b/,
 ];
 
@@ -67,6 +70,12 @@ export function carriesOn(
   const drainsOwnPot = verb === 'drain' && sentenceBefore.includes('boil');
   const movesOwnWork = /^pour in\b|^\w+ them\b/.test(sentence);
   return handlesOwnThing || drainsOwnPot || movesOwnWork;
+}
+
+/** "Keep stirring" and "heat butter in the same pan" can't go beside the step before them. */
+export function tendsWorkInHand(sentence: string): boolean {
+  const action = sentence.replace(/^(?:while|whilst|as) [^,]+,/, '');
+  return TENDING_VERBS.has(firstVerb(action)) || SAME_VESSEL.test(sentence);
 }
 
 function usesEarlierWork(sentence: string): boolean {

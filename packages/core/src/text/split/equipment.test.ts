@@ -50,6 +50,9 @@ test.each([
   ['Simmer 10 min, stirring constantly.', ['Hands', 'Burner']],
   ['Simmer in a Dutch oven for 10 min.', ['Burner']],
   ['Microwave 2 min.', ['Microwave']],
+  ['Air fry 25 min.', ['Air fryer']],
+  ['Cook on low for 6 hours.', ['Slow cooker']],
+  ['Cut a vent for steam.', ['Hands']],
   ['Leave to cool.', []],
 ])('in a kitchen, "%s" needs %j', (text, expected) => {
   expect(needs(text)).toEqual(expected);

@@ -9,16 +9,20 @@ type Sign = { resource: string; words: RegExp; hasTemperature?: true };
 const SIGNS: Record<Workplace, Sign[]> = {
   kitchen: [
     { resource: 'Microwave', words: /\bmicrowave\b(?![- ]safe)/ },
-    { resource: 'Slow cooker', words: /\b(?:slow[- ]cooker|crock[- ]?pot)\b/ },
+    {
+      resource: 'Slow cooker',
+      words: /\b(?:slow[- ]cooker|crock[- ]?pot)\b|\bcook on (?:low|high) for [^,]*hours/,
+    },
+    { resource: 'Air fryer', words: /\bair[- ]?fry(?:er)?\b/ },
     { resource: 'Grill', words: /\b(?:grill|broil|broiler|barbecue)\b(?! (?:pan|sauce))/ },
     {
       resource: BURNER,
-      words: /\b(?:simmer|boil|parboil|fry|sear|poach|steam|blanch)\b|\bsaut[eé](?!e?d)/,
+      words: /\b(?:simmer|boil|parboil|fry|sear|poach|blanch)\b|\bsaut[eé](?!e?d)/,
     },
     { resource: BURNER, words: /\b(?:low|medium|high|moderate|gentle) (?:heat|flame)\b/ },
     {
       resource: BURNER,
-      words: /(?:^|[,;] |\b(?:and|then|let|let it) )(?:cook|heat|melt|brown(?! sugar))\b/,
+      words: /(?:^|[,;] |\b(?:and|then|let|let it) )(?:cook|heat|melt|steam|brown(?! sugar))\b/,
     },
     { resource: 'Blender', words: /\b(?:blender|food processor)\b/ },
     { resource: 'Mixer', words: /\bmixer\b/ },

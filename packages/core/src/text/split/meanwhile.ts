@@ -1,15 +1,18 @@
+import { startsAfresh, tendsWorkInHand } from './cues';
 import type { Direction } from './directions';
 import { thingsIn } from './things';
 
 const MEANWHILE = [
   /\b(?:meanwhile|in the mean ?time|(?:while|whilst) (?:you wait|waiting))\b/,
-  /^(?:at the same time|in parallel|during (?:this|that|the (?:\S+ ){0,2}(?:incubation|spin|wait)))\b/,
+  /^(?:at the same time|in parallel|during (?:this|that|the (?!last)(?:\S+ ){0,2}(?:incubation|spin|wait)))\b/,
 ];
 const SECOND_VESSEL =
   /^in (?:another|a separate|a second) (?:\S+ ){0,2}(?:pan|pot|saucepan|skillet|bowl)\b/;
 /** "While the rice cooks" and "as it is cooling", but not "while stirring" or "while still hot". */
 const WHILE_IT_RUNS =
   /(?:\bwhile|\bwhilst|^as) ((?:[a-z']+ ){1,4}?)(?:bak|boil|brown|chill|cook|cool|dry|fry|heat|incubat|marinat|preheat|prov|rest|ris|roast|runn?|simmer|soak|spinn?|steam|steep|thaw)(?:e|e?s|ing)?\b/;
+const OPENS_WITH_WHILE = /(?:^|: |^(?:and|now|then|next),? )(?:while|whilst|as)\b/;
+/** "Chill while you make the icing". */
 const LEAVES_RUNNING = /.\b(?:while|whilst) (?:you (?:make|prepare|cook)|making|preparing)\b/;
 
 /** "Boil the pasta. Drain. Meanwhile…" looks back past the draining, but not much further. */
@@ -20,12 +23,14 @@ export function runningBeside(
   { sentence }: Direction,
   earlier: Direction[]
 ): Direction | undefined {
-  const subject = subjectOfWhile(sentence);
   const last = earlier.at(-1);
-  const isAnnounced = LEAVES_RUNNING.test(last?.sentence ?? '');
-  if (!subject && !isAnnounced && !MEANWHILE.some((cue) => cue.test(sentence))) {
+  if (!last || tendsWorkInHand(sentence)) return undefined;
+  if (LEAVES_RUNNING.test(last.sentence)) return last.isWaiting ? last : undefined;
+
+  const subject = subjectOfWhile(sentence);
+  if (!subject && !MEANWHILE.some((cue) => cue.test(sentence))) {
     // A second pan doesn't say that the first can be left alone.
-    return last?.isWaiting && SECOND_VESSEL.test(sentence) ? last : undefined;
+    return last.isWaiting && SECOND_VESSEL.test(sentence) ? last : undefined;
   }
 
   const latestFirst = [...earlier].reverse();
@@ -36,7 +41,9 @@ export function runningBeside(
 
 function subjectOfWhile(sentence: string): string[] | undefined {
   const [, subject] = WHILE_IT_RUNS.exec(sentence) ?? [];
-  return subject && subject !== 'you ' ? thingsIn(subject) : undefined;
+  if (!subject || subject.startsWith('you ')) return undefined;
+  // Coming last, the clause may only say when: "press the burger down while it cooks".
+  return OPENS_WITH_WHILE.test(sentence) || startsAfresh(sentence) ? thingsIn(subject) : undefined;
 }
 
 function canBeLeft({ isWaiting, equipment }: Direction): boolean {

@@ -1,9 +1,10 @@
-import { FIRST_TRACK, OVEN } from '../../outline';
+import { BURNER, FIRST_TRACK, OVEN } from '../../outline';
 import { LIMITS, lookUp } from '../../schedule';
 import { carriesOn, partHeaded, partOpenedBy, startsAfresh } from './cues';
 import type { Direction } from './directions';
 import { runningBeside } from './meanwhile';
 import { GENERAL_NAMES, thingsIn } from './things';
+import type { Workplace } from './workplace';
 
 export type Place = {
   track: string;
@@ -14,6 +15,8 @@ export type Place = {
 };
 
 const SIDE_TRACK = 'Meanwhile';
+const A_PAN = /\b(?:pan|pot|saucepan|skillet|wok)\b/;
+const THE_PAN = /\bthe (?:hot )?(?:pan|pot|saucepan|skillet|wok)\b/;
 
 /**
  * Sorts steps into strands. A cue opens a new strand and leaves the last one waiting; the first
@@ -21,9 +24,10 @@ const SIDE_TRACK = 'Meanwhile';
  */
 export function sortIntoStrands(
   directions: Direction[],
-  aside: Set<Direction>
+  aside: Set<Direction>,
+  workplace: Workplace
 ): Map<Direction, Place> {
-  const strands = new Strands();
+  const strands = new Strands(workplace);
   for (const [index, direction] of directions.entries()) {
     if (direction.heading) strands.passHeading(direction.heading);
     if (aside.has(direction)) strands.setAside(direction);
@@ -47,6 +51,13 @@ class Strands {
   /** What the current strand works on, and what all steps before it did. */
   private ownThings = new Set<string>();
   private readonly otherThings = new Set<string>();
+  /** Until the current strand has a pan, "the pan" is another's. */
+  private hasOwnPan = false;
+  private readonly workplace: Workplace;
+
+  constructor(workplace: Workplace) {
+    this.workplace = workplace;
+  }
 
   passHeading(heading: string): void {
     this.homeTrack = this.claimTrack(partHeaded(heading)) ?? FIRST_TRACK;
@@ -85,6 +96,7 @@ class Strands {
     this.waiting.push(...this.recent.slice(-1));
     for (const thing of this.ownThings) this.otherThings.add(thing);
     this.ownThings = new Set();
+    this.hasOwnPan = false;
     this.place(direction, { track, after, opensStrand: true });
   }
 
@@ -92,6 +104,7 @@ class Strands {
     this.places.set(direction, place);
     this.recent.push(direction);
     this.isAfterHeading = false;
+    this.hasOwnPan ||= direction.equipment?.resource === BURNER || A_PAN.test(direction.sentence);
     const things = [...direction.things, ...thingsIn(`the ${place.track}`)];
     for (const thing of things) this.ownThings.add(thing);
   }
@@ -104,6 +117,8 @@ class Strands {
   }
 
   private needsNothingSoFar({ sentence, things }: Direction, part: string): boolean {
+    // A mix that a protocol asks for on its second day may not keep from the first.
+    if (this.workplace === 'lab') return false;
     const needed = things.filter((thing) => !part.toLowerCase().includes(thing));
     const isEarlier = (thing: string): boolean =>
       this.ownThings.has(thing) || this.isOutside(thing);
@@ -118,6 +133,7 @@ class Strands {
 
   private staysInStrand({ sentence, things, equipment }: Direction, last: Direction): boolean {
     if (equipment?.resource === OVEN || things.some((thing) => this.isOutside(thing))) return false;
+    if (THE_PAN.test(sentence) && !this.hasOwnPan) return false;
     const [object = ''] = things;
     return carriesOn(sentence, last.sentence, this.ownThings.has(object));
   }
