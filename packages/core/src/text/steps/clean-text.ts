@@ -1,5 +1,19 @@
 const ENTITIES = new Map(
-  Object.entries({ nbsp: ' ', amp: '&', deg: '°', lt: '<', gt: '>', quot: '"', frac12: '½' })
+  Object.entries({
+    nbsp: ' ',
+    ensp: ' ',
+    emsp: ' ',
+    micro: 'µ',
+    times: '×',
+    ndash: '-',
+    '#39': "'",
+    amp: '&',
+    deg: '°',
+    lt: '<',
+    gt: '>',
+    quot: '"',
+    frac12: '½',
+  })
 );
 
 /** Each pattern's repeats are bounded, so that a long run of one character costs linear time. */
@@ -13,8 +27,9 @@ const REPLACEMENTS: [RegExp, string][] = [
   [/[‘’]/g, "'"],
   [/[“”]/g, '"'],
   // HTML
-  [/<(?:br ?\/?|\/?(?:p|li|ol|ul|div|h\d))>/gi, '\n'],
-  [/<\/?(?:a|b|i|u|em|strong|span|sub|sup|img)(?: [^<>]{0,500})?>/gi, ''],
+  [/<(?:h\d|summary)>/gi, '\n# '],
+  [/<(?:br ?\/?|\/?(?:p|li|ol|ul|div|h\d|details|summary)(?: [^<>]{0,500})?)>/gi, '\n'],
+  [/<\/?(?:a|b|i|u|em|ins|strong|span|sub|sup|img)(?: [^<>]{0,500})?>/gi, ''],
   // Markdown links and images
   [/!?\[([^[\]\n]{0,200})\]\([^()\n]{0,500}\)/g, '$1'],
   [/ {2,}/g, ' '],
@@ -23,6 +38,6 @@ const REPLACEMENTS: [RegExp, string][] = [
 /** The same text however it was saved or copied: plain spaces, dashes, quotes and line ends. */
 export function cleanText(text: string): string {
   return REPLACEMENTS.reduce((result, [pattern, plain]) => result.replace(pattern, plain), text)
-    .replace(/&(\w{2,6});/g, (entity, name: string) => ENTITIES.get(name) ?? entity)
+    .replace(/&(#?\w{2,6});/g, (entity, name: string) => ENTITIES.get(name) ?? entity)
     .normalize();
 }

@@ -11,8 +11,13 @@ const TITLES: [Section, RegExp][] = [
   ['remarks', /^(?:\S+ )?(?:notes?|tips?|variations?|nutrition|troubleshooting|substitutions)\b/i],
 ];
 
+/** Above a method, these open remarks. In a run sheet, "Introduction" is a thing to do. */
+const FRONT_MATTER =
+  /^(?:abstract|authors?|authorship|background|info|introduction|overview|purpose):?$/i;
+const BACK_MATTER = /^(?:based on|more info|references?|related \w+|see also|sources?):?$/i;
+
 /** What may follow a title: "Ingredients (serves 4):", "Materials and reagents". */
-const TITLE_ENDING = /^(?: (?:and|&|for) .+| \w+| \(.+\))?:?$/;
+const TITLE_ENDING = /^(?: (?:and|&|for) .+| \w+| \(.+\))?:?$/i;
 const LONGEST_HEADING_CHARS = 60;
 const PART_TITLE = /^(?:for|to make|make|prepare) the [^,.:;]{1,30}:$|^for the(?: [\w-]+){1,3}$/i;
 
@@ -22,6 +27,12 @@ export function sectionTitled(text: string): Section | undefined {
   return TITLES.find(
     ([, title]) => title.test(text) && TITLE_ENDING.test(text.replace(title, ''))
   )?.[0];
+}
+
+/** Whether what stands under a heading is only to be read. */
+export function opensRemarks(heading: string, isAboveMethod: boolean): boolean {
+  if (sectionTitled(heading) === 'remarks' || BACK_MATTER.test(heading)) return true;
+  return isAboveMethod && FRONT_MATTER.test(heading);
 }
 
 /** Whether a line reads as a heading without any Markdown: "Dough:", "METHOD", "For the sauce". */

@@ -1,7 +1,7 @@
 import { readDuration } from '../duration/read-duration';
 import { startsSentence, startsWithAction, wordsOf } from './actions';
 import { sectionTitled } from './headings';
-import type { Line } from './lines';
+import { isMethodTitle, type Line } from './lines';
 
 const AMOUNT = /^[\d½¼¾⅓⅔]/;
 const MEASURED =
@@ -28,11 +28,13 @@ function asNote({ kind, text }: Line): string {
 function titledLists(lines: Line[]): Line[] {
   const listed: Line[] = [];
   const firstInstruction = lines.findIndex(isDirection);
+  const lastMethodTitle = lines.map(isMethodTitle).lastIndexOf(true);
   let listEnd = 0;
   for (const [index, line] of lines.entries()) {
     if (index < listEnd || sectionOf(line) !== 'materials') continue;
     const from = index < firstInstruction ? listEnd : index;
-    listEnd = endOfList(lines, index + 1);
+    // With a method still to come, "Filter paper, cut to size" can only be one more item.
+    listEnd = endOfList(lines, index < lastMethodTitle ? endOfItems(lines, index + 1) : index + 1);
     listed.push(...lines.slice(from, listEnd));
   }
   return listed;
@@ -43,6 +45,18 @@ function untitledList(lines: Line[]): Line[] {
   const opening = lines.slice(0, endOfList(lines, 0));
   const measured = opening.filter((line) => MEASURED.test(line.text));
   return measured.length >= 2 ? opening : [];
+}
+
+/** The end of the listed items under one title, however they are worded. */
+function endOfItems(lines: Line[], from: number): number {
+  let end = from;
+  for (let index = from; index < lines.length; index += 1) {
+    const line = lines[index];
+    if (!line || line.kind === 'heading' || sectionOf(line)) break;
+    if (line.kind === 'numbered' && lines[from]?.kind !== 'numbered') break;
+    if (line.kind !== 'plain') end = index + 1;
+  }
+  return end;
 }
 
 function endOfList(lines: Line[], from: number): number {
@@ -62,7 +76,7 @@ function sectionOf({ text }: Line): ReturnType<typeof sectionTitled> {
   return sectionTitled(label);
 }
 
-function isDirection({ kind, text }: Line): boolean {
+export function isDirection({ kind, text }: Line): boolean {
   if (kind === 'heading' || !startsWithAction(text)) return false;
   if (kind === 'numbered' || /[.!:]$/.test(text) || NAMES_NO_THING.test(text)) return true;
   const words = wordsOf(text);
@@ -74,5 +88,5 @@ function isInstruction(line: Line): boolean {
   const { kind, text } = line;
   if (kind === 'heading' || AMOUNT.test(text)) return false;
   if (startsWithAction(text)) return isDirection(line) || readDuration(text) !== undefined;
-  return startsSentence(text) && kind !== 'bullet';
+  return startsSentence(text) && kind !== 'bullet' && kind !== 'tableRow';
 }

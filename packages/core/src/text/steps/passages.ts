@@ -2,8 +2,9 @@ import { LIMITS } from '../../schedule';
 import { type Length, readLength } from '../duration/read-length';
 import { startsWithAction } from './actions';
 import { withoutEcho } from './echo';
-import { sectionTitled } from './headings';
-import { hasWords, type Line } from './lines';
+import { opensRemarks } from './headings';
+import { hasWords, isMethodTitle, type Line } from './lines';
+import { isDirection } from './materials';
 import { isLabelledRemark, isStatement, onlyGivesLength } from './remarks';
 import { splitSentences } from './sentences';
 import { inPieces } from './step-name';
@@ -21,17 +22,20 @@ const LONGEST_PASSAGE_CHARS = LIMITS.notesChars - 1;
 /** Reads as it is asked, so that a text with too many steps is refused without reading it all. */
 export function* readPassages(lines: Line[]): Generator<Passage> {
   let isUnderRemarks = false;
-  let lastLength: Length | undefined;
   let isInList = false;
-  for (const line of lines) {
-    if (line.kind === 'heading' && lastLength)
-      isUnderRemarks = sectionTitled(line.text) === 'remarks';
+  const lengths: Length[] = [];
+  const methodTitle = lines.findIndex(isMethodTitle);
+  for (const [index, line] of lines.entries()) {
+    // Above the first step, only the method's title shows where remarks end.
+    if (line.kind === 'heading' && (lengths.length > 0 || index <= methodTitle)) {
+      isUnderRemarks = opensRemarks(line.text, index < methodTitle);
+    }
     if (!isListItem(line)) isInList = false;
-    const isRemark = isInList || (isUnderRemarks && line.kind !== 'numbered');
+    const isRemark = isInList || isTableData(line) || (isUnderRemarks && line.kind !== 'numbered');
     for (const [place, text] of piecesOf(line).entries()) {
-      const length = readLength(withoutEcho(text, lastLength));
+      const length = readLength(withoutEcho(text, lengths));
       const role = isRemark ? 'remark' : roleOf(text, length, place === 0 ? line.kind : 'plain');
-      if (role === 'step' || role === 'timing') lastLength = length;
+      if (role === 'step' || role === 'timing') lengths.push(length);
       yield { role, text, length };
     }
     if (line.kind !== 'heading' && line.text.endsWith(':')) isInList = true;
@@ -44,8 +48,13 @@ function isListItem({ kind, text }: Line): boolean {
   return looksListed && !startsWithAction(text) && readLength(text).guessed;
 }
 
+/** A row such as "Primer · 1 µl", with nothing to do and no time to do it in. */
+function isTableData(line: Line): boolean {
+  return line.kind === 'tableRow' && !isDirection(line) && readLength(line.text).guessed;
+}
+
 function piecesOf({ kind, text }: Line): string[] {
-  const sentences = kind === 'heading' ? [text] : splitSentences(text);
+  const sentences = kind === 'heading' || kind === 'tableRow' ? [text] : splitSentences(text);
   return sentences.flatMap((sentence) => inPieces(sentence, LONGEST_PASSAGE_CHARS));
 }
 

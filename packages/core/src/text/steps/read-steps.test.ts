@@ -24,6 +24,7 @@ describe('where steps end', () => {
     'Plate the E. coli cells',
     'Rest for approx. 20 min',
     'Add a herb, e.g. Thai basil',
+    'Toast (or fry!) the bread',
     'Add the salt (it seems a lot. It is not) and stir',
   ])('"%s" is one step', (sentence) => {
     expect(namesIn(sentence)).toEqual([sentence]);
@@ -64,6 +65,7 @@ describe('where steps end', () => {
     '- ',
     '• ',
     'b) ',
+    'iii. ',
     '- [ ] ',
   ])('the marker %j is dropped', (marker) => {
     expect(read(`${marker}Stir well`).steps).toEqual([
@@ -92,6 +94,9 @@ describe('notes', () => {
     'Note: 20 minutes does no harm.',
     'Do not add more flour.',
     '(A mixer helps.)',
+    'This builds the gluten.',
+    "Baker's tip: wet your hands.",
+    'https://example.com/bread',
     'It keeps for five days.',
   ])('the remark "%s" goes to the step before it', (remark) => {
     expect(read(`Knead well. ${remark}`).steps).toMatchObject([
@@ -138,6 +143,10 @@ describe('lengths', () => {
 
   test('a length that echoes the step before is not spent twice', () => {
     expect(minutesIn('Stew 2 hours. After 2 hours, add peas and cook 3 min.')).toEqual([120, 3]);
+  });
+
+  test('an echo is known past a step with no length', () => {
+    expect(minutesIn('Stew 2 hours. Stir twice. After 2 hours, add peas.')).toEqual([120, 5, 5]);
   });
 
   test('"after" is a real wait when the step before has no length', () => {

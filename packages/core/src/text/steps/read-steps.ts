@@ -4,6 +4,7 @@ import { gatherSteps, type ReadStep } from './gather-steps';
 import { readLines } from './lines';
 import { separateMaterials } from './materials';
 import { readPassages } from './passages';
+import { withSubheadings } from './subheadings';
 
 export const MAX_TEXT_CHARS = 50_000;
 
@@ -29,7 +30,7 @@ export function readSteps(text: string): ReadText {
     return refuse({ code: 'materialsTooLong', limit: LIMITS.scheduleNotesChars });
   }
 
-  const steps = gatherSteps(readPassages(method));
+  const steps = gatherSteps(readPassages(withSubheadings(method)));
   if (steps.length === 0) return refuse({ code: 'noSteps' });
   if (steps.length > LIMITS.steps) return refuse({ code: 'tooManySteps', limit: LIMITS.steps });
   return notes ? { ok: true, steps, notes } : { ok: true, steps };

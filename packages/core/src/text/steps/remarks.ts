@@ -4,13 +4,15 @@ import { wordList } from '../word-list';
 import { isVerb, startsWithAction, wordsOf } from './actions';
 
 const LABELLED =
-  /^\W*(?:notes?|tips?|pro tip|hint|n\.?b|p\.?s|warning|caution|important)\b ?(?:[:.!-]|that)/i;
+  /^\W*(?:\w+'s |pro |side |top )?(?:notes?|tips?|hint|n\.?b|p\.?s|warning|caution|important)\b ?(?:[:.!-]|that)/i;
 const SUMMARY =
   /^(?:(?:serves|servings?|makes|yields?)\b:? (?:about )?\d|(?:(?:prep|preparation|active|total)(?: time)?|cook(?:ing)? time) ?:? ?\d)/i;
 const CAUTION =
   /^(?:do not|don't|never|avoid|be careful|take care|remember,|alternatively|otherwise|for example)\b(?! forget)/i;
 const ASIDE = /^\([^()]*\)\W*$/;
+const WEB_ADDRESS = /^<?(?:https?:\/\/|www\.)\S+$/i;
 
+const OPENS_WITH_SUBJECT = /^(?:this(?! time)|these|it|they|there|not|you don't)\b/i;
 const STATING_VERBS = wordList(`is are was will won't should might may can can't could would has
   it's it'll that's they're i i've tastes works depends makes helps goes`);
 /** "The cells are then washed", "you can add the cheese". */
@@ -22,7 +24,10 @@ const GIVES_LENGTH =
 
 /** A sentence that is a remark whatever length it mentions: "Note: …", "Total time: 1 hour". */
 export function isLabelledRemark(sentence: string): boolean {
-  return LABELLED.test(sentence) || SUMMARY.test(sentence) || isCaution(sentence);
+  return (
+    [LABELLED, SUMMARY, WEB_ADDRESS].some((pattern) => pattern.test(sentence)) ||
+    isCaution(sentence)
+  );
 }
 
 /** "Do not overmix", but not "Do not move them until firm (30 min)", which is a wait. */
@@ -40,7 +45,7 @@ export function isStatement(sentence: string): boolean {
   if (hasAction || TELLS_WHAT_TO_DO.test(sentence)) return false;
   const words = wordsOf(sentence);
   if (words[0] === 'if' && words.some(isVerb) && !words.includes('will')) return false;
-  return words.some((word) => STATING_VERBS.has(word));
+  return OPENS_WITH_SUBJECT.test(sentence) || words.some((word) => STATING_VERBS.has(word));
 }
 
 /** "This takes about 10 minutes", which times the step before it. */

@@ -28,7 +28,8 @@ export function splitSentences(line: string): string[] {
     const before = line.slice(Math.max(start, index - NEARBY_CHARS), index);
     const after = line.slice(end, end + NEARBY_CHARS);
     const stepNumber = stepNumberIn(before, after);
-    if (stepNumber || endsSentence(before, after)) {
+    const closesAside = stop.endsWith(')') && /^ [a-z]/.test(after);
+    if (stepNumber || (!closesAside && endsSentence(before, after))) {
       sentences.push(line.slice(start, end));
       start = end + stepNumber.length;
     }

@@ -1,0 +1,31 @@
+import { readDuration } from '../duration/read-duration';
+import { startsWithAction } from './actions';
+import type { Line } from './lines';
+
+/** A few words with no figure and no full stop: "Glaze", "Shape the rolls -". */
+const LABEL = /^(\p{Lu}[\p{L}'-]*(?: [\p{L}&][\p{L}'-]*){0,5})(?: ?[-:])?$/u;
+const ENDS_SENTENCE = /[.!]\)?$/;
+const SHORTEST_PARAGRAPH_CHARS = 40;
+
+/** A web page's subheadings lose their bold when copied, but still stand out between paragraphs. */
+export function withSubheadings(lines: Line[]): Line[] {
+  const labels = new Set(
+    lines.filter((line, index) => standsOut(line, lines[index - 1], lines[index + 1]))
+  );
+  return lines.map((line) => {
+    if (!labels.has(line)) return line;
+    // On its own, "Drain the pasta" is more likely a step that lacks its full stop.
+    if (labels.size === 1 && startsWithAction(line.text)) return line;
+    return { kind: 'heading', text: line.text.replace(LABEL, '$1') };
+  });
+}
+
+function standsOut({ kind, text }: Line, above?: Line, below?: Line): boolean {
+  if (kind !== 'plain' || !LABEL.test(text) || !below || readDuration(text)) return false;
+  const followsBreak = !above || above.kind === 'heading' || ENDS_SENTENCE.test(above.text);
+  return followsBreak && isParagraph(below);
+}
+
+function isParagraph({ text }: Line): boolean {
+  return text.length >= SHORTEST_PARAGRAPH_CHARS && ENDS_SENTENCE.test(text);
+}
