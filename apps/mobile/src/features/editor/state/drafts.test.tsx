@@ -90,7 +90,8 @@ test("a toast's Undo puts nothing among another person's drafts", async () => {
   const { runtime } = await openWithChanges();
   await press('Roast');
   await press('Delete step');
-  await act(() => runtime.local.open('someone-else'));
+  const { schedules, drafts } = runtime.local;
+  await act(() => Promise.all([schedules.open('another'), drafts.open('another')]));
 
   await press('Undo');
 
