@@ -11,7 +11,7 @@ beforeEach(() => {
 async function moveTo(state: AppStateStatus) {
   AppState.currentState = state;
   const listeners = jest.mocked(AppState.addEventListener).mock.calls.map((call) => call[1]);
-  act(() => listeners.forEach((listener) => listener(state)));
+  await act(async () => listeners.forEach((listener) => listener(state)));
   await settle();
 }
 

@@ -6,6 +6,9 @@ import { createExpoNotifier } from './expo-notifier';
 import { createIosNotifier } from './ios-notifier';
 
 jest.mock('expo', () => ({ ...jest.requireActual('expo'), isRunningInExpoGo: () => false }));
+// jest-expo has no mocks of these two.
+jest.mock('expo-notifications/build/NotificationChannelManager', () => ({}));
+jest.mock('expo-notifications/build/NotificationChannelGroupManager', () => ({}));
 jest.mock('expo-notifications');
 jest.mock('expo-task-manager', () => ({ defineTask: jest.fn() }));
 jest.mock('react-native-notify-kit', () => require('react-native-notify-kit/jest-mock'));
