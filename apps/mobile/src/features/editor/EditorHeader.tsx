@@ -5,8 +5,8 @@ import { memo, type ReactNode } from 'react';
 import { Header } from '../../components/Header';
 import { IconButton } from '../../components/IconButton';
 import { t } from '../../i18n';
+import { joinFacts } from '../../i18n/wording';
 import { useEditor, useEditorState } from './state/use-editor';
-import { joinFacts } from './wording';
 
 export const EditorHeader = memo(function EditorHeader({ review }: { review: Review }): ReactNode {
   const { schedule, plan } = review;

@@ -11,7 +11,7 @@ import { isSameDay } from 'date-fns/isSameDay';
 import { t } from '../../i18n';
 import { formatList } from '../../i18n/list';
 import { formatMoment } from '../../i18n/time';
-import { describeLength } from '../editor/wording';
+import { describeLength } from '../../i18n/wording';
 
 /** "at 17:15", or "Tomorrow 03:00". */
 export function describeWhen(at: number, now: number): string {

@@ -8,8 +8,8 @@ import { Icon } from '../../../components/Icon';
 import { Input } from '../../../components/Input';
 import { Row } from '../../../components/Row';
 import { t } from '../../../i18n';
+import { describeLimit } from '../../../i18n/wording';
 import { useEditor } from '../state/use-editor';
-import { describeLimit } from '../wording';
 
 type Props = {
   count: number;

@@ -3,7 +3,7 @@ import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Checkbox } from '../../../components/Checkbox';
 import { Text } from '../../../components/Text';
-import { describeLength, nameOf } from '../wording';
+import { describeLength, nameOf } from '../../../i18n/wording';
 
 export type ChooseStep = (stepId: string, isChosen: boolean) => void;
 

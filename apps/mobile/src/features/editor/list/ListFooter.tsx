@@ -6,9 +6,9 @@ import { View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { Text } from '../../../components/Text';
 import { t } from '../../../i18n';
+import { describeLimit } from '../../../i18n/wording';
 import { PastRuns } from '../../run/PastRuns';
 import { useEditor } from '../state/use-editor';
-import { describeLimit } from '../wording';
 
 export function ListFooter({
   schedule,

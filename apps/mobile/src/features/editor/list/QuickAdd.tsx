@@ -8,9 +8,9 @@ import { Icon } from '../../../components/Icon';
 import { Input } from '../../../components/Input';
 import { Text } from '../../../components/Text';
 import { t } from '../../../i18n';
+import { describeLength, describeLimit, nameOf } from '../../../i18n/wording';
 import { addTypedStep, typeStep } from '../state/typed-steps';
 import { useEditor, useEditorState } from '../state/use-editor';
-import { describeLength, describeLimit, nameOf } from '../wording';
 
 type Props = {
   track: Track;

@@ -9,9 +9,9 @@ import { Card } from '../../../components/Card';
 import { Icon } from '../../../components/Icon';
 import { Text } from '../../../components/Text';
 import { t } from '../../../i18n';
+import { nameOf } from '../../../i18n/wording';
 import { useEditor } from '../state/use-editor';
 import { describeTiming } from '../timing/wording';
-import { nameOf } from '../wording';
 
 const SHAPES = { timing: 'flex-[6]', resources: 'flex-[5] border-l', notes: 'flex-[4] border-l' };
 

@@ -6,8 +6,8 @@ import { IconButton } from '../../../components/IconButton';
 import { Text } from '../../../components/Text';
 import { TrackDot } from '../../../components/TrackDot';
 import { t } from '../../../i18n';
+import { nameOf } from '../../../i18n/wording';
 import { useEditor } from '../state/use-editor';
-import { nameOf } from '../wording';
 import { MoveButtons } from './MoveButtons';
 import type { TrackRow } from './rows';
 

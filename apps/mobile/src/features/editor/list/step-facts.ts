@@ -1,6 +1,6 @@
 import type { Schedule } from '@meanwhile/core';
 import { t } from '../../../i18n';
-import { describeUse, joinFacts, nameById } from '../wording';
+import { describeUse, joinFacts, nameById } from '../../../i18n/wording';
 import type { StepRow } from './rows';
 
 /** The line under a step's name. It leaves out the link to the step above, which the rail shows. */

@@ -7,9 +7,9 @@ import { Group } from '../../../components/Group';
 import { Row } from '../../../components/Row';
 import { Sheet } from '../../../components/Sheet';
 import { t } from '../../../i18n';
+import { nameOf } from '../../../i18n/wording';
 import { Stepper } from '../fields/Stepper';
 import { useEditor } from '../state/use-editor';
-import { nameOf } from '../wording';
 import { FEWEST_TIMES, useRepeat } from './use-repeat';
 
 export function RepeatTrackSheet({ track }: { track: Track }): ReactNode {

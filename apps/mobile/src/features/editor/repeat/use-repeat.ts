@@ -2,8 +2,8 @@ import type { ParsedSchedule, Schedule } from '@meanwhile/core';
 import { useState } from 'react';
 import { t } from '../../../i18n';
 import { locateProblem } from '../../../i18n/problems';
+import { firstFew } from '../../../i18n/wording';
 import { useContent, useEditor } from '../state/use-editor';
-import { firstFew } from '../wording';
 
 export const FEWEST_TIMES = 2;
 

@@ -6,9 +6,9 @@ import { Field } from '../../../components/Field';
 import { IconButton } from '../../../components/IconButton';
 import { Input } from '../../../components/Input';
 import { t } from '../../../i18n';
+import { nameOf } from '../../../i18n/wording';
 import { Stepper } from '../fields/Stepper';
 import { useEditor } from '../state/use-editor';
-import { nameOf } from '../wording';
 
 type Props = { resource: Resource; error?: string };
 

@@ -13,9 +13,9 @@ import { Group } from '../../../components/Group';
 import { Row } from '../../../components/Row';
 import { TextField } from '../../../components/TextField';
 import { t } from '../../../i18n';
+import { errorAt, nameOf } from '../../../i18n/wording';
 import { ColorField } from '../fields/ColorField';
 import { useEditor } from '../state/use-editor';
-import { errorAt, nameOf } from '../wording';
 import { EditSheet } from './EditSheet';
 
 type Props = { track: Track; isNew?: boolean; problems: Problem[] };

@@ -2,8 +2,8 @@ import { findProblems, parseSchedule, type Schedule } from '@meanwhile/core';
 import { Keyboard } from 'react-native';
 import { t } from '../../../i18n';
 import { locateProblem } from '../../../i18n/problems';
+import { firstFew } from '../../../i18n/wording';
 import { useRuntime } from '../../../runtime/use-runtime';
-import { firstFew } from '../wording';
 import { addTypedStep } from './typed-steps';
 import { useEditor } from './use-editor';
 

@@ -9,9 +9,9 @@ import { Checkbox } from '../../../components/Checkbox';
 import { Icon } from '../../../components/Icon';
 import { Row } from '../../../components/Row';
 import { t } from '../../../i18n';
+import { describeLongestWait, describeWaits } from '../../../i18n/wording';
 import { LengthField } from '../fields/LengthField';
 import { useEditor } from '../state/use-editor';
-import { describeLongestWait, describeWaits } from '../wording';
 
 type Props = { stepId: string; link: Dependency; name: string };
 

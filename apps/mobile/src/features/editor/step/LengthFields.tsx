@@ -3,8 +3,8 @@ import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Checkbox } from '../../../components/Checkbox';
 import { t } from '../../../i18n';
+import { errorAt } from '../../../i18n/wording';
 import { LengthField } from '../fields/LengthField';
-import { errorAt } from '../wording';
 import { useChangeStep } from './use-change-step';
 
 type Props = Pick<Step, 'durationSec' | 'variable' | 'minSec' | 'maxSec' | 'manualStart'> & {

@@ -12,9 +12,9 @@ import { Checkbox } from '../../../components/Checkbox';
 import { IconButton } from '../../../components/IconButton';
 import { TextField } from '../../../components/TextField';
 import { t } from '../../../i18n';
+import { nameOf } from '../../../i18n/wording';
 import { Stepper } from '../fields/Stepper';
 import { useEditor } from '../state/use-editor';
-import { nameOf } from '../wording';
 
 type Props = { stepId: string; resource: Resource; use?: ResourceUse };
 

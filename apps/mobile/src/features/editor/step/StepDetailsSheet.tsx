@@ -5,9 +5,9 @@ import { Row } from '../../../components/Row';
 import { Sheet } from '../../../components/Sheet';
 import { Text } from '../../../components/Text';
 import { t } from '../../../i18n';
+import { describeUse, describeWaits, nameById, nameOf } from '../../../i18n/wording';
 import { useEditor } from '../state/use-editor';
 import { WhyHere } from '../timing/WhyHere';
-import { describeUse, describeWaits, nameById, nameOf } from '../wording';
 
 /** A step for someone who may read it but not change it. */
 export function StepDetailsSheet({ step, review }: { step: Step; review: Review }): ReactNode {

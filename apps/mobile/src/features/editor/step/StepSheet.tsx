@@ -6,10 +6,10 @@ import { type ReactNode, useCallback, useState } from 'react';
 import { Keyboard, View } from 'react-native';
 import { IconButton } from '../../../components/IconButton';
 import { t } from '../../../i18n';
+import { errorAt, nameOf } from '../../../i18n/wording';
 import { EditSheet } from '../sheets/EditSheet';
 import type { Change } from '../state/create-editor';
 import { useEditor } from '../state/use-editor';
-import { errorAt, nameOf } from '../wording';
 import { DependencySheet } from './DependencySheet';
 import { StepForm } from './StepForm';
 

@@ -3,7 +3,7 @@ import Clock from 'lucide-react-native/icons/clock';
 import { memo, type ReactNode } from 'react';
 import { Notice } from '../../../components/Notice';
 import { t } from '../../../i18n';
-import { firstFew } from '../wording';
+import { firstFew } from '../../../i18n/wording';
 import { useStartLabels } from './use-start-labels';
 import { describeMissedWait, describeReason } from './wording';
 

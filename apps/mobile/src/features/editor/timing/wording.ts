@@ -8,7 +8,7 @@ import {
 import { t } from '../../../i18n';
 import { formatList } from '../../../i18n/list';
 import { formatClock } from '../../../i18n/time';
-import { nameById } from '../wording';
+import { nameById } from '../../../i18n/wording';
 
 /** "Ready by 19:00" and "Finish together", a line each, or else "Any time". */
 export function describeTiming({ anchor, timing }: Schedule): string {

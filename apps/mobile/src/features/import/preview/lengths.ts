@@ -1,6 +1,6 @@
 import { formatLength, type Length, MINUTE_SEC, type ReadStep } from '@meanwhile/core';
 import { t } from '../../../i18n';
-import { describeLength, joinFacts } from '../../editor/wording';
+import { describeLength, joinFacts } from '../../../i18n/wording';
 
 const REPEATED_UNIT = /^(\d+) (\w+)(–\d+ \2)$/;
 

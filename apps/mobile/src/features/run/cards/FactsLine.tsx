@@ -3,7 +3,7 @@ import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Text } from '../../../components/Text';
 import { TrackDot } from '../../../components/TrackDot';
-import { describeUse, joinFacts } from '../../editor/wording';
+import { describeUse, joinFacts } from '../../../i18n/wording';
 import { trackOf } from '../track-of';
 import { describeRange } from '../wording';
 

@@ -3,9 +3,9 @@ import type { ReactNode } from 'react';
 import { Text } from '../../../components/Text';
 import { t } from '../../../i18n';
 import { formatMoment } from '../../../i18n/time';
+import { joinFacts } from '../../../i18n/wording';
 import { useMinute } from '../../../runtime/clock';
 import { statusOf } from '../../../runtime/runs';
-import { joinFacts } from '../../editor/wording';
 import { describeWait } from '../wording';
 import type { StepProps } from './card-props';
 

@@ -6,7 +6,7 @@ import { Card } from '../../../components/Card';
 import { IconButton } from '../../../components/IconButton';
 import { Row } from '../../../components/Row';
 import { t } from '../../../i18n';
-import { joinFacts } from '../../editor/wording';
+import { joinFacts } from '../../../i18n/wording';
 
 export type Person = { userId: string; email: string; displayName: string; role: Role };
 

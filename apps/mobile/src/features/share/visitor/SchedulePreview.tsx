@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { Group } from '../../../components/Group';
 import { Text } from '../../../components/Text';
 import { t } from '../../../i18n';
-import { joinFacts } from '../../editor/wording';
+import { joinFacts } from '../../../i18n/wording';
 import { TimelinePreview } from '../../views/TimelinePreview';
 
 type Props = { schedule: Schedule; notice: ReactNode };

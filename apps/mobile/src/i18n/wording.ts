@@ -7,8 +7,8 @@ import {
   type ResourceUse,
   type Step,
 } from '@meanwhile/core';
-import { t } from '../../i18n';
-import { describeProblem } from '../../i18n/problems';
+import { t } from '.';
+import { describeProblem } from './problems';
 
 const MOST_LINES = 3;
 
