@@ -2,7 +2,6 @@ import { signInReplySchema } from '@meanwhile/contracts';
 import { mailedCode, statusesOf } from '../../test/scenarios';
 import { serverForTests } from '../../test/server-for-tests';
 import { newEmail } from '../../test/test-server';
-import { createApp } from '../app';
 
 const server = serverForTests();
 
@@ -104,13 +103,33 @@ test('an address with a second recipient in it is refused', async () => {
   await askForCode('cook@example.com\r\nBcc: other@example.com').expect(400);
 });
 
-describe('while mail is down', () => {
-  const sendMail = () => Promise.reject(new Error('Mail is down'));
-  const mailless = serverForTests({ app: (services) => createApp({ ...services, sendMail }) });
+describe("a code that can't be mailed", () => {
+  test("doesn't use up the hour's five", async () => {
+    const email = newEmail();
+    server.mailbox.refuse(email);
 
-  test("asking for a code says so, and doesn't use up the hour's five", async () => {
-    for (let tries = 0; tries < 6; tries += 1) {
-      await mailless.guest.post('/auth/email/code').send({ email: 'a@example.com' }).expect(503);
-    }
+    await statusesOf(5, () => askForCode(email));
+
+    await askForCode(email).expect(503);
+  });
+
+  test('leaves the one before it working', async () => {
+    const email = newEmail();
+    const code = await mailedCode(server, email);
+    server.mailbox.refuse(email);
+
+    await askForCode(email).expect(503);
+
+    await verify(email, code).expect(200);
+  });
+
+  test("is logged with the mail server's reason, less the address", async () => {
+    const email = newEmail();
+    server.mailbox.refuse(email);
+
+    await askForCode(email);
+
+    expect(server.logLines.join()).toContain('Recipient address rejected');
+    expect(server.logLines.join()).not.toContain(email);
   });
 });

@@ -16,6 +16,16 @@ export async function sendCode(services: Services, caller: Caller): Promise<void
   await sends.take(caller);
 
   const code = String(randomInt(10 ** CODE_DIGITS)).padStart(CODE_DIGITS, '0');
+  try {
+    await sendMail(codeMail(caller.email, code));
+  } catch (error) {
+    // A mail server's refusal quotes the recipient.
+    const reason = String(error).replaceAll(caller.email, '[address]');
+    log.error({ reason }, "A code couldn't be mailed");
+    await sends.giveBack(caller);
+    throw new Refusal('unavailable', "The code couldn't be mailed.");
+  }
+
   await database.query(
     `insert into email_codes (email, code_hmac, expires_at)
      values ($1, $2, now() + make_interval(mins => $3))
@@ -23,14 +33,6 @@ export async function sendCode(services: Services, caller: Caller): Promise<void
        set code_hmac = excluded.code_hmac, expires_at = excluded.expires_at, tries = 0`,
     [caller.email, hmac(settings, caller.email + code), LIFETIME_MINUTES]
   );
-
-  try {
-    await sendMail(codeMail(caller.email, code));
-  } catch (err) {
-    log.error({ err }, "A code couldn't be mailed");
-    await sends.giveBack(caller);
-    throw new Refusal('unavailable', "The code couldn't be mailed.");
-  }
 }
 
 /** Uses up the address's code, or throws. */
