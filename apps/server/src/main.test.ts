@@ -15,6 +15,20 @@ test('a sign-in on one server holds on another', async () => {
   expect(status).toBe(200);
 });
 
+test('a server that starts deletes the prompts that are over two days old', async () => {
+  const { api } = await first.signIn();
+  await api.post('/ai/generate').send({ prompt: 'Run for 20 minutes' });
+  await first.database.query(`update ai_requests set created_at = now() - interval '2 days'`);
+  await api.post('/ai/generate').send({ prompt: 'Walk for 20 minutes' });
+
+  const { terminate, exited } = await startServerProcess(first);
+  terminate();
+  await exited;
+
+  const { rows } = await first.database.query('select prompt from ai_requests');
+  expect(rows).toEqual([{ prompt: 'Walk for 20 minutes' }]);
+});
+
 test('on SIGTERM the server finishes the request in hand and exits cleanly', async () => {
   const { url, terminate, exited } = await startServerProcess(first);
   first.mailbox.onNextConnection(terminate);

@@ -9,6 +9,8 @@ const SHUTDOWN_GRACE_MS = 10_000;
 /** Resolves once it listens. On SIGINT or SIGTERM it lets requests finish, then lets go of all. */
 export async function serve(app: RequestListener, services: Services): Promise<void> {
   const { settings, log, database } = services;
+  // At start too, or a server that never stays up for an hour would keep everything.
+  await deleteExpiredRows(database);
   const server = createServer(app);
   await once(server.listen(settings.PORT), 'listening');
 
