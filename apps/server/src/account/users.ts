@@ -1,5 +1,7 @@
 import type { AccountChange, User } from '@meanwhile/contracts';
-import { onlyRow, type Queryable } from '../database/pool';
+import type { Pool, QueryResult } from 'pg';
+import { inTransaction, onlyRow, type Queryable } from '../database/pool';
+import { Refusal } from '../http/refusal';
 
 type NewUser = Pick<User, 'email' | 'provider'> & { displayName?: string };
 
@@ -23,7 +25,7 @@ export async function findOrCreateUser(
 }
 
 export async function readUser(database: Queryable, userId: string): Promise<User> {
-  return onlyRow(
+  return existing(
     await database.query<User>(`select ${USER_COLUMNS} from users where id = $1`, [userId])
   );
 }
@@ -40,5 +42,32 @@ export async function changeUser(
      returning ${USER_COLUMNS}`,
     [userId, voiceEnabled, notifyEnabled]
   );
-  return onlyRow(result);
+  return existing(result);
+}
+
+/** A transaction that ends before the user's account can be deleted, or else never begins. */
+export function withUserKept<Result>(
+  database: Pool,
+  userId: string,
+  work: (transaction: Queryable) => Promise<Result>
+): Promise<Result> {
+  return inTransaction(database, async (transaction) => {
+    const { rowCount } = await transaction.query({
+      name: 'keep-user',
+      text: 'select from users where id = $1 for key share',
+      values: [userId],
+    });
+    if (rowCount === 0) throw accountDeleted();
+    return work(transaction);
+  });
+}
+
+function existing({ rows: [user] }: QueryResult<User>): User {
+  if (!user) throw accountDeleted();
+  return user;
+}
+
+/** For a request whose token was checked just before the deletion. */
+function accountDeleted(): Refusal {
+  return new Refusal('signInNeeded', 'The account has been deleted.');
 }

@@ -1,6 +1,7 @@
 import { hasEnded, lookUp, type Run, type RunStatus, runStatus, SECOND_MS } from '@meanwhile/core';
 import type { Pool } from 'pg';
-import { inTransaction, type Queryable } from '../database/pool';
+import { withUserKept } from '../account/users';
+import type { Queryable } from '../database/pool';
 import { Refusal } from '../http/refusal';
 
 // Not the server's clock: a phone whose clock is ahead sees its last timer end before we would.
@@ -11,7 +12,7 @@ export async function saveRun(database: Pool, userId: string, run: Run): Promise
   const status = runStatus(run, FAR_FUTURE_AT);
   if (!hasEnded(status)) throw new Refusal('invalidRun', "The run hasn't ended.");
 
-  await inTransaction(database, async (transaction) => {
+  await withUserKept(database, userId, async (transaction) => {
     // A user's uploads take turns, so that their numbers become visible in order.
     await transaction.query('select from users where id = $1 for no key update', [userId]);
     await writeRun(transaction, userId, run, status);

@@ -1,7 +1,8 @@
 import { hasRight, type Right, type Role } from '@meanwhile/contracts';
 import type { Request, Response } from 'express';
 import type { Pool } from 'pg';
-import { inTransaction, type Queryable } from '../database/pool';
+import { withUserKept } from '../account/users';
+import type { Queryable } from '../database/pool';
 import { parseId } from '../http/parse-request';
 import { Refusal } from '../http/refusal';
 
@@ -41,10 +42,10 @@ export function noSuchSchedule(): Refusal {
  */
 export function withScheduleLocked<Result>(
   database: Pool,
-  scheduleId: string,
+  { userId, scheduleId }: Access,
   work: (transaction: Queryable) => Promise<Result>
 ): Promise<Result> {
-  return inTransaction(database, async (transaction) => {
+  return withUserKept(database, userId, async (transaction) => {
     await transaction.query('select pg_advisory_xact_lock(hashtextextended($1, 0))', [scheduleId]);
     return work(transaction);
   });
@@ -57,7 +58,7 @@ export function withRight<Result>(
   right: Right,
   work: (transaction: Queryable) => Promise<Result>
 ): Promise<Result> {
-  return withScheduleLocked(database, access.scheduleId, async (transaction) => {
+  return withScheduleLocked(database, access, async (transaction) => {
     requireRight(await findRole(transaction, access), right);
     return work(transaction);
   });

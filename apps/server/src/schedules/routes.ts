@@ -21,6 +21,7 @@ export function scheduleRoutes(services: Services): Router {
   const { database } = services;
   const router = Router();
   const signedIn = requireSignIn(database);
+  const limited = limitWrites(services);
 
   // Express adds an ETag, and answers a poll that finds nothing new with an empty 304.
   router.get('/schedules', signedIn, async (_request, response) => {
@@ -37,13 +38,13 @@ export function scheduleRoutes(services: Services): Router {
     response.json(await readSchedule(database, accessOf(request, response)));
   });
 
-  router.put('/schedules', signedIn, limitWrites(services), async (request, response) => {
+  router.put('/schedules', signedIn, limited, async (request, response) => {
     const save = parseRequest(saveScheduleRequestSchema, request.body);
     const schedule = requireValid(save.schedule);
     response.json(await saveSchedule(database, response.locals.userId, { ...save, schedule }));
   });
 
-  router.delete('/schedules/:id', signedIn, async (request, response) => {
+  router.delete('/schedules/:id', signedIn, limited, async (request, response) => {
     await deleteSchedule(database, accessOf(request, response));
     response.sendStatus(204);
   });

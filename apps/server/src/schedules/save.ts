@@ -15,7 +15,7 @@ export function saveSchedule(
 ): Promise<SaveScheduleReply> {
   const access = { userId, scheduleId: schedule.id };
 
-  return withScheduleLocked(database, schedule.id, async (transaction) => {
+  return withScheduleLocked(database, access, async (transaction) => {
     const role = await findRole(transaction, access);
     if (!role && baseVersion === 0) {
       if (!(await insertHeader(transaction, schedule, userId))) throw noSuchSchedule();

@@ -15,8 +15,10 @@ export async function joinByLink(
   if (!link) throw linkInactive();
   const access = { userId, scheduleId: link.scheduleId };
 
-  return withScheduleLocked(database, link.scheduleId, async (transaction) => {
-    // The owner may have revoked it while we waited for the lock.
+  return withScheduleLocked(database, access, async (transaction) => {
+    // Deleting the owner's account locks the schedule's row, and not its id.
+    await transaction.query('select from schedules where id = $1 for key share', [link.scheduleId]);
+    // The link may have ended while we waited for either lock.
     if (!(await findActiveLink(transaction, link.id))) throw linkInactive();
     const role = await findRole(transaction, access);
     if (!role || role === 'view') {

@@ -19,20 +19,16 @@ export function sharingRoutes(services: Services): Router {
   const { database, settings } = services;
   const router = Router();
   const signedIn = requireSignIn(database);
+  const limited = limitWrites(services);
 
   function withUrl({ id, role, createdAt }: Link): ShareLink {
     return { id, url: `${settings.PUBLIC_URL}/s/${id}`, role, createdAt };
   }
 
-  router.post(
-    '/schedules/:id/share',
-    signedIn,
-    limitWrites(services),
-    async (request, response) => {
-      const { role } = parseRequest(createLinkRequestSchema, request.body);
-      response.json(withUrl(await createLink(database, accessOf(request, response), role)));
-    }
-  );
+  router.post('/schedules/:id/share', signedIn, limited, async (request, response) => {
+    const { role } = parseRequest(createLinkRequestSchema, request.body);
+    response.json(withUrl(await createLink(database, accessOf(request, response), role)));
+  });
 
   router.get('/schedules/:id/share', signedIn, async (request, response) => {
     const access = accessOf(request, response);
