@@ -1,4 +1,4 @@
-import { byId, renumber, type Schedule, type Step } from '../schedule';
+import { byId, renumber, type Schedule } from '../schedule';
 
 export type Mended = {
   schedule: Schedule;
@@ -32,22 +32,4 @@ export function mendLinks(schedule: Schedule, sources: Schedule[]): Mended {
     schedule: { ...schedule, tracks: renumber([...tracks.values()]), steps: renumber(steps) },
     unlinked,
   };
-}
-
-/** Deleting a step unhooked those that followed it. If it stays after all, they follow it again. */
-export function relinkRescued(
-  steps: Step[],
-  { keptBy, deletedBy }: { keptBy: Schedule; deletedBy: Schedule },
-  contested: { id: string }[]
-): Step[] {
-  const [keptSteps, remainingSteps] = [byId(keptBy.steps), byId(deletedBy.steps)];
-  const rescuedIds = new Set(contested.map(({ id }) => id).filter((id) => !remainingSteps.has(id)));
-
-  return steps.map((step) => {
-    const lost = keptSteps
-      .get(step.id)
-      ?.dependencies.filter(({ fromStepId }) => rescuedIds.has(fromStepId))
-      .filter(({ fromStepId }) => !step.dependencies.some((own) => own.fromStepId === fromStepId));
-    return lost?.length ? { ...step, dependencies: [...step.dependencies, ...lost] } : step;
-  });
 }

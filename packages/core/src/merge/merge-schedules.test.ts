@@ -12,7 +12,6 @@ import {
 import { addStep, changeTrack, deleteResource, deleteTrack, setResource } from '../editing';
 import { findProblems, renumber, type Schedule } from '../schedule';
 import { mergeSchedules } from './merge-schedules';
-import { reloadItems } from './reload-items';
 
 const base = buildSchedule({
   Prep: { minutes: 10 },
@@ -24,11 +23,6 @@ const [main, sides] = base.tracks;
 const [oven] = base.resources;
 
 const merge = (mine: Schedule, theirs: Schedule) => mergeSchedules({ base, mine, theirs });
-
-const reload = (mine: Schedule, theirs: Schedule) => {
-  const { conflicts, schedule } = merge(mine, theirs);
-  return reloadItems(conflicts, schedule, theirs).schedule;
-};
 
 const added = (name: string, track = main) =>
   addStep(base, { id: newId(), trackId: track.id, name });
@@ -131,6 +125,12 @@ describe('changes to one thing', () => {
 
     expect(namesBefore(schedule, 'Carve')).toContain('Bake');
   });
+
+  test('a resource that I edited and they deleted is still used by its steps', () => {
+    const mine = setResource(base, { ...oven, capacity: 2 });
+
+    expect(merge(mine, deleteResource(base, oven.id)).schedule).toEqual(mine);
+  });
 });
 
 describe('links', () => {
@@ -158,35 +158,5 @@ describe('links', () => {
     const { schedule } = merge(linked(base, 'Salad', 'Prep'), linked(base, 'Prep', 'Salad'));
 
     expect(findProblems(schedule)).toMatchObject([{ code: 'cycle' }]);
-  });
-});
-
-describe('reloading', () => {
-  test('takes theirs for the conflicts alone', () => {
-    const mine = { ...renamed(renamed(base, 'Prep', 'Chop'), 'Salad', 'Slaw'), title: 'Supper' };
-
-    const schedule = reload(mine, { ...renamed(base, 'Prep', 'Peel'), title: 'Lunch' });
-
-    expect([schedule.title, ...stepNames(schedule)]).toEqual([
-      'Lunch',
-      'Peel',
-      'Roast',
-      'Carve',
-      'Slaw',
-    ]);
-  });
-
-  test('puts a step that I deleted back into its chain', () => {
-    const schedule = reload(withoutStep(base, 'Roast'), renamed(base, 'Roast', 'Bake'));
-
-    expect(stepNames(schedule)).toEqual(['Prep', 'Bake', 'Carve', 'Salad']);
-    expect(namesBefore(schedule, 'Carve')).toContain('Bake');
-  });
-
-  test('deletes a step that they deleted', () => {
-    const schedule = reload(renamed(base, 'Roast', 'Bake'), withoutStep(base, 'Roast'));
-
-    expect(stepNames(schedule)).toEqual(['Prep', 'Carve', 'Salad']);
-    expect(namesBefore(schedule, 'Carve')).toEqual(['Prep']);
   });
 });

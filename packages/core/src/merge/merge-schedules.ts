@@ -1,8 +1,10 @@
 import { inOrder, type Schedule } from '../schedule';
 import { type Conflict, HEADER_FIELDS } from './conflict';
 import { isSame } from './is-same';
-import { type Mended, mendLinks, relinkRescued } from './mend-links';
+import { type Mended, mendLinks } from './mend-links';
 import { mergeList, mergeValue, type Versions } from './merge-list';
+import { relinkRescued } from './relink-rescued';
+import { tracksDeletedUnder } from './tracks-deleted-under';
 
 export type Merge = Mended & { conflicts: Conflict[] };
 
@@ -25,13 +27,8 @@ export function mergeSchedules({ base, mine, theirs }: Versions<Schedule>): Merg
     resources: mergeList(versionsOf(({ resources }) => resources)),
     steps: mergeList(versionsOf(({ steps }) => inOrder(steps))),
   };
-  const sides = { keptBy: mine, deletedBy: theirs };
-  const merged = {
-    ...mine,
-    tracks: lists.tracks.items,
-    resources: lists.resources.items,
-    steps: relinkRescued(lists.steps.items, sides, lists.steps.contested),
-  };
+  lists.tracks.contested.push(...tracksDeletedUnder(lists.steps.contested, { base, mine, theirs }));
+  const merged = { ...mine, tracks: lists.tracks.items, resources: lists.resources.items };
 
   const conflicts: Conflict[] = [];
   for (const field of HEADER_FIELDS) {
@@ -42,5 +39,6 @@ export function mergeSchedules({ base, mine, theirs }: Versions<Schedule>): Merg
   for (const part of ['tracks', 'resources', 'steps'] as const) {
     conflicts.push(...lists[part].contested.map(({ id, name }) => ({ part, id, name })));
   }
+  merged.steps = relinkRescued(lists.steps.items, { keptBy: mine, deletedBy: theirs }, conflicts);
   return { ...mendLinks(merged, [mine, theirs]), conflicts };
 }

@@ -1,7 +1,8 @@
 import { byId, inOrder, type NamedItem, type Schedule } from '../schedule';
 import type { Conflict } from './conflict';
-import { type Mended, mendLinks, relinkRescued } from './mend-links';
+import { type Mended, mendLinks } from './mend-links';
 import { interleave } from './merge-list';
+import { relinkRescued } from './relink-rescued';
 
 /** Settles conflicts their way. Every other change of mine stays. */
 export function reloadItems(conflicts: Conflict[], mine: Schedule, theirs: Schedule): Mended {
@@ -13,7 +14,7 @@ export function reloadItems(conflicts: Conflict[], mine: Schedule, theirs: Sched
     ...mine,
     tracks: reloadList(contested('tracks'), inOrder(mine.tracks), inOrder(theirs.tracks)),
     resources: reloadList(contested('resources'), mine.resources, theirs.resources),
-    steps: relinkRescued(steps, { keptBy: theirs, deletedBy: mine }, contested('steps')),
+    steps: relinkRescued(steps, { keptBy: theirs, deletedBy: mine }, conflicts),
   };
   for (const { part, id } of conflicts) {
     if (part === 'header') Object.assign(reloaded, { [id]: theirs[id] });
