@@ -1,8 +1,9 @@
-/** Set `full` to make writes fail. */
+/** Set `full` to make writes fail, and `stuck` to make removals fail. */
 export function createMemoryStorage(contents: Record<string, string> = {}) {
   const values = new Map(Object.entries(contents));
   const storage = {
     full: false,
+    stuck: false,
     getAllKeys: async () => [...values.keys()],
     getItem: async (key: string) => values.get(key) ?? null,
     async setItem(key: string, value: string) {
@@ -10,6 +11,7 @@ export function createMemoryStorage(contents: Record<string, string> = {}) {
       values.set(key, value);
     },
     async removeItem(key: string) {
+      if (storage.stuck) throw new Error("The disk can't be changed");
       values.delete(key);
     },
   };

@@ -98,3 +98,7 @@ export async function twoDevices(server: TestServer, schedule: Schedule) {
   await tablet.signIn(user.email);
   return { phone, tablet, user, schedule };
 }
+
+export async function syncInTurn(...devices: TestDevice[]) {
+  for (const device of devices) await device.sync.now();
+}

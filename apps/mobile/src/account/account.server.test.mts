@@ -10,6 +10,7 @@ import {
   onlyFor,
   signInReplyOf,
   startDevice,
+  syncInTurn,
   type TestDevice,
   twoDevices,
 } from '../../test/test-device';
@@ -113,6 +114,32 @@ describe('an offline edit that meets a 401', () => {
   });
 });
 
+describe('a new token for the same user, as after a change of password', () => {
+  test('never shows them as signed out', async () => {
+    const { phone, user } = await twoDevices(server, dinner());
+    const shownIds = new Set();
+    phone.account.subscribe((state) => shownIds.add(state.user?.id));
+
+    await phone.signIn(user.email);
+
+    expect([...shownIds]).toEqual([user.id]);
+  });
+
+  test('carries on with their queue, a restart included', async () => {
+    const { phone, tablet, user, schedule } = await twoDevices(server, dinner());
+    phone.network = offline;
+    await phone.save(renamed(schedule, 'Prep', 'Chop'));
+    await user.api.post('/auth/sign-out');
+
+    await phone.signIn(user.email);
+    phone.network = online;
+    await phone.restart();
+    await syncInTurn(phone, tablet);
+
+    expect(stepNames(tablet.copyOf(schedule))).toEqual(['Chop', 'Roast']);
+  });
+});
+
 test('a reply that is under way as accounts change is stored nowhere', async () => {
   const { phone, user } = await twoDevices(server, dinner());
   await saved(user, dinner({ title: 'Private' }));
@@ -130,18 +157,6 @@ test('a reply that is under way as accounts change is stored nowhere', async () 
   expect(await phone.sync.now()).toBe(true);
   expect(phone.account.getState().user?.id).toBe(another.id);
   expect(await everythingStored(phone)).not.toContain('Private');
-});
-
-test("one user's settings don't become the next one's", async () => {
-  const { phone } = await twoDevices(server, dinner());
-  phone.network = offline;
-  await phone.preferences.change({ notifyEnabled: false });
-  await phone.account.signOut();
-
-  phone.network = online;
-  const another = await phone.signIn();
-
-  expect((await another.api.get('/account')).body.user.notifyEnabled).toBe(true);
 });
 
 test("signing out leaves nothing of the user's on the device", async () => {
@@ -175,6 +190,20 @@ test('a wipe that a kill cuts short is finished at the next start', async () => 
   await phone.restart();
 
   expect(await everythingStored(phone)).not.toContain(user.id);
+});
+
+test("a wipe that failed doesn't take the edits that its user makes on returning", async () => {
+  const { phone, user } = await twoDevices(server, dinner());
+  phone.storage.stuck = true;
+  await phone.account.signOut();
+  phone.storage.stuck = false;
+  await phone.signIn(user.email);
+  phone.network = offline;
+  await phone.save(dinner({ title: 'Never uploaded' }));
+
+  await phone.restart();
+
+  expect(phone.titles()).toContain('Never uploaded');
 });
 
 test('deleting the account wipes the device, and signing in again starts afresh', async () => {

@@ -59,7 +59,9 @@ export function createAccount(parts: Parts): Account {
   let current: Session | undefined;
 
   async function enter({ token, user }: SignInReply): Promise<void> {
-    await local.openAccount(user.id);
+    // After a change of password only the token is new, and the user's folder is open already.
+    if (current) current.requests.abort();
+    else await Promise.all([local.openAccount(user.id), claimSettings(user.id)]);
     const session = { token, user, requests: new AbortController() };
     const onExpired = (): void => void inTurn(() => expire(session));
     current = session;
@@ -71,7 +73,7 @@ export function createAccount(parts: Parts): Account {
   async function leave({ requests }: Session, expired?: User): Promise<void> {
     requests.abort();
     await sync.stop();
-    await Promise.all([local.openGuest(), preferences.change(GUEST_SETTINGS)]);
+    await local.openGuest();
     current = undefined;
     connection.authorize(undefined);
     store.setState({ user: undefined, expired });
@@ -86,8 +88,15 @@ export function createAccount(parts: Parts): Account {
 
   async function finishWiping(): Promise<void> {
     const { wipingId } = record.getState();
-    if (wipingId && (await local.wipeAccount(wipingId)))
-      await record.change({ wipingId: undefined });
+    if (!wipingId) return;
+    if (preferences.getState().userId === wipingId) await preferences.change(GUEST_SETTINGS);
+    if (await local.wipeAccount(wipingId)) await record.change({ wipingId: undefined });
+  }
+
+  /** A guest's settings go to the account, and another account's don't. */
+  async function claimSettings(userId: string): Promise<void> {
+    const { userId: ownerId = userId } = preferences.getState();
+    await preferences.change(ownerId === userId ? { userId } : { ...GUEST_SETTINGS, userId });
   }
 
   async function load(): Promise<void> {
@@ -102,11 +111,13 @@ export function createAccount(parts: Parts): Account {
   }
 
   async function signIn({ token, user }: SignInReply): Promise<void> {
-    if (current) await leave(current);
+    if (current && current.user.id !== user.id) await leave(current);
     const { expired } = store.getState();
     // An address has a new id only if its earlier account was deleted.
     const wasDeleted = expired?.email === user.email && expired.id !== user.id;
     await storedToken.write(user.id, token);
+    // Or the next start would finish a wipe that failed, and take the user's new edits with it.
+    if (record.getState().wipingId === user.id) await record.change({ wipingId: undefined });
     await record.change({ user, expired: undefined });
     if (wasDeleted) await local.wipeAccount(expired.id);
     await enter({ token, user });

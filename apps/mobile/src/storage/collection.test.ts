@@ -97,6 +97,14 @@ describe.each([
     expect(await storage.getItem('guest/note/b')).toBe(text);
   });
 
+  test('is still reported once another has taken its place', async () => {
+    const { disk, notes } = await openNotes(damagedStorage());
+
+    await notes.put('b', 'eggs');
+
+    expect(disk.getState().unreadableKeys).toHaveLength(1);
+  });
+
   test('is set aside when another takes its place', async () => {
     const { storage, notes } = await openNotes(damagedStorage());
 

@@ -33,14 +33,14 @@ export function createDisk(storage: KeyValueStorage): Disk {
   const faults = createStore<Faults>(() => ({ writeFailed: false, unreadableKeys: [] }));
   const unwritten = new Map<string, Envelope | 'removed'>();
   const failedKeys = new Set<string>();
+  const toSetAside = new Set<string>();
   const inTurn = takeTurns();
 
   /** The server's copy may take an unreadable record's place, and then that is kept beside it. */
   async function replace(key: string, text: string): Promise<void> {
-    const { unreadableKeys } = faults.getState();
-    if (unreadableKeys.includes(key)) {
+    if (toSetAside.has(key)) {
       await storage.setItem(asideKey(key), (await storage.getItem(key)) ?? '');
-      faults.setState({ unreadableKeys: unreadableKeys.filter((other) => other !== key) });
+      toSetAside.delete(key);
     }
     await storage.setItem(key, text);
   }
@@ -82,6 +82,7 @@ export function createDisk(storage: KeyValueStorage): Disk {
       if (format !== kind.format) throw new Error(`${key} is in format ${format}`);
       return kind.shape.parse(value);
     } catch {
+      toSetAside.add(key);
       faults.setState(({ unreadableKeys }) => ({
         unreadableKeys: [...new Set([...unreadableKeys, key])],
       }));

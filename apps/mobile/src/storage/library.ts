@@ -49,7 +49,7 @@ function added(schedule: Schedule, base?: Schedule): SavedSchedule {
     savedAt: Date.now(),
     role: 'owner',
     version: 0,
-    queued: { conflicts: [] },
+    queued: { base, conflicts: [] },
     // It was saved once and has since been deleted, which an edit must not undo.
     gone: base !== undefined,
   };

@@ -8,6 +8,8 @@ const shape = accountSettingsShape.extend({
   spokenCuesEnabled: z.boolean(),
   /** The account's settings as the server last had them. What differs was changed here. */
   synced: accountSettingsShape,
+  /** Whose those are. They outlast a sign-in that the server ends, as the queue does. */
+  userId: z.string().optional(),
 });
 
 export type Preferences = z.infer<typeof shape>;
@@ -15,7 +17,7 @@ export type Preferences = z.infer<typeof shape>;
 const USUAL = { voiceEnabled: true, notifyEnabled: true };
 
 /** The settings that follow an account, as they are without one. */
-export const GUEST_SETTINGS = { ...USUAL, synced: USUAL };
+export const GUEST_SETTINGS = { ...USUAL, synced: USUAL, userId: undefined };
 
 export function createPreferences(disk: Disk): SingleRecord<Preferences> {
   const initial = { ...GUEST_SETTINGS, spokenCuesEnabled: false };

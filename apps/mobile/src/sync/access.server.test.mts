@@ -1,6 +1,6 @@
 import type { LinkRole } from '@meanwhile/contracts';
-import { renamed, stepNames } from '@meanwhile/core/test';
-import { dinner, join, linkTo, saved } from '../../../server/test/scenarios';
+import { renamed, stepNames, withoutStep } from '@meanwhile/core/test';
+import { dinner, join, linkTo, save, saved } from '../../../server/test/scenarios';
 import { serverForTests } from '../../../server/test/server-for-tests';
 import { offline, online, startDevice, twoDevices } from '../../test/test-device';
 
@@ -130,4 +130,17 @@ describe('an edit to a schedule that was unshared', () => {
 
     expect(phone.stateOf(schedule)).toBe(state);
   });
+});
+
+test("a late save doesn't bring back a step that was deleted before rejoining", async () => {
+  const { owner, phone, schedule, unshare } = await joined('edit');
+  await unshare();
+  await phone.sync.now();
+  await phone.save(renamed(schedule, 'Prep', 'Chop'), schedule);
+  await save(owner, withoutStep(schedule, 'Roast'), 1);
+
+  await phone.sync.join((await linkTo(owner, schedule, 'edit')).id);
+  await phone.sync.now();
+
+  expect(stepNames(phone.copyOf(schedule))).toEqual(['Chop']);
 });

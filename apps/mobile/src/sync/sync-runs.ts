@@ -14,7 +14,8 @@ export function needsUpload({ outcome, synced }: SavedRun): boolean {
 export async function pushRun({ api, local }: SyncContext, { run }: SavedRun): Promise<void> {
   await api.saveRun(run).catch((error: unknown) => {
     // Sending it again wouldn't help, so it stays on this device only.
-    if (errorCodeOf(error) !== 'invalidRun') throw error;
+    const code = errorCodeOf(error);
+    if (code !== 'invalidRun' && code !== 'tooLarge') throw error;
   });
   // An Undo may have reopened it meanwhile.
   await local.runs.update(run.id, (now) => ({ ...now, synced: now.run === run }));

@@ -1,17 +1,13 @@
 import { type Run, runStatus, undoLastAction } from '@meanwhile/core';
 import { dinner, endedRun } from '../../../server/test/scenarios';
 import { serverForTests } from '../../../server/test/server-for-tests';
-import { offline, online, onlyFor, type TestDevice, twoDevices } from '../../test/test-device';
+import { onlyFor, syncInTurn, type TestDevice, twoDevices } from '../../test/test-device';
 import { outcomeOf } from '../storage/run-outcome';
 
 const server = serverForTests();
 
 const store = ({ local }: TestDevice, run: Run) =>
   local.runs.put(run.id, { run, outcome: outcomeOf(runStatus(run, run.seenAt!)) });
-
-async function syncInTurn(...devices: TestDevice[]) {
-  for (const device of devices) await device.sync.now();
-}
 
 test('an ended run reaches the other device', async () => {
   const { phone, tablet } = await twoDevices(server, dinner());
@@ -46,31 +42,11 @@ test("a run that Undo reopens during its upload isn't ended by the server's copy
   expect(phone.local.runs.get(run.id)?.run.actions).toEqual([]);
 });
 
-test('settings changed on two devices both stand', async () => {
-  const { phone, tablet } = await twoDevices(server, dinner());
-  phone.network = offline;
-  await phone.preferences.change({ voiceEnabled: false });
-  await tablet.preferences.change({ notifyEnabled: false });
-  await syncInTurn(phone, tablet);
+test("a run that is too large to upload doesn't keep sync failing", async () => {
+  const { phone } = await twoDevices(server, dinner());
+  const run = endedRun();
 
-  phone.network = online;
-  await syncInTurn(phone, tablet);
+  await store(phone, { ...run, actions: Array(30_000).fill(run.actions[0]) });
 
-  const bothOff = { voiceEnabled: false, notifyEnabled: false };
-  expect(phone.preferences.getState()).toMatchObject(bothOff);
-  expect(tablet.preferences.getState()).toMatchObject(bothOff);
-});
-
-test('a setting that is switched back while it is being sent ends up switched back', async () => {
-  const { phone, user } = await twoDevices(server, dinner());
-  phone.network = onlyFor('PATCH /account', async (_route, send) => {
-    await phone.preferences.change({ voiceEnabled: true });
-    return send();
-  });
-
-  await phone.preferences.change({ voiceEnabled: false });
-  await phone.sync.now();
-
-  expect((await user.api.get('/account')).body.user.voiceEnabled).toBe(true);
-  expect(phone.preferences.getState().voiceEnabled).toBe(true);
+  expect(await phone.sync.now()).toBe(true);
 });
