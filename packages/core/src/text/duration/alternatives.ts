@@ -12,6 +12,7 @@ const RULES = [
   isCheckpoint,
   isWarning,
   isCondition,
+  isComment,
   isTimerSetting,
   isPulse,
 ];
@@ -71,6 +72,11 @@ function isWarning({ before }: Mention): boolean {
 /** The end of "soak for 1 hour if the beans have sat for 2 weeks". */
 function isCondition({ before }: Mention): boolean {
   return before.startsWith('if ') && !NEW_ACTION.test(before);
+}
+
+/** The end of "bake 20 minutes, until set (mine took 25 minutes)". */
+function isComment({ before }: Mention): boolean {
+  return /[(,;.-] (?:i \w+|mine|my|note :)(?: |$)/.test(before) && !/\bthen\b/.test(before);
 }
 
 /** "Set a timer for 20 minutes and leave the dough for 20 minutes". */

@@ -6,6 +6,7 @@ const ASIDES = [
   isPartOfStep,
   isMoment,
   isLeadTime,
+  isThreshold,
   isComparison,
   isDescription,
   isLightCycle,
@@ -37,9 +38,10 @@ function isPartOfStep({ before, after }: Mention): boolean {
   );
 }
 
-/** "Within 30 minutes", "check at 20 minutes". */
+/** "Not fed in two days", "within 30 minutes", "check at 20 minutes". */
 function isMoment({ before }: Mention): boolean {
   return (
+    /\b(?:not|t|never) [^,;.]* in(?: at least| over)?$/.test(before) ||
     /\b(?:within(?: about| the first)?|if after)$/.test(before) ||
     /\b(?:check|test|start checking)(?: \w+){0,2} at$/.test(before)
   );
@@ -49,6 +51,11 @@ function isMoment({ before }: Mention): boolean {
 function isLeadTime({ before, after }: Mention): boolean {
   if (/\bfor(?: \S+){0,2}$/.test(before)) return false;
   return /^(?:ahead|in advance|ago|earlier|beforehand|before the end|before(?! \w))\b/.test(after);
+}
+
+/** "If you chill it longer than 2 hours, let it soften", "for runs longer than a day, top up". */
+function isThreshold({ before, after }: Mention): boolean {
+  return /^(?:if|for) [^,]* than$/.test(before) && after.startsWith(',');
 }
 
 /** "2 minutes less than the packet says". */
@@ -75,9 +82,10 @@ function isLightCycle({ before, after }: Mention): boolean {
 }
 
 const KEEPS = /\b(?:keeps|will (?:keep|last|stay)|stable|(?:good|fresh) for|shelf life)\b[^;(]*$/;
-const MAY_BE_STORED = /\b(?:can|may) (?:\w+ )?be (?:stored|kept|frozen|refrigerated|held)\b/;
+const MAY_BE_STORED =
+  /\b(?:can|may) (?:\w+ )?be (?:stored|kept|frozen|refrigerated|held|re(?: - )?used)\b/;
 const STORES = /\b(?:stor(?:e|ed|es|ing|age)|lasts?|leftovers?)\b/;
-const HOLDS_UP_TO = /\b(?:keep|refrigerate|freeze|fridge|freezer)\b.*\bup to$/;
+const HOLDS_UP_TO = /\b(?:keep|kept|chilled|refrigerate|freeze|frozen|fridge|freezer)\b.*\bup to$/;
 const KEPT_COLD = /\bkeep\b.*\b(?:fridge|refrigerator|freezer|airtight)\b/;
 const MATURES = /\b(?:until|at least|ferment|infuse|mature|shaking)\b/;
 

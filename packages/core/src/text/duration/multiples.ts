@@ -8,7 +8,7 @@ const SIDE_ACTION = /\b(?:turning|stirring|flipping|basting|inverting)\b[^,]*/;
 // "3 x 5 min"
 const TIMES_FIGURE = counting(/COUNT (?:x|\*|times)(?: ,| \()?$/);
 // "three times in PBS for 5 min"
-const TIMES_EARLIER = counting(/COUNT (?:times|washes|rinses|changes|pulses)\b(?!.* ,)/);
+const TIMES_EARLIER = counting(/COUNT (?:more )?(?:times|washes|rinses|changes|pulses)\b(?!.* ,)/);
 // "3X with PBS for 5 min", "wash 3X PBS", where "in 2X SSC" would be a strength
 const X_EARLIER = counting(/COUNT x (?:in|with|for|the)\b(?!.* ,)/);
 const X_AFTER_WASH = counting(/\b(?:wash|rinse) COUNT x\b/);

@@ -21,6 +21,7 @@ const OR_LONGER = /^(?:\( |, )?(?:or (?:longer|more)|minimum|at least)\b(?! \d)/
 const UP_TO = /(?:\bup ?to|\bat most|\bmaximum of|\bfor (?:a )?max(?:imum)?|\bless than|[<≤])$/;
 const NO_MORE_THAN = /\b(?:no|not|t|never)\b[^,;]* (?:more than|longer than|exceed)$/;
 const AT_MOST = /^(?:\( |, )?(?:at (?:the )?most|or less|max(?:imum)?(?! \w))\b/;
+const OR_UP_TO = /(?:^|[,(] |\b(?:and|or|but) )(?:for )?(?:up to|no (?:more|longer) than)$/;
 const ABOUT =
   /(?:\b(?:about|around|approx|approximately|roughly|circa|ca|nearly|almost)|~)(?: \S+)?$/;
 const OR_SO = /^(?:or so|(?:- )?ish|approx|approximately)\b/;
@@ -33,21 +34,33 @@ export function readParts(text: string): Part[] {
   const total = mentions.find(isTotal);
   if (total) return [partOf(total, text)];
 
-  const [first, second] = mentions;
-  if (first && second && mentions.length === 2 && isLimitOf(second, first)) {
-    return [{ ...partOf(first, text), maxSec: second.maxSec }];
-  }
-  return multiplied(withoutAlternatives(mentions)).map((mention) => partOf(mention, text));
+  const limits = limitsAmong(mentions);
+  const limiting = new Set(limits.values());
+  const spent = withoutAlternatives(mentions.filter((mention) => !limiting.has(mention)));
+  return multiplied(spent).map((mention) => {
+    const part = partOf(mention, text);
+    const limit = limits.get(mention.start);
+    return limit ? { ...part, maxSec: Math.max(limit.maxSec, mention.maxSec) } : part;
+  });
 }
 
 function isTotal({ before, after }: Mention): boolean {
   return TOTAL_BEFORE.test(before) || TOTAL_AFTER.test(after);
 }
 
-/** The end of "at least 30 minutes, and up to 2 hours". */
-function isLimitOf({ before, maxSec }: Mention, first: Mention): boolean {
-  const setsLimit = /(?:^|[,(] |\b(?:and|or|but) )(?:for )?(?:up to|no (?:more|longer) than)$/;
-  return setsLimit.test(before) && maxSec > first.maxSec;
+/** Each length that only limits the one before it, by where that one starts. */
+function limitsAmong(mentions: Mention[]): Map<number, Mention> {
+  const limits = new Map<number, Mention>();
+  for (const [index, mention] of mentions.entries()) {
+    const next = mentions[index + 1];
+    if (next && next.maxSec > mention.maxSec && setsLimit(next)) limits.set(mention.start, next);
+  }
+  return limits;
+}
+
+/** The end of "at least 30 minutes, and up to 2 hours" or "30 minutes (2 hours at most)". */
+function setsLimit({ before, after }: Mention): boolean {
+  return OR_UP_TO.test(before) || (/^\W*(?:and|but)?$/.test(before) && AT_MOST.test(after));
 }
 
 function withoutAlternatives(mentions: Mention[]): Mention[] {

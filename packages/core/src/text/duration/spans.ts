@@ -57,7 +57,7 @@ function rangeFrom(tokens: Token[], index: number, least: Figure): Span | undefi
   const night = textAt(tokens, mostIndex - 1) === 'to' && overnightAt(tokens, mostIndex);
   if (night && least.sec < night.maxSec) return { ...night, minSec: least.sec };
 
-  const most = figureAt(tokens, mostIndex);
+  const most = figureAt(tokens, mostIndex) ?? vagueFigureAt(tokens, mostIndex);
   // "4 hours or 8 hours on low" is a choice.
   const isChoice = textAt(tokens, least.next) === 'or';
   if (most) return most.sec > least.sec && !isChoice ? spanTo(most, least.sec) : undefined;
@@ -84,15 +84,19 @@ function overnightAt(tokens: Token[], index: number): Span | undefined {
   return { kind: 'overnight', minSec, maxSec, unitSec: HOUR_SEC, next };
 }
 
-/** "A few seconds", "several hours". A few minutes is no better than the usual guess. */
 function vagueAt(tokens: Token[], index: number): Span | undefined {
+  const figure = vagueFigureAt(tokens, index);
+  return figure && { ...spanTo(figure, figure.sec), kind: 'vague' };
+}
+
+/** "A few seconds", "several hours". A few minutes is no better than the usual guess. */
+function vagueFigureAt(tokens: Token[], index: number): Figure | undefined {
   const wordIndex = textAt(tokens, index) === 'a' ? index + 1 : index;
   const count = VAGUE_COUNTS.get(textAt(tokens, wordIndex));
   if (!count) return undefined;
   const unit = unitAt(tokens, skipWords(tokens, wordIndex + 1, ['of']) ?? wordIndex + 1);
   if (!unit || (unit.value === MINUTE_SEC && count > 2)) return undefined;
-  const sec = count * unit.value;
-  return { kind: 'vague', minSec: sec, maxSec: sec, unitSec: unit.value, next: unit.next };
+  return { sec: count * unit.value, unitSec: unit.value, next: unit.next };
 }
 
 /** The end of "5 minutes on one side and 2-3 on the other". */
