@@ -9,7 +9,11 @@ const MEASURED =
 /** "Cream cheese" and "Wash buffer, ice cold" start like actions, but are shorter than this. */
 const FEWEST_INSTRUCTION_WORDS = 5;
 const NAMES_NO_THING =
-  /^(?:add|bake|beat|boil|chop|combine|cook(?! time|:)|drain|fry|knead|melt|mix|pour|preheat|serve|simmer)\b/i;
+  /^(?:add|bake|beat|boil|chop|combine|cook(?! time|:)|drain|fry|heat|knead|marinate|melt|mix|pour|preheat|serve|simmer)\b/i;
+const NAMES_A_THING = /^(?:salt (?:and|&) |brown (?:sugar|rice)\b|\w+ of\b)/i;
+/** "Butter for greasing", "To garnish: parsley". */
+const SAYS_PURPOSE =
+  /^(?:\S+ ){1,4}(?:to taste|to serve|for \w+ing)\b[^.]*$|^(?:to garnish|for garnish|for serving):/i;
 
 /** Takes lists of ingredients or materials out of a text, as lines for the schedule's notes. */
 export function separateMaterials(lines: Line[]): { materials: string[]; method: Line[] } {
@@ -54,7 +58,7 @@ function endOfItems(lines: Line[], from: number): number {
     const line = lines[index];
     if (!line || line.kind === 'heading' || sectionOf(line)) break;
     if (line.kind === 'numbered' && lines[from]?.kind !== 'numbered') break;
-    if (line.kind !== 'plain') end = index + 1;
+    if (line.kind !== 'plain' || !/[.!:]$/.test(line.text)) end = index + 1;
   }
   return end;
 }
@@ -79,14 +83,20 @@ function sectionOf({ text }: Line): ReturnType<typeof sectionTitled> {
 export function isDirection({ kind, text }: Line): boolean {
   if (kind === 'heading' || !startsWithAction(text)) return false;
   if (kind === 'numbered' || /[.!:]$/.test(text) || NAMES_NO_THING.test(text)) return true;
+  if (NAMES_A_THING.test(text) || SAYS_PURPOSE.test(text)) return false;
   const words = wordsOf(text);
-  const saysPurpose = /^(?:\S+ ){1,4}(?:to taste|to serve|for \w+ing)\b/.test(text);
-  return !saysPurpose && (words.includes('the') || words.length >= FEWEST_INSTRUCTION_WORDS);
+  return words.includes('the') || words.length >= FEWEST_INSTRUCTION_WORDS;
 }
 
 function isInstruction(line: Line): boolean {
   const { kind, text } = line;
   if (kind === 'heading' || AMOUNT.test(text)) return false;
   if (startsWithAction(text)) return isDirection(line) || readDuration(text) !== undefined;
-  return startsSentence(text) && kind !== 'bullet' && kind !== 'tableRow';
+  if (kind === 'bullet' || kind === 'tableRow' || SAYS_PURPOSE.test(text)) return false;
+  return startsSentence(text) || isFullSentence(text);
+}
+
+/** "Hull the strawberries and halve them." needs no known verb to end a list. */
+function isFullSentence(text: string): boolean {
+  return /[.!]$/.test(text) && wordsOf(text).length >= FEWEST_INSTRUCTION_WORDS;
 }

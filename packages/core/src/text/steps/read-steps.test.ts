@@ -172,6 +172,17 @@ describe('ingredients', () => {
     ).toEqual(['Fry the eggs']);
   });
 
+  test('a full sentence ends a list, whatever its verb', () => {
+    expect(namesIn('200 g figs', '50 g honey', 'Quarter each fig from the top.')).toHaveLength(1);
+  });
+
+  test.each(['Salt and freshly ground pepper', 'Squeeze of lemon or lime', 'To garnish: chives'])(
+    '"%s" is one more ingredient',
+    (item) => {
+      expect(namesIn('200 g peas', '50 g butter', item, 'Boil the peas.')).toHaveLength(1);
+    }
+  );
+
   test('amounts above the first instruction need no title', () => {
     expect(read('200 g flour', '100 ml milk', 'Whisk them together.')).toMatchObject({
       notes: '• 200 g flour\n• 100 ml milk',
