@@ -2,9 +2,11 @@ import {
   type Dependency,
   formatLength,
   LIMITS,
+  type MissedWait,
   type Problem,
   type Resource,
   type ResourceUse,
+  type Schedule,
   type Step,
 } from '@meanwhile/core';
 import { t } from '.';
@@ -15,6 +17,10 @@ const MOST_LINES = 3;
 /** A draft's step, track or resource may have no name for the moment. */
 export function nameOf(item: { name: string } | undefined): string {
   return item?.name.trim() || t('common.untitled');
+}
+
+export function titleOf({ title }: Schedule): string {
+  return nameOf({ name: title });
 }
 
 export function nameById(items: { id: string; name: string }[], id: string): string {
@@ -30,7 +36,7 @@ export function joinFacts(facts: (string | false | undefined)[]): string {
 export function firstFew<Item>(items: Item[], describe: (item: Item) => string): string {
   const lines = items.slice(0, MOST_LINES).map(describe);
   const count = items.length - lines.length;
-  if (count > 0) lines.push(t('editor.problems.others', { count }));
+  if (count > 0) lines.push(t('common.andMore', { count }));
   return lines.join('\n');
 }
 
@@ -49,8 +55,8 @@ export function describeLength({
   variable,
 }: Pick<Step, 'durationSec' | 'variable'>): string {
   const length = formatLength(durationSec);
-  if (variable) return t('editor.step.estimate', { length });
-  return durationSec === 0 ? t('editor.step.milestone') : length;
+  if (variable) return t('common.estimate', { length });
+  return durationSec === 0 ? t('common.milestone') : length;
 }
 
 /** "Oven", "2 × Burner" or "Oven 180 °C". */
@@ -59,8 +65,16 @@ export function describeUse(
   resources: Resource[]
 ): string {
   const name = nameById(resources, resourceId);
-  const counted = amount === 1 ? name : t('editor.resources.several', { amount, name });
+  const counted = amount === 1 ? name : t('common.several', { amount, name });
   return setting ? `${counted} ${setting}` : counted;
+}
+
+/** "Turkey · Oven 180 °C". A track that is named after what the step uses is named once. */
+export function describeTrackAndUses(step: Step, { tracks, resources }: Schedule): string {
+  const track = nameById(tracks, step.trackId);
+  const isRepeated = step.resources.some((use) => nameById(resources, use.resourceId) === track);
+  const uses = step.resources.map((use) => describeUse(use, resources));
+  return joinFacts([!isRepeated && track, ...uses]);
 }
 
 export function describeLongestWait(maxWaitSec: number): string {
@@ -75,4 +89,13 @@ export function describeWaits({ lagSec, maxWaitSec }: Dependency): string | unde
     maxWaitSec !== undefined && describeLongestWait(maxWaitSec),
   ]);
   return waits || undefined;
+}
+
+export function describeMissedWait(wait: MissedWait, { steps }: Schedule): string {
+  return t(wait.maxWaitSec === 0 ? 'timing.missed.straightAway' : 'timing.missed.within', {
+    name: nameById(steps, wait.stepId),
+    earlier: nameById(steps, wait.fromStepId),
+    limit: formatLength(wait.maxWaitSec),
+    wait: formatLength(wait.waitSec),
+  });
 }

@@ -7,8 +7,8 @@ import {
   type Run,
   type RunAlert,
   type StepButton,
+  trackOf,
 } from '@meanwhile/core';
-import { trackOf } from '../features/run/track-of';
 import { t } from '../i18n';
 import { formatLastingMoment } from '../i18n/time';
 import type { LockScreenFace, LockScreenLine, LockScreenView } from '../services/lock-screen';

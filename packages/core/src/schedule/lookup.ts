@@ -1,3 +1,5 @@
+import type { Schedule, Step, Track } from './schema';
+
 type Ordered = { id: string; order: number };
 
 export function byId<Item extends { id: string }>(items: readonly Item[]): Map<string, Item> {
@@ -19,4 +21,8 @@ export function lookUp<Key, Value>(map: ReadonlyMap<Key, Value>, key: Key): Valu
   const value = map.get(key);
   if (value === undefined) throw new Error(`Nothing is filed under ${String(key)}`);
   return value;
+}
+
+export function trackOf(schedule: Schedule, step: Step): Track {
+  return lookUp(byId(schedule.tracks), step.trackId);
 }

@@ -5,9 +5,9 @@ import Trash2 from 'lucide-react-native/icons/trash-2';
 import type { ReactNode } from 'react';
 import { type MenuItem, MenuSheet } from '../../components/MenuSheet';
 import { t } from '../../i18n';
+import { titleOf } from '../../i18n/wording';
 import { useExportSchedule } from '../files/use-export-schedule';
 import { type Entry, isValid } from './entries';
-import { titleOf } from './EntrySummary';
 import { useDeleteSchedule } from './use-delete-schedule';
 import { useDuplicateSchedule } from './use-duplicate-schedule';
 
@@ -28,5 +28,5 @@ export function EntryMenu({ entry, onClose }: { entry: Entry; onClose: () => voi
     onPress: () => void deleteSchedule(schedule),
   };
   const items = isValid(entry) ? [...copying, removing] : [removing];
-  return <MenuSheet title={titleOf(entry)} items={items} onClose={onClose} />;
+  return <MenuSheet title={titleOf(schedule)} items={items} onClose={onClose} />;
 }

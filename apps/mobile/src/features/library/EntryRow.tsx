@@ -9,8 +9,9 @@ import { Card } from '../../components/Card';
 import { Icon } from '../../components/Icon';
 import { IconButton } from '../../components/IconButton';
 import { t } from '../../i18n';
+import { titleOf } from '../../i18n/wording';
 import type { Entry } from './entries';
-import { EntrySummary, titleOf } from './EntrySummary';
+import { EntrySummary } from './EntrySummary';
 import { useDeleteSchedule } from './use-delete-schedule';
 
 type Props = { entry: Entry; onMore: (entry: Entry) => void };
@@ -51,7 +52,7 @@ export const EntryRow = memo(function EntryRow({ entry, onMore }: Props): ReactN
           variant="plain"
           tone="muted"
           icon={Ellipsis}
-          label={t('library.moreFor', { title: titleOf(entry) })}
+          label={t('library.moreFor', { title: titleOf(entry.schedule) })}
           onPress={() => onMore(entry)}
         />
       </Card>

@@ -4,14 +4,11 @@ import { View } from 'react-native';
 import { Text } from '../../components/Text';
 import { t } from '../../i18n';
 import { formatDay } from '../../i18n/time';
+import { joinFacts, titleOf } from '../../i18n/wording';
 import { useMinute } from '../../runtime/clock';
 import { SyncMark } from '../sync/SyncMark';
 import { type Entry, isValid } from './entries';
 import { Thumbnail } from './Thumbnail';
-
-export function titleOf({ schedule }: Entry): string {
-  return schedule.title.trim() || t('common.untitled');
-}
 
 export function EntrySummary({ entry }: { entry: Entry }): ReactNode {
   const now = useMinute();
@@ -31,10 +28,10 @@ export function EntrySummary({ entry }: { entry: Entry }): ReactNode {
       <Thumbnail schedule={schedule} valid={isValid(entry)} />
       <View className="flex-1 gap-0.5">
         <Text variant="strong" numberOfLines={2}>
-          {titleOf(entry)}
+          {titleOf(schedule)}
         </Text>
         <Text variant="detail" tone="muted">
-          {facts.filter(Boolean).join(' · ')}
+          {joinFacts(facts)}
         </Text>
         <View className="flex-row flex-wrap items-center gap-x-sm">
           <Text variant="caption" tone={state === 'saved' ? 'muted' : 'attention'}>

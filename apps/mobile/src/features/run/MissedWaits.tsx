@@ -2,8 +2,7 @@ import type { MissedWait, Schedule } from '@meanwhile/core';
 import type { ReactNode } from 'react';
 import { Notice } from '../../components/Notice';
 import { t } from '../../i18n';
-import { firstFew } from '../../i18n/wording';
-import { describeMissedWait } from '../editor/timing/wording';
+import { describeMissedWait, firstFew } from '../../i18n/wording';
 
 type Props = { schedule: Schedule; waits: MissedWait[] };
 

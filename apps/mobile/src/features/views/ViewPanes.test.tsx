@@ -89,7 +89,7 @@ describe('Itinerary', () => {
       expect.stringMatching(/^Mon,? 1 Mar 2027$/),
       '17:00  Prep (10 min · Main)',
       '    Pat it dry',
-      '17:10  Roast (20 min · Main · Oven at 180 °C)',
+      '17:10  Roast (20 min · Main · Oven 180 °C)',
       '17:30  Bread (20 min · Sides · Oven)',
       '17:35  Carve (5 min · Main)',
     ]);

@@ -1,14 +1,10 @@
 import { formatLength, SECOND_MS } from '@meanwhile/core';
 import { t } from '../../i18n';
 import { formatMoment } from '../../i18n/time';
+import { describeLength, nameOf } from '../../i18n/wording';
 import { isOver, type Slot } from './timetable';
 
 type Span = { startSec: number; endSec: number };
-
-/** A draft's step, track or resource may not have been named yet. */
-export function nameOf({ name }: { name: string }): string {
-  return name.trim() || t('common.untitled');
-}
 
 export function formatOffset(offsetSec: number): string {
   return offsetSec === 0 ? t('views.chart.zero') : formatLength(offsetSec);
@@ -26,9 +22,8 @@ export function formatSpan({ startSec, endSec }: Span, originAt: number | undefi
 }
 
 export function formatSlotLength(slot: Slot): string {
-  if (slot.lengthSec === 0) return t('views.step.milestone');
-  const length = formatLength(slot.lengthSec);
-  return slot.step.variable && !isOver(slot) ? t('views.step.about', { length }) : length;
+  const isEstimate = slot.step.variable && !isOver(slot);
+  return describeLength({ durationSec: slot.lengthSec, variable: isEstimate });
 }
 
 /** All that a step's bar shows, for screen readers: "Roast, 10 min to 30 min, Main, Running". */

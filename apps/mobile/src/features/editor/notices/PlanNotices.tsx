@@ -4,10 +4,9 @@ import { Button } from '../../../components/Button';
 import { Notice } from '../../../components/Notice';
 import { t } from '../../../i18n';
 import { locateProblem } from '../../../i18n/problems';
-import { firstFew } from '../../../i18n/wording';
+import { describeMissedWait, firstFew } from '../../../i18n/wording';
 import type { OpenSheet } from '../state/open-sheet';
 import { useEditor } from '../state/use-editor';
-import { describeMissedWait } from '../timing/wording';
 
 /** What blocks saving, and the waits that the plan can't meet. */
 export function PlanNotices({ review }: { review: Review }): ReactNode {

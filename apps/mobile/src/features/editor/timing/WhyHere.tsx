@@ -3,9 +3,9 @@ import Clock from 'lucide-react-native/icons/clock';
 import { memo, type ReactNode } from 'react';
 import { Notice } from '../../../components/Notice';
 import { t } from '../../../i18n';
-import { firstFew } from '../../../i18n/wording';
+import { describeMissedWait, firstFew } from '../../../i18n/wording';
 import { useStartLabels } from './use-start-labels';
-import { describeMissedWait, describeReason } from './wording';
+import { describeReason } from './wording';
 
 type Props = { review: Review; stepId: string };
 

@@ -1,10 +1,4 @@
-import {
-  anchorTarget,
-  formatLength,
-  type MissedWait,
-  type Schedule,
-  type StartReason,
-} from '@meanwhile/core';
+import { anchorTarget, formatLength, type Schedule, type StartReason } from '@meanwhile/core';
 import { t } from '../../../i18n';
 import { formatList } from '../../../i18n/list';
 import { formatClock } from '../../../i18n/time';
@@ -19,15 +13,6 @@ export function describeTiming({ anchor, timing }: Schedule): string {
   }
   if (timing === 'together') lines.push(t('timing.together'));
   return lines.join('\n') || t('timing.anchor.none');
-}
-
-export function describeMissedWait(wait: MissedWait, { steps }: Schedule): string {
-  return t(wait.maxWaitSec === 0 ? 'timing.missed.straightAway' : 'timing.missed.within', {
-    name: nameById(steps, wait.stepId),
-    earlier: nameById(steps, wait.fromStepId),
-    limit: formatLength(wait.maxWaitSec),
-    wait: formatLength(wait.waitSec),
-  });
 }
 
 export function describeReason(reason: StartReason, { steps, resources }: Schedule): string {

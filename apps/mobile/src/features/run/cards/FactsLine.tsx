@@ -1,10 +1,9 @@
-import type { Schedule, Step } from '@meanwhile/core';
+import { type Schedule, type Step, trackOf } from '@meanwhile/core';
 import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Text } from '../../../components/Text';
 import { TrackDot } from '../../../components/TrackDot';
 import { describeUse, joinFacts } from '../../../i18n/wording';
-import { trackOf } from '../track-of';
 import { describeRange } from '../wording';
 
 type Props = { schedule: Schedule; step: Step };

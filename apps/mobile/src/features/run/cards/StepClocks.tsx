@@ -1,4 +1,4 @@
-import { stepClock } from '@meanwhile/core';
+import { stepClock, trackOf } from '@meanwhile/core';
 import type { ReactNode } from 'react';
 import { ProgressBar } from '../../../components/ProgressBar';
 import { Text } from '../../../components/Text';
@@ -7,7 +7,6 @@ import { formatTimer } from '../../../i18n/time';
 import { useSecond } from '../../../runtime/clock';
 import { statusOf } from '../../../runtime/runs';
 import { useTheme } from '../../../theme/use-theme';
-import { trackOf } from '../track-of';
 import type { StepProps } from './card-props';
 import { stateBadge } from './state-badge';
 

@@ -1,10 +1,9 @@
-import { formatLength, type Run, type StepSummary } from '@meanwhile/core';
+import { formatLength, type Run, type StepSummary, trackOf } from '@meanwhile/core';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Text } from '../../../components/Text';
 import { TrackDot } from '../../../components/TrackDot';
 import { t } from '../../../i18n';
-import { trackOf } from '../track-of';
 import { describeDifference } from './difference';
 
 export function StepResult({ run, result }: { run: Run; result: StepSummary }): ReactNode {

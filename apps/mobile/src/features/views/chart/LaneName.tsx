@@ -2,10 +2,10 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { TrackDot } from '../../../components/TrackDot';
+import { nameOf } from '../../../i18n/wording';
 import { useTheme } from '../../../theme/use-theme';
 import { CanvasText, useTextScale } from '../canvas/CanvasText';
 import type { Viewport } from '../canvas/use-viewport';
-import { nameOf } from '../slot-words';
 import { type Lane, LANE_NAME_HEIGHT } from './lane';
 
 const FULL_WIDTH = { position: 'absolute', left: 0, right: 0, pointerEvents: 'none' } as const;

@@ -1,7 +1,7 @@
 import { formatLength, lookUp, type Step } from '@meanwhile/core';
 import { t } from '../../../i18n';
 import { formatList } from '../../../i18n/list';
-import { nameOf } from '../slot-words';
+import { nameOf } from '../../../i18n/wording';
 import type { Slot } from '../timetable';
 
 /** A step may wait for hundreds of others, and opening it lists them all. */

@@ -55,12 +55,7 @@ export function Itinerary({ timetable, onOpenStep }: ViewProps): ReactNode {
         initialScrollIndex={openingRow > 1 ? openingRow : undefined}
         contentContainerStyle={{ paddingHorizontal: spacing.sm, paddingBottom: spacing.sm }}
         renderItem={({ item }) => (
-          <ItineraryEntry
-            row={item}
-            resources={schedule.resources}
-            now={now}
-            onOpenStep={onOpenStep}
-          />
+          <ItineraryEntry row={item} schedule={schedule} now={now} onOpenStep={onOpenStep} />
         )}
       />
     </ViewCard>

@@ -1,4 +1,4 @@
-import { formatLength, MINUTE_SEC, type Resource } from '@meanwhile/core';
+import { formatLength, MINUTE_SEC, type Schedule } from '@meanwhile/core';
 import { cx } from 'class-variance-authority';
 import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import Coffee from 'lucide-react-native/icons/coffee';
@@ -15,11 +15,11 @@ import { ItineraryStep, TIME_COLUMN } from './ItineraryStep';
 
 type Props = Pick<ViewProps, 'onOpenStep'> & {
   row: ItineraryRow;
-  resources: Resource[];
+  schedule: Schedule;
   now: number;
 };
 
-export function ItineraryEntry({ row, resources, now, onOpenStep }: Props): ReactNode {
+export function ItineraryEntry({ row, schedule, now, onOpenStep }: Props): ReactNode {
   switch (row.kind) {
     case 'day':
       return (
@@ -32,7 +32,7 @@ export function ItineraryEntry({ row, resources, now, onOpenStep }: Props): Reac
         <ItineraryStep
           slot={row.slot}
           at={row.at}
-          resources={resources}
+          schedule={schedule}
           onPress={() => onOpenStep(row.slot.stepId)}
         />
       );

@@ -1,20 +1,20 @@
-import type { Resource } from '@meanwhile/core';
+import type { Schedule } from '@meanwhile/core';
 import { cx } from 'class-variance-authority';
 import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 import { Text } from '../../../components/Text';
 import { formatClock, uses24HourClock } from '../../../i18n/time';
+import { nameOf } from '../../../i18n/wording';
 import { useTheme } from '../../../theme/use-theme';
-import { nameOf } from '../slot-words';
 import { SlotBadge } from '../SlotBadge';
 import { isCurrent, isOver, type Slot } from '../timetable';
 import { formatParticulars } from './itinerary-text';
 
 export const TIME_COLUMN = uses24HourClock ? 'min-w-[44px]' : 'min-w-[68px]';
 
-type Props = { slot: Slot; at: number; resources: Resource[]; onPress: () => void };
+type Props = { slot: Slot; at: number; schedule: Schedule; onPress: () => void };
 
-export function ItineraryStep({ slot, at, resources, onPress }: Props): ReactNode {
+export function ItineraryStep({ slot, at, schedule, onPress }: Props): ReactNode {
   const { trackColor } = useTheme();
   const { step, track } = slot;
   const tone = isOver(slot) ? 'muted' : 'ink';
@@ -39,7 +39,7 @@ export function ItineraryStep({ slot, at, resources, onPress }: Props): ReactNod
           {nameOf(step)}
         </Text>
         <Text variant="detail" tone="muted">
-          {formatParticulars(slot, resources)}
+          {formatParticulars(slot, schedule)}
         </Text>
         {step.notes && !isOver(slot) ? <Text variant="detail">{step.notes}</Text> : null}
         <SlotBadge slot={slot} />

@@ -1,7 +1,8 @@
 import { formatLength, type Resource } from '@meanwhile/core';
 import { t } from '../../../i18n';
 import { formatList } from '../../../i18n/list';
-import { formatSpan, nameOf } from '../slot-words';
+import { nameOf } from '../../../i18n/wording';
+import { formatSpan } from '../slot-words';
 import type { Usage, UsageBar } from './usage-layout';
 
 function formatAmount(amount: number, { capacity }: Resource): string {

@@ -27,7 +27,7 @@ export function TimelineKey({ steps }: { steps: Step[] }): ReactNode {
         </KeyEntry>
       )}
       {steps.some((step) => step.durationSec === 0) && (
-        <KeyEntry label={t('views.step.milestone')}>
+        <KeyEntry label={t('common.milestone')}>
           <View className="mx-0.5 h-2 w-2 rotate-45 bg-muted" />
         </KeyEntry>
       )}
