@@ -43,6 +43,7 @@ describe('meanwhile', () => {
   test.each([
     'While stirring, add the milk.',
     'Slice while it is still hot.',
+    'Meanwhile, go back to the sauce and strain it.',
     'Press it down while it cooks.',
     'As the stock simmers, skim it.',
     'While the motor is running, pour in the oil.',
@@ -74,6 +75,10 @@ describe('meanwhile', () => {
       [],
       [1, 2],
     ]);
+  });
+
+  test('nothing runs beside a step that is stirred constantly', () => {
+    expect(linksIn('Cook 2 min, stirring constantly.', 'Meanwhile, chop nuts.')).toEqual([[], [0]]);
   });
 
   test('a cue with nothing running keeps the order', () => {

@@ -19,9 +19,13 @@ const LONG_SEC = 20 * MINUTE_SEC;
 /** Past this, "stirring constantly" is a machine's job. */
 const LONGEST_BY_HAND_SEC = 45 * MINUTE_SEC;
 
+export function isNeverLeft(sentence: string): boolean {
+  return NEVER_LEFT.test(sentence);
+}
+
 /** Whether a step runs by itself. When unsure it is hands-on, so that one person can keep up. */
 export function isWaiting(sentence: string, durationSec: number): boolean {
-  if (NEVER_LEFT.test(sentence)) return durationSec > LONGEST_BY_HAND_SEC;
+  if (isNeverLeft(sentence)) return durationSec > LONGEST_BY_HAND_SEC;
   if (durationSec >= LONG_SEC || COOKS_BY_ITSELF.test(sentence)) return true;
   return wordsOf(sentence.replace(AS_NOUNS, '')).some((word) => WAITING_WORDS.has(word));
 }

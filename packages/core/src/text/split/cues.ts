@@ -4,7 +4,7 @@ import { capitalised, cutAtWord } from '../steps/step-name';
 import { wordList } from '../word-list';
 
 const PART_HEADING =
-  /^(?:for|(?:to )?(?:make|prepare)|making|preparing) (?:the )?(?!serv|assembl|finish|garnish|each|every)(.+)/;
+  /^(?:for|(?:to )?(?:make|prepare)|making|preparing) (?:the )?(?!serv|assembl|finish|garnish|each|every|and )(.+)/;
 const PART_OPENING = /^(?:meanwhile,? )?(?:for|to make|to prepare) the ([a-z -]{3,30})[,:]/;
 const USUAL_PARTS = wordList(`
   base batter buttercream cake crumble crust custard dip dough dressing filling frosting ganache
@@ -75,7 +75,9 @@ export function carriesOn(
 /** "Keep stirring" and "heat butter in the same pan" can't go beside the step before them. */
 export function tendsWorkInHand(sentence: string): boolean {
   const action = sentence.replace(/^(?:while|whilst|as) [^,]+,/, '');
-  return TENDING_VERBS.has(firstVerb(action)) || SAME_VESSEL.test(sentence);
+  return (
+    TENDING_VERBS.has(firstVerb(action)) || SAME_VESSEL.test(sentence) || /\bback to\b/.test(action)
+  );
 }
 
 function usesEarlierWork(sentence: string): boolean {

@@ -1,3 +1,4 @@
+import { isNeverLeft } from './attention';
 import { startsAfresh, tendsWorkInHand } from './cues';
 import type { Direction } from './directions';
 import { thingsIn } from './things';
@@ -46,6 +47,6 @@ function subjectOfWhile(sentence: string): string[] | undefined {
   return OPENS_WITH_WHILE.test(sentence) || startsAfresh(sentence) ? thingsIn(subject) : undefined;
 }
 
-function canBeLeft({ isWaiting, equipment }: Direction): boolean {
-  return isWaiting || equipment !== undefined;
+function canBeLeft({ sentence, isWaiting, equipment }: Direction): boolean {
+  return isWaiting || (equipment !== undefined && !isNeverLeft(sentence));
 }

@@ -52,6 +52,10 @@ describe('sections', () => {
     ]);
   });
 
+  test('a timed step ends a list of equipment', () => {
+    expect(namesIn('Equipment', 'Mat', 'Warm up 5 min', 'Steps', 'Plank 1 min')).toHaveLength(2);
+  });
+
   test("a folded section's summary is its heading", () => {
     expect(stepsIn('<details><summary>Lysis</summary>Add the buffer.</details>')).toMatchObject([
       { name: 'Add the buffer', notes: 'Lysis:' },
@@ -71,6 +75,10 @@ describe('subheadings copied from a web page', () => {
       { notes: 'Make the base:' },
       { notes: 'Finish the tart:' },
     ]);
+  });
+
+  test('"Make the…" above a paragraph is a heading even on its own', () => {
+    expect(stepsIn('Make the base', paragraph)).toMatchObject([{ notes: 'Make the base:' }]);
   });
 
   test('one direction that lacks its full stop stays a step', () => {

@@ -51,13 +51,14 @@ function untitledList(lines: Line[]): Line[] {
   return measured.length >= 2 ? opening : [];
 }
 
-/** The end of the listed items under one title, however they are worded. */
+/** The end of the items under one title. Only a numbered or timed step cuts them short. */
 function endOfItems(lines: Line[], from: number): number {
   let end = from;
   for (let index = from; index < lines.length; index += 1) {
     const line = lines[index];
     if (!line || line.kind === 'heading' || sectionOf(line)) break;
     if (line.kind === 'numbered' && lines[from]?.kind !== 'numbered') break;
+    if (line.kind === 'plain' && startsWithAction(line.text) && readDuration(line.text)) break;
     if (line.kind !== 'plain' || !/[.!:]$/.test(line.text)) end = index + 1;
   }
   return end;

@@ -15,7 +15,8 @@ export function withSubheadings(lines: Line[]): Line[] {
   return lines.map((line) => {
     if (!labels.has(line)) return line;
     // On its own, "Drain the pasta" is more likely a step that lacks its full stop.
-    if (labels.size === 1 && startsWithAction(line.text)) return line;
+    if (labels.size === 1 && startsWithAction(line.text) && !line.text.startsWith('Make '))
+      return line;
     return { kind: 'heading', text: line.text.replace(LABEL, '$1') };
   });
 }
