@@ -1,5 +1,5 @@
 title: Clean the bedroom
-otherNames: [bedroom, clean my room, tidy the bedroom, tidy my room]
+otherNames: [bedroom, clean a room, tidy the bedroom, tidy a room]
 kind: cleaning
 steps:
   - id: tidy

@@ -9,7 +9,7 @@ otherNames:
     weekly cleaning,
     tidy the house,
     cleaning routine,
-    clean my place,
+    clean the place,
   ]
 kind: cleaning
 makes: a two-bedroom home

@@ -1,5 +1,5 @@
 title: Laundry
-otherNames: [load of laundry, wash clothes, load of washing, laundry day, do the washing]
+otherNames: [load of laundry, wash clothes, load of washing, laundry day, washing]
 kind: laundry
 makes: one load
 steps:

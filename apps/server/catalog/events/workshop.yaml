@@ -1,5 +1,5 @@
 title: Half-day workshop
-otherNames: [workshop, training session, training workshop, team workshop, seminar]
+otherNames: [workshop, training session, training day, training workshop, team workshop, seminar]
 kind: meeting
 tags: [work, training, half day]
 makes: a workshop for about 16 people, with two facilitators

@@ -1,5 +1,5 @@
 title: Hard-boiled eggs
-otherNames: [boiled eggs, hard boiled egg, hard-cooked eggs]
+otherNames: [boiled eggs, hard boiled egg, hard boil eggs, boil eggs, hard-cooked eggs]
 kind: egg
 role: side
 tags: [basics, picnic, meal prep, vegetarian, gluten-free, dairy-free]

@@ -2,6 +2,7 @@ title: Leg day
 otherNames:
   [
     legs,
+    glutes,
     leg workout,
     lower body,
     lower-body workout,

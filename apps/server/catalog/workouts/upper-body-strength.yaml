@@ -1,5 +1,16 @@
 title: Upper-body strength
-otherNames: [upper body, upper-body workout, upper-body day, arm day, arm workout, chest and back]
+otherNames:
+  [
+    upper body,
+    upper-body workout,
+    upper-body day,
+    arms,
+    arms and shoulders,
+    shoulder workout,
+    arm day,
+    arm workout,
+    chest and back,
+  ]
 kind: strength
 tags: [strength, weights, gym]
 makes: 3 sets each of 5 lifts

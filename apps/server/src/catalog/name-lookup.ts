@@ -20,15 +20,28 @@ export function createNameLookup(entries: Entry[]): FindByName {
   // Reversed, so that a title wins over the same words as another entry's other name.
   const byLetters = new Map(names.toReversed().map(({ entry, words }) => [words.join(''), entry]));
 
+  // A misspelling keeps its first letters, so only the names with the same initials are compared.
+  const byInitials = new Map<string, typeof names>();
+  for (const name of names) {
+    const initials = initialsOf(name.words);
+    byInitials.set(initials, [...(byInitials.get(initials) ?? []), name]);
+  }
+
   return (name) => {
     const typed = keywords(name);
-    return byLetters.get(typed.join('')) ?? names.find(({ words }) => spells(typed, words))?.entry;
+    return (
+      byLetters.get(typed.join('')) ??
+      byInitials.get(initialsOf(typed))?.find(({ words }) => spells(typed, words))?.entry
+    );
   };
+}
+
+function initialsOf(words: string[]): string {
+  return words.map((word) => word.charAt(0)).join('');
 }
 
 function spells(typed: string[], words: string[]): boolean {
   return (
-    typed.length === words.length &&
     words.join('').length >= LETTERS_TO_FORGIVE_A_SLIP &&
     typed.every((word, index) => isSpellingOf(word, words[index] ?? ''))
   );

@@ -56,8 +56,8 @@ function keyAt(time: StatedTime, request: Request): string | undefined {
     const stepId = entryStepAt(time, first.entry);
     return stepId && keyOf(first, request, stepId);
   }
-  const isOfOccasion = category === 'event' && time.words !== '';
-  const opening = tasks.find(({ name }) => !(isOfOccasion && SETTING_UP.test(name))) ?? first;
+  const opening =
+    tasks.find(({ name }) => !(category === 'event' && SETTING_UP.test(name))) ?? first;
   const hasOwnTime = times.some(({ task, kind }) => task === opening && kind === 'start');
   return time === times[0] && !hasOwnTime ? keyOf(opening, request) : undefined;
 }

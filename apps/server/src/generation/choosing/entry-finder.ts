@@ -22,6 +22,13 @@ const LONGEST_NAME_WORDS = 5;
 /** No name begins or ends with one of these. */
 const JOINER = pattern`^${anyOf('i a an and the of with in on for plus or')}$`;
 
+const AND = pattern`${anyOf('and n with')}|&`;
+
+/** "Turkey and gravy" is not turkey gravy, though "mac and cheese" is macaroni cheese. */
+function listsTwoThings(words: string[], { title, otherNames }: Entry): boolean {
+  return words.some((word) => AND.test(word)) && !AND.test([title, ...otherNames].join(' '));
+}
+
 export function createEntryFinder(entries: Entry[]): EntryFinder {
   const findByName = createNameLookup(entries);
   const choicesFor = createLooseLookup(entries, findByName);
@@ -32,7 +39,7 @@ export function createEntryFinder(entries: Entry[]): EntryFinder {
     if (JOINER.test(first)) return { words: first };
     for (let name = words.slice(0, LONGEST_NAME_WORDS); name.length > 0; name = name.slice(0, -1)) {
       const entry = JOINER.test(name.at(-1) ?? '') ? undefined : findByName(name.join(' '));
-      if (entry) return { words: name.join(' '), entry };
+      if (entry && !listsTwoThings(name, entry)) return { words: name.join(' '), entry };
     }
     const choices = choicesFor(first);
     return { words: first, entry: choices[0], choices };

@@ -17,6 +17,8 @@ export function createLooseLookup(
     [entry.title, ...entry.otherNames].map((name) => ({ entry, words: keywords(name) }))
   );
 
+  const oneWordDishes = names.filter(({ entry, words }) => entry.role && words.length === 1);
+
   /** Those with the most such names come first. */
   function withNames(fits: (words: string[]) => boolean): Entry[] {
     const counts = new Map<Entry, number>();
@@ -39,7 +41,8 @@ export function createLooseLookup(
     const protocols = withNames((words) => words[0] === typed && words.at(-1) === 'cell');
     if (protocols.length > 0 || ACTIVITY.test(typed)) return protocols;
     // "Piza" is too short for `findByName` to forgive, but among dishes it can only be one thing.
-    const misspelt = withNames(([name = '', second]) => !second && isSpellingOf(typed, name));
-    return misspelt.filter(({ role }) => role);
+    return oneWordDishes
+      .filter(({ words }) => isSpellingOf(typed, words.join('')))
+      .map(({ entry }) => entry);
   };
 }

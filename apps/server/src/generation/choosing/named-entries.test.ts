@@ -34,6 +34,10 @@ test.each([
     ['Chicken Parmesan', 'Plain pasta'],
   ],
   ['a list of allergens names no dishes', 'steak, no nuts, dairy or eggs', ['Pan-seared steak']],
+  ['"and" parts what would otherwise be one name', 'turkey and gravy', ['Roast turkey', 'Gravy']],
+  ['a list of plurals needs no commas', 'burgers hot dogs', ['Cheeseburgers', 'Hot dogs']],
+  ['another meat makes another dish', 'lamb tacos and rice', ['Steamed rice']],
+  ['not all rolls are bread', 'spring rolls and rice', ['Steamed rice']],
   ['a heading adds no second main', 'Sunday roast: beef and peas', ['Roast beef', 'Buttered peas']],
 ])('%s', async (_behaviour, prompt, dishes) => {
   expect(await dishesOf(prompt)).toEqual(dishes);
@@ -57,4 +61,11 @@ test.each([
   ['risotto for 12', "Quantities aren't scaled to 12: the notes say what each recipe makes."],
 ])('"%s" owns up: %s', async (prompt, assumption) => {
   expect((await draftOf(prompt)).assumptions).toContain(assumption);
+});
+
+test.each([
+  ["dad's 60th birthday party", 'House party'],
+  ['a party for kids', "Children's birthday party"],
+])('"%s" suits its guests', async (prompt, title) => {
+  expect((await draftOf(prompt)).schedule.title).toBe(title);
 });

@@ -3,7 +3,7 @@ import { anyOf, pattern } from '../words/pattern';
 import { stemsOf } from '../words/words';
 import { type Clause, NEW_SENTENCE } from './clause';
 
-export const DONE_FIRST = pattern` ${anyOf('first before beforehand in-advance')}$(?<=${LENGTH}.*)`;
+export const DONE_FIRST = pattern`(?<!the) ${anyOf('first before beforehand in-advance ahead-of-time at-the-start')}$(?<=${LENGTH}.*)`;
 
 /** "The reader needs 20 min to warm up first": before the step that uses it, or else before all. */
 export function readAfterthought(clause: Clause, read: Clause[]): void {
@@ -14,7 +14,7 @@ export function readAfterthought(clause: Clause, read: Clause[]): void {
   const user = timed.find(({ text }) => stemsOf(text).includes(subject));
 
   if (user) read.push({ ...step, relation: { kind: 'before', words: withoutMarks(user.text) } });
-  else if (!NEW_SENTENCE.test(step.lead)) putAhead(step, read);
+  else if (!NEW_SENTENCE.test(step.lead) && !clause.text.endsWith('start')) putAhead(step, read);
   else if (firstStep) putAt(read.indexOf(firstStep), step, read);
   else read.push(step);
 }

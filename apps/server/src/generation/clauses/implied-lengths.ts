@@ -11,6 +11,7 @@ import { stepName } from './step-name';
 
 const FOR_EACH = pattern`(${LENGTH}) (?:(?:for |on )?each|apiece|per)(?: of| exercise| move| station| room)?\b(?! side| leg| arm)|(?:^\w+ )?\beach (?:\w+ )?(?:takes? )?(${LENGTH})`;
 const EACH_SIDE = /(\{[^}]*_side\})/i;
+const PAUSE = pattern`${REST}|${anyOf('switch change')}`;
 const SWAP = /^(?:swap|switch)(?: over| places)?$/i;
 const BOUNDARY = pattern`^${anyOf('ends? ending finish(?:es|ed)? done close home curfew leave bed')}$`;
 
@@ -45,14 +46,17 @@ function fromEach(clauses: Clause[]): Clause[] {
 
 /** "40 s on, 20 s off: squats, burpees" is a spell of work and a rest for each exercise. */
 function fromWorkAndRest(clauses: Clause[]): Clause[] {
-  const work = clauses.find(({ text }) => LENGTH.test(text) && /^(?:Work|)$/.test(stepName(text)));
+  const work = clauses.find(
+    ({ text }) =>
+      LENGTH.test(text) && /^(?:Work|Hold(?: each)?|Exercise|Move|)$/.test(stepName(text))
+  );
   const bare = clauses.filter(isBare);
   const first = bare.findIndex(({ text }) => EXERCISE.test(text));
   if (!work || first < 0) return clauses;
 
   const exercises = bare.slice(first);
   const next = clauses[clauses.indexOf(work) + 1];
-  const rests = next && REST.test(next.text) && !/between/.test(next.text) ? [next] : [];
+  const rests = next && PAUSE.test(next.text) && !/between/.test(next.text) ? [next] : [];
   const counts = [work, ...rests].flatMap(({ text }) => COUNT.exec(text) ?? []);
   const spells = exercises
     .flatMap((exercise) => eachThing(exercise, LENGTH.exec(work.text)?.[0] ?? ''))
@@ -85,9 +89,9 @@ function fromNamesakes(clauses: Clause[]): Clause[] {
 /** "9:00 welcome, 9:15 keynote": each lasts until the next begins, or until its own end. */
 function fromAgenda(clauses: Clause[]): Clause[] {
   const slots = clauses.filter(({ text }) => CLOCK.test(text) && namesSlot(text));
-  // On its own, "party 2-4pm" is the time of the whole, unless it is listed after other steps.
+  // On its own, "party 2-4pm" is the time of the whole, unless it is listed as a step.
   const [first] = clauses.filter((clause) => slots.includes(clause) || LENGTH.test(clause.text));
-  if (slots.every((slot) => slot === first)) return clauses;
+  if (slots.every((slot) => slot === first && slot.lead !== ':')) return clauses;
   return clauses.map((clause, index) => {
     if (!slots.includes(clause) || LENGTH.test(clause.text)) return clause;
     const [own, next] = [clause, clauses[index + 1]].map((slot) =>
@@ -103,5 +107,5 @@ function fromAgenda(clauses: Clause[]): Clause[] {
 
 export function namesSlot(text: string): boolean {
   const name = stepName(text);
-  return (stemsOf(name).length > 0 || name === 'Guests') && !BOUNDARY.test(name);
+  return (stemsOf(name).length > 0 || /^Guests$| ready$/.test(name)) && !BOUNDARY.test(name);
 }

@@ -1,4 +1,5 @@
 import { pattern } from '../words/pattern';
+import { EXERCISE } from '../words/vocabulary';
 import { stemsOf } from '../words/words';
 import { type Clause, FULL_STOP } from './clause';
 
@@ -27,4 +28,8 @@ export function eachThing(clause: Clause, figure: string): Clause[] {
     lead: index === 0 ? clause.lead : ',',
     text: `${thing} ${figure}`,
   }));
+}
+
+export function listsExercises(clauses: Clause[]): boolean {
+  return clauses.filter(({ text }) => EXERCISE.test(text) || /\d reps\b/.test(text)).length > 1;
 }

@@ -4,7 +4,7 @@ import { REST } from '../words/vocabulary';
 import { type Clause, withoutClauses } from './clause';
 import { eachThing, listAround } from './lists';
 
-const SETS = pattern`${COUNT} [\d-]+ reps`;
+const SETS = pattern`${COUNT} [\d-]+ reps|\[\d+_sets_each\]`;
 const FOR_EACH = pattern`^(?:all |each )?(${SETS})(?: each| of)?$|(${SETS}) each$`;
 
 /** Gives each lift of a list the sets, and the rests, that are said only once. */

@@ -19,7 +19,7 @@ const AROUND_FIGURES: Rewrite[] = [
 
 const OPENING =
   anyOf(`i'll i'd i'm i've we'll we're let's i we you please and also plus so first(?=-(?:i|we|do|a)\\b) now
-  today tonight tomorrow
+  today tonight tomorrow am (?:cooking|making)(?=-an?\\b)
   just an the some my our of for with to it it's each will should must can gotta
   (?:need|needs|have|has|want|like|going|got)-to needs? wants? do does doing gets is are
   (?:start|starting|begin|finish|finishing|end|ending)(?:-off)?-(?:with|by) there's there-is
@@ -27,7 +27,7 @@ const OPENING =
 
 const CLOSING =
   anyOf(`for of and at with (?<!after-)each after is are (?:with|for|and)-a an the to first too as-well total please
-  thanks in-total which that afterwards at-the-end to-finish to-start ready`);
+  thanks in-total which that afterwards at-the-end to-finish to-start (?<!get-|gets-|getting-)ready`);
 
 const ENDS: Rewrite[] = [
   [/^(break|gap|rest)s$/i, '$1'],

@@ -7,7 +7,10 @@ const AFTERTHOUGHT_LEAD = /^(?:|with|plus|and|[,.]|, (?:with|plus))$/i;
 export function withWarmUpFirst(clauses: Clause[]): Clause[] {
   const [firstTimed, ...laterTimed] = clauses.filter(({ text }) => LENGTH.test(text));
   const atBothEnds = laterTimed.find(({ relation }) => relation?.words === 'and after');
-  if (atBothEnds) return startingWith(atBothEnds, clauses);
+  if (atBothEnds) {
+    const others = clauses.filter((clause) => clause !== atBothEnds);
+    return [...startingWith(atBothEnds, others), { lead: '. Then', text: atBothEnds.text }];
+  }
 
   const warmUp = laterTimed.find(isWarmUp);
   if (!warmUp || isWarmUp(firstTimed) || !AFTERTHOUGHT_LEAD.test(warmUp.lead)) return clauses;

@@ -38,6 +38,9 @@ const FORMS = [
   pattern`(?<=>[^]*\b(?:curfew|ends?|finish|close) )${LOOSE}`,
   pattern`(?<=>[^]*[,\n] ?)${LOOSE}${TO}${LOOSE}`,
   pattern`${WORD_START}${HOUR}-${HOUR}${CLAUSE_END}${AMONG_TIMES}`,
+  pattern`${HOUR}${NO_UNIT}(?<=>[^,\n]+[,\n] ?\d+)(?= [^,\n\d]+[,\n] ?<)`,
+  // A heading's hours: "picnic 1-3: games, lunch".
+  pattern`(?<=^[^\d:,]* )${HOUR}-${HOUR}(?=: )(?<!${anyOf('days? weeks? steps? sets?')} \S+)`,
   pattern`(?<=doors )${HOUR}${CLAUSE_END}${AMONG_TIMES}`,
 ];
 
@@ -46,7 +49,9 @@ const SPOKEN: Rewrite[] = [
   [pattern`\b(at|by) half (${HOUR})\b`, '$1 $2:30'],
   [pattern`\b(?:a )?quarter past (${HOUR})\b`, '$1:15'],
   [pattern`\bbetween (${LOOSE}) and (?=${LOOSE})`, 'from $1 to '],
-  [pattern`(?<=\w{3}day |tomorrow )(?=${HOUR}-${HOUR}${CLAUSE_END})`, 'from '],
+  [pattern`(?<=\w{3}day |tomorrow )(?=${HOUR}${TO}${HOUR}(?:${CLAUSE_END}| with))`, 'from '],
+  // "Set up 8-9, sale 9-1": ranges that join up are times of day.
+  [pattern`(?<=[a-z] )(?<!from )(?=${HOUR}-(${HOUR})[,\n][a-z ]+\1-${HOUR}${CLAUSE_END})`, 'from '],
   [/(?<=\d|[ap]m)[- ]?ish\b/i, ''],
   [/(?<=\d) in the morning\b/i, 'am'],
   [/(?<=\d) in the (?:afternoon|evening)\b/i, 'pm'],

@@ -18,7 +18,8 @@ export type Count = {
 
 const ROUNDS = anyOf(`times rounds? sets? cycles? intervals circuits repeats pomodoros exercises
   stations moves`);
-const COPIES = anyOf(`samples plates tubes gels slides flasks cultures blots membranes reactions
+const COPIES =
+  anyOf(`samples plates tubes gels slides coverslips flasks cultures blots membranes reactions
   batches loads trays`);
 
 const TIMES = pattern`(?:\d+(?: more)? ${ROUNDS}|\d+ ?x(?![\w-])|x ?\d+\b)`;

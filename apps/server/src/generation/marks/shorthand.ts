@@ -1,5 +1,6 @@
 import type { Category } from '@meanwhile/core';
 import { anyOf, pattern, type Rewrite, rewrite } from '../words/pattern';
+import { VERB } from '../words/vocabulary';
 import { CLAUSE_END } from './marks';
 import { expandWorkoutShorthand } from './workout-shorthand';
 
@@ -35,13 +36,12 @@ const ANYWHERE: Rewrite[] = [
   [/\bboth(?= \w+s\b[^.\n]{0,20} each)/i, '2'],
   // "400m"
   [/\b(\d+00|[1-9]50) ?m\b/i, '$1 metres'],
+  // "hour long"
+  [/^(?=hour[- ]long)/i, '1 '],
   // "cocktail hour"
   [/\b((?:cocktail|happy|lunch) hour)\b(?= *(?:[,.\n]|then\b|$))/i, '$1 60 min'],
   // "10 min prep, 25 bake"
-  [
-    pattern`(?<=min\w* \w+,? (?:and )?)(\d+) (?=${anyOf('prep bake cook rest')}${CLAUSE_END})`,
-    '$1 min ',
-  ],
+  [pattern`(?<=min\w* \w+(?:, \d+ \w+)*,? (?:and )?)(\d+) (?=${VERB}${CLAUSE_END})`, '$1 min '],
   // "10 min to dress and 15 for breakfast"
   [/(?<=min\w* (?:to|for) [a-z ]+(?:,|,? and) )(\d+) (?=(?:to|for) [a-z])/i, '$1 min '],
   // "lunch afterwards for an hour"
@@ -54,6 +54,8 @@ const ANYWHERE: Rewrite[] = [
 ];
 
 const IN_LABS: Rewrite[] = [
+  // "treat for 0, 5, 15 and 30 min" lists time points.
+  [/\bfor(?= \d+, ?\d+(?:,| and) ?\d)/i, 'at'],
   // "wash 3 x 5"
   [pattern`(?<=\d x \d\d?)${CLAUSE_END}`, ' min'],
   // "3 more washes"

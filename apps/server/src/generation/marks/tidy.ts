@@ -27,6 +27,7 @@ const ABBREVIATIONS: Rewrite[] = [
   [/\bw\/|(?<=[a-z] )w /i, 'with '],
   [/\bb\/w\b|\bbtwn?\b|\binbetween\b/i, 'between'],
   [/\bq ?(?:&|and) ?a\b/i, 'Q&A'],
+  [/(?<=each) \+ /, ' plus '],
   [/ [&+] | '?n'? /, ' and '],
   [/@/, ' at '],
   [/\bduring (?:which|(?:that|this) time)(?: time)?\b/i, 'meanwhile'],
@@ -44,7 +45,7 @@ const SPACING: Rewrite[] = [
   [/(?<=\d)x(?=\d)/i, ' x '],
   [/[;|]/, '; '],
   [/(?<=^[^\d,:\n-]+(?:at \d[\d:]* ?(?:[ap]m)?)?) - (?=[a-z]|\d+ (?:x|rounds|sets))/i, ': '],
-  [/(?<=\d ?[ap]m) - (?=[a-z])/i, ': '],
+  [/(?<=\d ?[ap]m|:\d\d) - (?=[a-z]|\d+ ?min)/i, ': '],
   // "Talk 1 - 20 min" is no range.
   [pattern`(?<=${NUMBERED_THING} \d) - `, ': '],
   [/(?<=[a-z] \d+(?: ?min\w*)?) - (?=[a-z])/i, ', '],

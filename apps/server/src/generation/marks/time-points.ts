@@ -4,7 +4,7 @@ import { LENGTH, mark, unmark } from './marks';
 
 const POINT = pattern`${LENGTH}|\d+`;
 const SAMPLING = pattern`(?<=^|[,.:;\n] ?|then )(?<action>[a-z][^,.:;\n{]{0,60}) at (?:t ?= ?)?
-  (?<points>(?:${POINT}(?:,? and |, ?)){0,30}${LENGTH})`;
+  (?<points>(?:${POINT}(?:,? and |, ?)){0,30}${LENGTH})(?! each)`;
 const EACH_TAKES = pattern`[,.] (?:each [a-z ]*${LENGTH}|${LENGTH} ${anyOf('each per-\\w+')})`;
 
 /** "Collect at 15, 30 and 60 min" gives times since the start, so it is written out as waits. */

@@ -2,9 +2,13 @@ import { anyOf, everywhere, pattern, type Rewrite, rewrite } from '../words/patt
 import { EXERCISE } from '../words/vocabulary';
 import { CLAUSE_END } from './marks';
 
+const SWUM = anyOf('warm-up cool-down easy free freestyle kick drill backstroke breaststroke');
+
 const FIGURES: Rewrite[] = [
   // "5 min warm-up and cool-down"
   [/\b(\d+[- ]?min\w*) (warm[- ]?up) and (cool[- ]?down)(?! (?:for )?\d)/i, '$1 $2 and $1 $3'],
+  // "4 x 4 intervals: 4 min hard" gives the length twice.
+  [/(?<=\d x) (\d+)[a-z ]*(?=: \1 ?min)/i, ''],
   // "3 hard, 2 easy"
   [/\b(1?\d) (easy|hard|steady)(?= *(?:[,./)]|$))/i, '$1 min $2'],
   // "squats 5 x 5", "3 sets of 10"
@@ -27,6 +31,10 @@ const FIGURES: Rewrite[] = [
   ],
   // "8 x 50m", "8 x 50 on the minute"
   [/(?<=x )(25|50|75|\d00)(?: ?m| on(?= \d))\b/i, '$1 metres'],
+  // "400 warm-up, 6 x 100 free"
+  [pattern`\b(25|50|\d+[05]0)(?= ${SWUM})`, '$1 metres'],
+  // "3 sets each of squats and dips"
+  [/(?<=sets|reps) each of\b/i, ' each:'],
   // The laps of a circuit, unlike "swim 20 laps"
   [pattern`(?<=[,.:] (?:do )?\d |between )laps(?:${CLAUSE_END}|(?= of| through))`, 'rounds'],
 ];
@@ -37,6 +45,8 @@ const FORMATS: Rewrite[] = [
     pattern`^[a-z ]*tabata(?: workout)?(?::| with| of) ([^\d.]*${EXERCISE}[^\d.]*)\.?$`,
     'Tabata: repeat for 4 min: 20 sec work, 10 sec rest: $1',
   ],
+  // Beside a warm-up, stretching is the cool-down, and no second workout.
+  [/(?<=with (?:a )?warm[- ]?up and )stretch\w*$/i, 'cool-down'],
   // "AMRAP 20"
   [/(?<=\bamrap \d+)(?=:)/i, ' min'],
   // What is listed after AMRAP or EMOM is all done within the one length.

@@ -10,7 +10,7 @@ import { isNewDish } from './dishes';
 import { namedTasks } from './named-tasks';
 import type { Setting, Wording } from './wording';
 
-const SOMEONE_ELSE = pattern`^${COMPANION} (?:can|will|\w+s) `;
+const SOMEONE_ELSE = pattern`^${COMPANION} (?:can|will|\w+s)\b`;
 
 /** The tasks that needn't wait for the one listed before them, though no "meanwhile" says so. */
 export function independentTasks(wording: Wording, setting: Setting): Set<Task> {
@@ -92,6 +92,8 @@ export function listedAtOnce(wording: Wording): Task[] {
   return lists.flatMap((list) => {
     const followsOnItsOwn = list.length === 1 && list.every(saysSo);
     if (followsOnItsOwn) return list;
-    return ofEverything || list.some(saysSo) ? list.slice(1) : [];
+    const lastSaid = list.findLastIndex(saysSo);
+    if (lastSaid > 0) return list.slice(1, lastSaid + 1);
+    return ofEverything || lastSaid === 0 ? list.slice(1) : [];
   });
 }

@@ -1,6 +1,7 @@
 import { MEANWHILE, NEW_SENTENCE, THEN } from '../clauses/clause';
 import type { Task } from '../request';
 import { dishOf } from '../words/food';
+import { WASHER } from '../words/housework';
 import { anyOf, pattern } from '../words/pattern';
 import { CREW, GATHERING, WARM_UP, WIND_DOWN } from '../words/vocabulary';
 import { independentTasks, listedAtOnce } from './independent-tasks';
@@ -27,7 +28,7 @@ type Context = Setting & {
 
 /** Headings such as these follow one another. Others, such as people or dishes, run side by side. */
 const PHASE = pattern`${WARM_UP}|${WIND_DOWN}|${anyOf('day part phase block morning afternoon evening prep')}`;
-const NEEDS_NO_HANDS = pattern`${CREW}|${anyOf('to-warm pre-?warm pre-?heat pre-?cool thaw')}`;
+const NEEDS_NO_HANDS = pattern`${CREW}|${anyOf('to-warm pre-?warm pre-?heat pre-?cool thaw charcoal')}`;
 const EVERYTHING = anyOf('both all everything everyone those these');
 
 /** Gives each task its track and the tasks that it waits for. The plainest wording decides. */
@@ -49,7 +50,9 @@ export function linkTasks(wording: Wording, setting: Setting): void {
   }
   for (const task of tasks) {
     if (task.clause.relation?.kind !== 'before') continue;
-    namedTasks(task.clause.relation.words, task, tasks).forEach((later) => putBefore(task, later));
+    namedTasks(task.clause.relation.words, task, tasks).forEach((later) =>
+      putBefore(task, later, tasks)
+    );
   }
 }
 
@@ -60,7 +63,11 @@ function byRelation(task: Task, { wording, earlier }: Context): Place | undefine
   const previous = earlier.at(-1);
   if (previous?.clause === task.clause && !task.entry) return following([previous], task, earlier);
   const named = namedTasks(relation.words, task, wording.tasks);
-  if (relation.kind === 'during') return beside(named[0] ?? hostFor(task, earlier), task);
+  if (relation.kind === 'during') {
+    const host = named[0] ?? hostFor(task, earlier);
+    const joinsAside = task.clause.lead === 'and' && previous && previous.track !== host?.track;
+    return joinsAside ? following([previous], task, earlier) : beside(host, task);
+  }
   if (EVERYTHING.test(relation.words)) return following(looseEnds(earlier), task, earlier);
   return named.length > 0 ? following(named, task, earlier) : undefined;
 }
@@ -68,13 +75,17 @@ function byRelation(task: Task, { wording, earlier }: Context): Place | undefine
 /** "Sam: mow, weed. Alex: dust, mop": each works down their own list. */
 function byOwner(task: Task, { earlier, lead, category }: Context): Place | undefined {
   const { owner } = task.clause;
-  if (!owner || category === 'workout' || PHASE.test(owner)) return undefined;
+  if (!owner || category === 'workout' || PHASE.test(owner) || WASHER.runs.test(owner))
+    return undefined;
   if (NEW_SENTENCE.test(lead) && GATHERING.test(task.name)) return undefined;
 
   const ownLast = earlier.findLast((other) => other.clause.owner === owner);
   const branchesOff = ownLast && ownLast === earlier.at(-1) && MEANWHILE.test(lead);
   if (branchesOff) return undefined;
-  if (ownLast) return { after: [ownLast], track: owner };
+  if (ownLast) {
+    const commonSince = earlier.filter((other) => !other.clause.owner && waitsFor(other, ownLast));
+    return { after: looseEnds([ownLast, ...commonSince]), track: owner };
+  }
   if (MEANWHILE.test(lead)) return { after: hostFor(task, earlier)?.after ?? [], track: owner };
   // A dish waits for no other dish's steps, though those may have had no heading.
   const common = earlier.filter((other) => !other.clause.owner);
@@ -91,12 +102,20 @@ function byLead(task: Task, context: Context): Place {
   return following(awaitedBy(task, earlier, wording, context), task, earlier);
 }
 
-/** Someone else's job, or a wait, needn't hold anything up: it starts early enough not to. */
-function putBefore(task: Task, later: Task): void {
-  if (waitsFor(later, task)) return;
-  if (waitsFor(task, later)) {
-    const host = NEEDS_NO_HANDS.test(task.name) && startFor(task, later);
-    Object.assign(task, host ? beside(host, task) : { after: later.after });
+function putBefore(task: Task, later: Task, tasks: Task[]): void {
+  if (NEEDS_NO_HANDS.test(task.name)) {
+    // It needn't hold anything else up, so it leaves its place and runs beside the lead-up.
+    takeOutOfLine(task, tasks);
+    Object.assign(task, beside(startFor(task, later), task));
+  } else if (waitsFor(task, later)) {
+    task.after = later.after;
   }
-  later.after = [...later.after, task];
+  if (!waitsFor(later, task)) later.after = [...later.after, task];
+}
+
+function takeOutOfLine(task: Task, tasks: Task[]): void {
+  for (const other of tasks) {
+    const awaited = other.after.flatMap((earlier) => (earlier === task ? task.after : earlier));
+    other.after = [...new Set(awaited)];
+  }
 }

@@ -67,6 +67,46 @@ test.each([
     '3 minute circuit: squats 1 min, plank 30 s',
     'squats plank squats plank',
   ],
+  [
+    'a break halfway is taken once',
+    '4 talks of 20 min with a 10 min break halfway',
+    'talk talk break talk talk',
+  ],
+  [
+    'a break follows the round that it names',
+    '3 talks of 20 min, 10 min break after the first',
+    'talk break talk talk',
+  ],
+  [
+    'sets that are "apart" cover only their own step',
+    '2 sets of folds 30 min apart, bake 40 min',
+    'folds folds bake',
+  ],
+  [
+    'sets that are said once apply to each lift',
+    'squats and dips, 2 x 8 each, 1 min rest',
+    'squats 8 reps rest squats 8 reps rest dips 8 reps rest dips 8 reps',
+  ],
+  [
+    '"before and after" is done at both ends',
+    '2 x 30 s sprint, 1 min rest, 10 min jog before and after',
+    'jog sprint rest sprint rest jog',
+  ],
+  [
+    'washes between steps repeat nothing else',
+    'block 1 h, primary 1 h, wash 3 x 5 min between each step',
+    'block wash × 3 primary',
+  ],
+  [
+    '"sets each of" takes one lift at a time',
+    '2 sets each of squats and dips',
+    'squats squats dips dips',
+  ],
+  [
+    'a job that is then counted out is only a title',
+    'paint the fence, 2 coats, 1 h each',
+    'coat coat',
+  ],
 ])('%s', async (_behaviour, prompt, steps) => {
   expect(await stepsOf(prompt)).toBe(steps);
 });

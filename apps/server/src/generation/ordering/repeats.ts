@@ -8,7 +8,7 @@ import { SEPARATE_CHORE } from '../words/housework';
 import { anyOf, everywhere, pattern } from '../words/pattern';
 import { EASY_SPELL, REST, WARM_UP, WIND_DOWN } from '../words/vocabulary';
 import { isInterval } from './intervals';
-import { isBetween } from './rests-between';
+import { isBetween, washCountOf } from './rests-between';
 import type { Wording } from './wording';
 
 const BREAK = pattern`${FULL_STOP}|\n \n`;
@@ -50,7 +50,8 @@ function countedTasks(clause: Clause, countMark: string, scope: Scope): Task[] {
   const earlier = steps.filter((task) => wording.isBefore(task.clause, clause));
   const later = steps.slice(earlier.length);
   const [first] = later;
-  if (wording.tasks.some((task) => task.entry && task.clause === clause)) return [];
+  if (wording.tasks.some((task) => task.clause === clause && (task.entry ?? washCountOf(task))))
+    return [];
 
   if (first?.clause !== clause) {
     return earlier.length === 0 || introduces(count, first)

@@ -1,3 +1,5 @@
+import { readCountMark } from '../marks/counts';
+import { COUNT } from '../marks/marks';
 import { type Repeat, type Task, totalSec } from '../request';
 import { anyOf } from '../words/pattern';
 import { singular } from '../words/words';
@@ -7,6 +9,7 @@ import { isInside } from './nesting';
 type Slot = { step: Task; repeats: Repeat[] };
 
 const BETWEEN = / ?\b(?:in )?(between|after each|after every)\b(.*)$/i;
+const WASH = anyOf('wash(?:es)? rinse');
 const COOL_DOWN = anyOf('cool-down');
 const EACH_STEP = anyOf('exercises? moves? stations? steps? tasks? each$ them');
 
@@ -26,8 +29,7 @@ export function placeRestsBetween(tasks: Task[], repeats: Repeat[]): Task[] {
     if (slots.length > 0) placed.splice(placed.indexOf(rest), 1);
 
     for (const slot of slots) {
-      const name = singular(rest.name.replace(BETWEEN, '')) || 'Rest';
-      const copy = { ...rest, name, clause: slot.step.clause };
+      const copy = { ...asTaken(rest), clause: slot.step.clause };
       for (const list of [placed, ...slot.repeats.map((repeat) => repeat.tasks)]) {
         list.splice(list.indexOf(slot.step) + 1, 0, copy);
       }
@@ -35,6 +37,20 @@ export function placeRestsBetween(tasks: Task[], repeats: Repeat[]): Task[] {
     }
   }
   return placed;
+}
+
+/** "Wash 3 x 5 min between steps" counts the washes, and not the steps. */
+export function washCountOf(task: Task): number | undefined {
+  const [count] = COUNT.exec(task.clause.text) ?? [];
+  return count && isBetween(task) && WASH.test(task.name) ? readCountMark(count).times : undefined;
+}
+
+function asTaken(rest: Task): Task {
+  const name = singular(rest.name.replace(BETWEEN, '')) || 'Rest';
+  const times = washCountOf(rest);
+  if (!times || !rest.length) return { ...rest, name };
+  const length = { durationSec: times * rest.length.durationSec, variable: rest.length.variable };
+  return { ...rest, name: `${name} × ${times}`, length };
 }
 
 function betweenRounds(rest: Task, earlier: Task[], repeats: Repeat[]): Slot[] | undefined {

@@ -16,7 +16,7 @@ export function beside(host: Task | undefined, task: Task): Place {
 /** After some tasks, and on the track of one that nothing else continues. */
 export function following(after: Task[], task: Task, earlier: Task[]): Place {
   const isPlainStart =
-    earlier.length === 0 && !task.entry && ownTrack(task) === capitalised(task.name);
+    earlier.length === 0 && !task.entry && !dishOf(task.name) && !PREHEAT.test(task.name);
   if (isPlainStart) return { after, track: FIRST_TRACK };
   const ends = looseEnds(earlier);
   const continued = after.find((other) => ends.includes(other));

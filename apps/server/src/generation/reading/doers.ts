@@ -1,5 +1,5 @@
 import { capitalised } from '@meanwhile/core';
-import { type Clause, NEW_SENTENCE, STATES_A_NEED, THEN } from '../clauses/clause';
+import { type Clause, NEW_SENTENCE, STATES_A_NEED } from '../clauses/clause';
 import { CLOCK, LENGTH } from '../marks/marks';
 import { FOOD } from '../words/food';
 import { anyOf, pattern } from '../words/pattern';
@@ -14,6 +14,7 @@ const KNOWN = pattern`^(?:and )?(?:my |the )?(?<doer>
 const NAMED = pattern`^(?!${FILLER}|${ACTIVITY}|${FOOD})(?<doer>[a-z]+)
   (?:(?:'ll| will| can| does)(?: do)? (?<job>.+)| (?!(?:runs|takes) ${LENGTH})(?<verb>[a-z]+s) )`;
 
+const PRONOUN = /^s?he$/i;
 const WISH = pattern`^${anyOf('need want have-to like')}`;
 const OTHER_SUBJECT = pattern`^${anyOf('we they both everyone')}|^${EVENT_SLOT}|${STATES_A_NEED}`;
 
@@ -23,11 +24,13 @@ export function withDoers(clauses: Clause[]): Clause[] {
   if (new Set(doings.flatMap((doing) => doing?.doer ?? [])).size < 2) return clauses;
 
   let owner: string | undefined;
+  let lastNamed: string | undefined;
   return clauses.map((clause, index) => {
     const startsAfresh = NEW_SENTENCE.test(clause.lead) || OTHER_SUBJECT.test(clause.text);
     const { doer, job = clause.text } = doings[index] ?? {};
-    const isSameDoer = THEN.test(clause.lead) && owner !== 'Me' && /^S?he$/i.test(doer ?? '');
-    if (!isSameDoer) owner = doer ?? (startsAfresh ? undefined : owner);
+    if (doer) owner = PRONOUN.test(doer) ? (lastNamed ?? doer) : doer;
+    else if (startsAfresh) owner = undefined;
+    if (doer && doer !== 'Me' && !PRONOUN.test(doer)) lastNamed = doer;
     return { ...clause, text: job, owner };
   });
 }

@@ -35,6 +35,7 @@ const HOLDS = pattern`,?(?: ${anyOf('that which and but it can only will')})*
 const OWNED = pattern`${OPENING}(?:(?:the )?(?<units>\d+)|(?:an? |the )?(?:single|(?<double>double)))(?: shared| small| big)? (?<name>${NAME})`;
 
 const STATEMENTS = [
+  pattern`${HAVE}{0,6}(?<holds>\d+)(?: [a-z]+)? fits? (?:in|on) the (?<name>${NAME})${AT_A_TIME}?`,
   pattern`${OWNED}(?:${HOLDS}|${CLOSING})`,
   pattern`${HAVE}{0,6}(?:the |my |our )?(?<name>${NAME})${HOLDS}`,
   pattern`${HAVE}{0,6}(?:can only \w+ |room for )?(?<holds>\d+)(?: [a-z]+){1,4}? (?:in|on|use) the (?<name>${NAME})${AT_A_TIME}`,
@@ -55,7 +56,8 @@ export function takeEquipment(prompt: string): { machines: Equipment[]; rest: st
       const units = groups.double ? 2 : Number(groups.units) || (known?.units ?? 1);
       found.set(name, { name, units, holds: Number(groups.holds) || known?.holds });
       // "3 min on the one microscope" also says which step uses it.
-      rest = rest.replace(words, /^(?:in|on) the /i.test(words) ? words.replace(/\d+ /, '') : ' ');
+      const [place] = /^(?:in|on) the /i.exec(words) ?? [];
+      rest = rest.replace(words, place ? `${place}${groups.name}` : ' ');
     }
   }
   return { machines: [...found.values()], rest: rest.replace(/ +(?=[ ,.:])/g, '') };

@@ -1,8 +1,9 @@
 import type { Entry, Section } from '../../catalog/entry';
 import type { Choosing } from '../choosing/named-entries';
 import { type Clause, NEW_SENTENCE, THEN } from '../clauses/clause';
+import { listsExercises } from '../clauses/lists';
 import { stepName } from '../clauses/step-name';
-import { countsCopies } from '../marks/counts';
+import { countsCopies, readCountMark } from '../marks/counts';
 import { secondsIn } from '../marks/lengths';
 import { CLOCK, COUNT, LENGTH } from '../marks/marks';
 import { isAction } from '../words/actions';
@@ -21,7 +22,8 @@ export function isTitle(
   choosing: Choosing
 ): boolean {
   const timed = rest.filter(({ text }) => LENGTH.test(text));
-  const spellsOutSteps = timed.length > 1 || timed.some(({ text }) => COUNT.test(text));
+  const spellsOutSteps =
+    timed.length > 1 || timed.some(({ text }) => COUNT.test(text)) || listsExercises(rest);
   const hasColon = rest[0]?.lead.startsWith(':') === true;
 
   if (!spellsOutSteps) {
@@ -30,6 +32,7 @@ export function isTitle(
   // In "Sam: mow. Alex: dust", the first heading is only one of several.
   if (hasColon) return !nextHeading || nextHeading === rest[0] || CLOCK.test(first.text);
   if (LENGTH.test(first.text)) return givesTotal(first, timed);
+  if (choosing.category === 'other' && isCountedOut(rest)) return true;
   return countsCopies(first.text) || standsApart(first, rest[0]?.lead ?? '', choosing);
 }
 
@@ -53,6 +56,8 @@ export function withSummaryJoined(clauses: Clause[], { finder }: Choosing): Clau
 /** Unlike a recipe, the outline of a party or a chore gives way to the user's own list of its parts. */
 function isOutlineListed(first: Clause, rest: Clause[], choosing: Choosing): boolean {
   if (!entriesIn(first, choosing).some(({ section }) => OUTLINES.includes(section))) return false;
+  const isFirstSlot = LENGTH.test(first.text) && CLOCK.test(first.text) && rest[0]?.lead !== ':';
+  if (isFirstSlot) return false;
   const named = rest.filter(({ text }) => stemsOf(stepName(text)).length > 0);
   const isTimetable = rest.some(({ text }) => CLOCK.test(text) && LENGTH.test(text));
   const leadIn = rest.slice(0, rest.findIndex((clause) => named.includes(clause)) + 1);
@@ -79,12 +84,22 @@ function givesTotal(first: Clause, timed: Clause[]): boolean {
   return holdsSteps && !THEN.test(lead) && secondsIn(first.text) >= stepsSec;
 }
 
+/** "Paint the fence, 2 coats, 1 h each". */
+function isCountedOut([next]: Clause[]): boolean {
+  const [count = ''] = COUNT.exec(next?.text ?? '') ?? [];
+  return (
+    next?.lead === ',' && next.text.startsWith(count) && readCountMark(count).points === 'here'
+  );
+}
+
 function standsApart(first: Clause, nextLead: string, { finder, category }: Choosing): boolean {
   const name = stepName(first.text);
   // "Stir fry tonight" opens with a verb, but only as part of a dish's name.
   const [opening] = finder.phrasesIn(name);
   const opensWithDish = opening?.entry?.role !== undefined && opening.words.includes(' ');
-  if ((isAction(name) && !opensWithDish) || THEN.test(nextLead)) return false;
+  if (/\d reps/.test(name)) return false;
+  const namesEvent = category === 'event' && CLOCK.test(first.text);
+  if ((isAction(name) && !opensWithDish && !namesEvent) || THEN.test(nextLead)) return false;
   return NEW_SENTENCE.test(nextLead) || (nextLead === ',' && category !== 'cooking');
 }
 

@@ -43,3 +43,19 @@ test('protocols of one field follow one another', async () => {
 test('a protocol is not copied for each sample', async () => {
   expect((await draftOf('PCR on 12 samples')).tracks).toEqual(['PCR']);
 });
+
+test('staggered plates each have a track', async () => {
+  expect((await draftOf('ELISA, 2 plates staggered by 15 min')).tracks).toHaveLength(2);
+});
+
+test('a heavier bird roasts for longer', async () => {
+  const [usual, heavy] = await Promise.all([draftOf('roast turkey'), draftOf('a 20 lb turkey')]);
+
+  expect(heavy.minutes - usual.minutes).toBeGreaterThan(60);
+});
+
+test('a later sentence retimes the dish that it speaks of', async () => {
+  const { step } = await draftOf('tikka masala and rice. The chicken needs to marinate for 2 h');
+
+  expect(step('Marinate').durationSec).toBe(2 * 60 * 60);
+});

@@ -55,3 +55,9 @@ test.each([
 ])('"%s" is filed under %s', async (prompt, category) => {
   expect((await draftOf(prompt)).schedule.category).toBe(category);
 });
+
+test('a remark about the steps is not one of them', async () => {
+  const { names } = await draftOf('sound 1 h, lights 90 min, they can happen at the same time');
+
+  expect(names).toEqual(['Sound', 'Lights']);
+});

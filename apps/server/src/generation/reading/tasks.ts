@@ -4,6 +4,7 @@ import { withStatedLength } from '../choosing/adjust-entry';
 import { choreNamed } from '../choosing/named-chores';
 import { addsTo, type Choosing, nameEntries } from '../choosing/named-entries';
 import { type Clause, movesOn } from '../clauses/clause';
+import { listsExercises } from '../clauses/lists';
 import { stepName } from '../clauses/step-name';
 import { lengthIn } from '../marks/lengths';
 import { CLOCK, COUNT, LENGTH } from '../marks/marks';
@@ -15,9 +16,11 @@ import { ARRIVAL, DEADLINE, EXERCISE } from '../words/vocabulary';
 import { inSentence, stemsOf } from '../words/words';
 import { untimedSteps } from './untimed-steps';
 
+const TENDING = pattern`${anyOf('check stir baste flip turn rotate shake')}.* ${anyOf('every halfway occasionally')}`;
+
 /** Words that only say more about the step before: "at 200 °C", "stirring often". */
 const DETAIL = pattern`^(?:${anyOf(`at in on until covered uncovered
-  \\w+ing-(?:once|often|every|halfway|occasionally)`)}|\d+ ?°?[cf]\b)[^<]*$`;
+  \\w+ing-(?:once|often|every|halfway|occasionally)`)}|${TENDING}|\d+ ?°?[cf]\b)[^<]*$`;
 
 const ABOUT_THE_TIME = pattern`${DEADLINE}|${ARRIVAL}|${anyOf('(?:wake|get|curtain)-up')}`;
 
@@ -110,6 +113,9 @@ export class TaskReader {
       return isOfItsField && this.tasks.length === 0 && this.lengthCount < 2;
     }
     if (entry.section === 'workouts' && category === 'cooking') return false;
+    // "Glute bridges" is an exercise, and not the workout called "glutes".
+    const isExercise = EXERCISE.test(words) || listsExercises(this.clauses);
+    if (entry.section === 'workouts' && isExercise) return finder.findByName(words) === entry;
     const listsOwnSteps =
       this.lengthCount > 0 || this.clauses.some(({ text }) => EXERCISE.test(text));
     if (!listsOwnSteps && category !== 'other') return true;

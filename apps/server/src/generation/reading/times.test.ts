@@ -7,6 +7,12 @@ test.each([
   ['focaccia, starting at noon', 'start', '12:00'],
   ['Stand-up at 9.30am: updates 10 min, demos 15 min', 'start', '09:30'],
   ['shower 10 min, dress 5 min, leave at 8', 'finish', '08:00'],
+  ['Party starts at 7. Decorate 1 h, prep snacks 30 min', 'finish', '19:00'],
+  ['rice 20 min, peas 5 min. When do I start so it is done at 6?', 'finish', '18:00'],
+  ['movers come at 9, load 3 h, drive 1 h', 'start', '09:00'],
+  ['Webinar at noon: rehearsal 30 min, talk 45 min, Q&A 15 min', 'start', '11:30'],
+  ['block 1 h, primary overnight, leave by 6pm', 'start', '17:00'],
+  ['reception 45 min, speeches 1 h. Speeches must start at 7pm', 'start', '18:15'],
   ['hair 1 h, make-up 45 min, the ceremony is at 2', 'finish', '14:00'],
 ])('"%s" has its %s at %s', async (prompt, kind, time) => {
   expect((await draftOf(prompt)).schedule.anchor).toEqual({ kind, time });
@@ -45,4 +51,16 @@ test('a slot that the one before overruns keeps its time, and the draft says so'
 
   expect(timeline).toContain('Talks 0-120, Panel 60-120');
   expect(assumptions).toEqual([`"Panel" at 10:00 doesn't wait for the step before it.`]);
+});
+
+test('a step goes on until its stated end', async () => {
+  const { step } = await draftOf('ceremony at 4pm for 30 min, speeches 30 min, dancing until 11');
+
+  expect(step('Dancing').end).toBe(7 * 60);
+});
+
+test('a range among timed steps is the length of its own', async () => {
+  const { timeline } = await draftOf('setup 2 h, party 6-9pm, teardown 1 h');
+
+  expect(timeline).toBe('Setup 0-120, Party 120-300, Teardown 300-360');
 });

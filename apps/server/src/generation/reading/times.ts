@@ -30,20 +30,32 @@ export function readTimes(clauses: Clause[], tasks: Task[], category: Category):
         task: LENGTH.test(clause.text) ? undefined : ownStep,
       }));
 
-    const endsPrompt = timed.length === 1 && clauses.at(-1)?.text.endsWith(clockMark);
-    const task = endsPrompt && category !== 'event' ? undefined : ownStep;
+    const listedStep = endsWithOnlyTime(clauses) ? undefined : ownStep;
+    const task = category === 'event' ? (ownStep ?? slotCalled(words, tasks)) : listedStep;
     const earlier = clauses
       .slice(0, clauses.indexOf(clause))
       .filter(({ text }) => LENGTH.test(text));
     const isDue =
       clauses[clauses.indexOf(clause) + 1]?.relation?.kind === 'before' ||
-      STEP_IS_DUE.test(clause.text) ||
-      (category === 'event' && words !== '' && !task && onlyPrepares(tasks));
-    if (isDue && !STARTS.test(clause.text))
+      STEP_IS_DUE.test(clause.text);
+    const isPreparedFor = category === 'event' && words !== '' && !task && onlyPrepares(tasks);
+    if (isPreparedFor || (isDue && !STARTS.test(clause.text)))
       return [{ kind: 'finish', minutes: from.minutes, words }];
     const kind = task ? 'start' : kindOf(clause, earlier, category);
     return [{ kind, minutes: from.minutes, task, words }, ...(task ? [] : finish)];
   });
+}
+
+/** The time in "mix 5 min, bake 30 min for 7pm" is that of the whole, and not of the last step. */
+function endsWithOnlyTime(clauses: Clause[]): boolean {
+  const first = clauses.find(({ text }) => CLOCK.test(text));
+  return first === clauses.at(-1) && first?.text.endsWith('>') === true;
+}
+
+/** "… Dinner must start at 7" gives the time of a slot that is listed elsewhere. */
+function slotCalled(words: string, tasks: Task[]): Task | undefined {
+  const called = stemsOf(words).join(' ');
+  return tasks.find(({ name, length }) => called && length && stemsOf(name).join(' ') === called);
 }
 
 /** "Party at 6: decorate, bake, tidy" lists what comes before the party. */

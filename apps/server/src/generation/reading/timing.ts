@@ -4,17 +4,18 @@ import { countsCopies } from '../marks/counts';
 import { lengthIn } from '../marks/lengths';
 import { CLAUSE_END, COUNT, LENGTH, withoutMarks } from '../marks/marks';
 import { anyOf, countMatches, pattern } from '../words/pattern';
-import { MEAL } from '../words/vocabulary';
+import { MEAL, WARM_UP } from '../words/vocabulary';
 
 const WHOLE =
   anyOf(`i we want need so and that them it's it they're they all both everything should must to be
   is are have get with`);
 const TOGETHER = pattern`(?:${WHOLE} ){0,6}
   ${anyOf('ready done finish(?:es|ed|ing)? end(?:s|ing)? served? hot comes?-out on-the-table')}
-  [ ](?:all |everything )?${anyOf('together at-the-same-time at-once')}`;
+  [ ](?:all |everything )?${anyOf('together at-the-same-time at-once')}
+  |\bso ${WHOLE}(?: is| are)? (?:ready|done) (?:when|with) [a-z ]+`;
 
 const TOTALS = [
-  pattern`\b(?:i|we)(?:'ve)?(?: only)?(?: have| got)+(?: only)? ${LENGTH}(?: to\b| for\b|${CLAUSE_END})`,
+  pattern`(?:\b(?:i|we)(?:'ve)?|(?<=[,.]))(?: only)?(?: have| got)+(?: only)? ${LENGTH}(?: to\b| for\b|${CLAUSE_END})`,
   pattern`(?:${anyOf('ready done finished')} |(?<=${MEAL} ))(?:in|within)(?: under| less than)? ${LENGTH}`,
   pattern`(?<=^|[,.] )(?:(?:in|within|under) )+${LENGTH}`,
   pattern`(?<=^|[,.] )${LENGTH} (?:in )?(?:total|max)\b`,
@@ -47,13 +48,13 @@ export function takeTiming(prompt: string, finder: EntryFinder): Timing {
 /** "A 20 minute HIIT workout" and "a two-hour workshop" are outlines to fit, not single steps. */
 function namesProgramme(prompt: string, finder: EntryFinder): boolean {
   const isOneName = finder.findByName(withoutMarks(prompt)) !== undefined;
-  const parts = isOneName ? [prompt] : prompt.split(/[,.:;\n]| (?:with|and|then) /);
+  const parts = isOneName ? [prompt] : prompt.split(/[,.:;](?!\d)|\n| (?:with|and|then) /);
   const timed = parts.find((part) => LENGTH.test(part)) ?? '';
   const words =
     withoutMarks(timed).replace(/\b(?:long|lasting)\b/i, '') || withoutMarks(parts[0] ?? '');
   const isProgramme = ({ entry, choices, words: name }: Phrase): boolean =>
     (entry?.section === 'workouts' || entry?.section === 'events') &&
-    (!choices || !/run|swim/i.test(name));
+    (!choices || !/run|swim/i.test(name) || WARM_UP.test(prompt));
   if (COUNT.test(prompt) || /[ _](?:then|each)[ _]/.test(prompt)) return false;
   const isOneChore = parts.length === 1 && choreNamed(words, finder) !== undefined;
   return isOneChore || finder.phrasesIn(words).some(isProgramme);

@@ -6,13 +6,16 @@ import { countsCopies } from '../marks/counts';
 import { CLOCK, COUNT, LENGTH } from '../marks/marks';
 import { ownStep, type Task } from '../request';
 import { guessLength, isAction, isActivity } from '../words/actions';
-import { pattern } from '../words/pattern';
+import { anyOf, pattern } from '../words/pattern';
 import { ACTIVITY, DEADLINE } from '../words/vocabulary';
 
 type Context = { clauses: Clause[]; earlier: Task[]; category: Category };
 
 const BETWEEN_ACTIVITIES = pattern` and (?!water$)(?=(?:do |the |\d+ )*${ACTIVITY})`;
 const ONLY_A_NUMBER_OF = /^\d+ [a-z]+s$/i;
+/** "They can happen at the same time", "we will split it". */
+const REMARK = pattern`^${anyOf('they it these those both all')} ${anyOf('can should must is are come')}
+  |^we(?:'ll| will| can)? ${anyOf('split share divide')}`;
 const LIST_LEAD = /^[,\n]$/;
 
 /** The steps, with guessed lengths, of a clause that gives no length. None if it is a remark. */
@@ -29,7 +32,7 @@ export function untimedSteps(clause: Clause, context: Context): Task[] {
 function isStep(clause: Clause, hasLengths: boolean, context: Context): boolean {
   const { clauses, earlier, category } = context;
   const name = stepName(clause.text);
-  if (countsCopies(clause.text)) return false;
+  if (countsCopies(clause.text) || REMARK.test(clause.text)) return false;
   if (CLOCK.test(clause.text)) return namesSlot(clause.text) && isInAgenda(clause, context);
   if (category !== 'workout' && ONLY_A_NUMBER_OF.test(name)) return false;
 
@@ -47,6 +50,7 @@ function isStep(clause: Clause, hasLengths: boolean, context: Context): boolean 
 
 function isInList(clause: Clause, clauses: Clause[]): boolean {
   const { before, after } = timedAround(clause, clauses);
+  if (after.length > 1 && after.every(({ lead }) => lead.includes('\n'))) return true;
   return after.length > 0 ? before.length > 0 : before.length > 1 && LIST_LEAD.test(clause.lead);
 }
 

@@ -7,7 +7,7 @@ import { ACTIVITY, EXERCISE, FILLER, LOOSE_VERB, MEAL, WARM_UP, WIND_DOWN } from
 const DISTANCE = /([\d.]+) ?(metres|meters|km|k|miles?)\b/i;
 const OPENS_WITH_ACTIVITY = pattern`^(?:\d+ )?${ACTIVITY}|^${SEPARATE_CHORE}|${EXERCISE}|${DISTANCE}`;
 const SAYS_NO_MORE = pattern`^(?:${LOOSE_VERB}|${MEAL})`;
-const MOMENT = pattern`^${anyOf('serve eat enjoy leave go bed lights-out')}$|${anyOf('arrives? arriving')}`;
+const MOMENT = pattern`^${anyOf('serve eat enjoy leave go bed lights-out adjourn')}$|${anyOf('arrives? arriving')}`;
 const BRIEF = pattern`^${anyOf('add drain rinse aspirate discard decant vortex flip season')}`;
 
 /** Only a verb comes straight before these: "degrease the hob", "drop off the keys". */

@@ -14,11 +14,11 @@ const LAB = anyOf(
   LAB_VERBS,
   `samples? cells? antibody primary secondary pbs tbst q?pcr dna rna gels? buffer enzyme pellet tubes?
   supernatant ethanol incubation denaturation annealing extension thermocycler rpm slides? stain
-  substrate assay elisa culture reagents? membrane protocol microscope lab ethanol xylene staining od\\d* plate-reader wells?`
+  substrate assay elisa culture reagents? membrane protocol microscope lab ethanol tlc xylene staining od\\d* plate-reader wells?`
 );
 
 const WORKOUT =
-  anyOf(`workout warm-up cool-down rounds? sets(?!-up) laps stations pilates drills reps intervals? circuit tabata hiit emom
+  anyOf(`workout warm-up cool-down rounds? sets(?!-up) laps x-\\d+00-m rower shoulders biceps stations pilates drills reps intervals? circuit tabata hiit emom
   amrap jog run running swim freestyle bike rowing treadmill yoga stretch(?:es|ing)? cardio gym tempo
   exercises? training boxing sparring pace pose bench hard`);
 

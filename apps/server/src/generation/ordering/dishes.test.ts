@@ -1,0 +1,31 @@
+import { draftOf } from '../../../test/drafts';
+
+test.each([
+  [
+    'a side in its own pot cooks beside the main',
+    'season the chicken 5 min, roast 45 min, steam the peas 5 min',
+    'Season the chicken 0-5, Roast 5-50, Steam the peas 45-50',
+  ],
+  [
+    'an unknown word among dishes is a dish',
+    'salmon 15 min, rice 20 min, kohlrabi 10 min',
+    'Salmon 5-20, Rice 0-20, Kohlrabi 10-20',
+  ],
+  [
+    '"in the oven" goes on with the same dish',
+    'lasagne takes 20 min prep and 50 min in the oven, dinner at 7',
+    'Lasagne prep 0-20, In the oven 20-70',
+  ],
+  [
+    'a dish that "takes" a time waits for nothing',
+    'trim 30 min, smoke 2 h. The beans take 45 min',
+    'Trim 0-30, Smoke 30-150, Beans 105-150',
+  ],
+  [
+    '"so it is ready when" finishes together',
+    "simmer the sauce 30 min. Cook the pasta 10 min so it's ready when the sauce is",
+    'Simmer the sauce 0-30, Cook the pasta 20-30',
+  ],
+])('%s', async (_behaviour, prompt, timeline) => {
+  expect((await draftOf(prompt)).timeline).toBe(timeline);
+});

@@ -1,0 +1,31 @@
+import { draftOf } from '../../../test/drafts';
+
+test.each([
+  [
+    'a machine runs while other chores go on',
+    'dust 10 min, dishwasher 60 min, unload it 5 min, mop 10 min',
+    'Dust 0-10, Dishwasher 0-60, Unload it 60-65, Mop 10-20',
+  ],
+  [
+    '"then" waits for a machine to finish',
+    'laundry 40 min, then pack 10 min',
+    'Laundry 0-40, Pack 40-50',
+  ],
+  [
+    '"then" does not wait for one that is only started',
+    'start the laundry 40 min, then dust 10 min',
+    'Start the laundry 0-40, Dust 0-10',
+  ],
+  [
+    'other chores fill a soak',
+    'soak the racks 60 min, dust 20 min, scrub the racks 10 min',
+    'Soak the racks 0-60, Dust 0-20, Scrub the racks 60-70',
+  ],
+  [
+    'helpers leave the stages of one job in order',
+    'two of us: sand 20 min, prime 15 min',
+    'Sand 0-20, Prime 20-35',
+  ],
+])('%s', async (_behaviour, prompt, timeline) => {
+  expect((await draftOf(prompt)).timeline).toBe(timeline);
+});
