@@ -67,7 +67,9 @@ const config: ExpoConfig = {
   plugins: [
     './plugins/without-unused-permissions',
     ['./plugins/with-storage-size', { megabytes: 500 }],
-    'expo-router',
+    ['expo-router', { sitemap: false }],
+    // The app is in English, and mirroring would move a chart's bars but not its axis and arrows.
+    ['expo-localization', { supportsRTL: false }],
     'expo-apple-authentication',
     ['react-native-nitro-google-signin', { iosUrlScheme: googleUrlScheme }],
     ['expo-secure-store', { faceIDPermission: false }],
