@@ -12,6 +12,9 @@ import { CrashedScreen } from './CrashedScreen';
 import { useLaunch } from './use-launch';
 import { WriteFailureBanner } from './WriteFailureBanner';
 
+// From iOS 26 a swipe anywhere would go back, and panning a timeline is such a swipe.
+const SCREEN_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
+
 export function RootLayout(): ReactNode {
   const { overlays } = useRuntime();
   const { colors, scheme } = useTheme();
@@ -28,10 +31,7 @@ export function RootLayout(): ReactNode {
       <ThemeProvider value={scheme === 'dark' ? DarkTheme : DefaultTheme}>
         <StatusBar style="auto" />
         <OverlayHost overlays={overlays}>
-          <Stack
-            screenOptions={{ headerShown: false }}
-            unstable_screenErrorBoundary={CrashedScreen}
-          />
+          <Stack screenOptions={SCREEN_OPTIONS} unstable_screenErrorBoundary={CrashedScreen} />
           <WriteFailureBanner />
           <AlertBanner />
         </OverlayHost>
