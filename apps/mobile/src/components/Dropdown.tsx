@@ -62,7 +62,11 @@ export function Dropdown<Value extends string>({
         style={[frame, { minHeight: touchTargets.touch, paddingHorizontal: spacing.md }]}
         // In the flow of the form, so that no scroll view or sheet can clip the list.
         dropDownContainerStyle={[frame, { position: 'relative', top: 0 }]}
-        listItemContainerStyle={{ height: touchTargets.touch, paddingHorizontal: spacing.md }}
+        listItemContainerStyle={{
+          height: 'auto',
+          minHeight: touchTargets.touch,
+          paddingHorizontal: spacing.md,
+        }}
         textStyle={{ ...typeScale.body, fontFamily: fonts.regular, color: colors.ink }}
         ArrowDownIconComponent={Opener}
         ArrowUpIconComponent={Closer}

@@ -2,6 +2,7 @@ import { cx } from 'class-variance-authority';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Text } from './Text';
+import { useAnnouncement } from './use-announcement';
 
 type Props = {
   label?: string;
@@ -13,6 +14,8 @@ type Props = {
 
 /** Any control, under its label and above its error or hint. */
 export function Field({ label, hint, error, className, children }: Props): ReactNode {
+  useAnnouncement(error);
+
   return (
     <View className={cx('gap-xs', className)}>
       {label !== undefined && (
@@ -22,7 +25,7 @@ export function Field({ label, hint, error, className, children }: Props): React
       )}
       {children}
       {error !== undefined && (
-        <Text role="alert" aria-live="polite" variant="detail" tone="danger">
+        <Text role="alert" variant="detail" tone="danger">
           {error}
         </Text>
       )}

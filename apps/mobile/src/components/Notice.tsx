@@ -29,7 +29,11 @@ type Props = {
 export function Notice({ tone = 'primary', icon, title, message, children }: Props): ReactNode {
   const look = LOOKS[tone];
   return (
-    <View aria-live="polite" className={cx('flex-row gap-3 rounded-field p-3', look.fill)}>
+    <View
+      aria-live="polite"
+      collapsable={false}
+      className={cx('flex-row gap-3 rounded-field p-3', look.fill)}
+    >
       <Icon icon={icon ?? look.icon} tone={tone} />
       <View className="flex-1 gap-xs">
         {title !== undefined && <Text variant="strong">{title}</Text>}

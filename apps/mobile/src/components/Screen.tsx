@@ -3,6 +3,7 @@ import { createContext, type ReactNode, useCallback, useState } from 'react';
 import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from '../theme/use-theme';
+import { Coverable } from './Coverable';
 
 /** A sheet calls this as it opens, and what it returns as it closes. */
 export const CoverScreenContext = createContext((): (() => void) => {
@@ -34,8 +35,8 @@ export function Screen({ children, sheets }: Props): ReactNode {
         style={{ flex: 1 }}
       >
         <View className="flex-1">
-          <View
-            aria-hidden={openSheets > 0}
+          <Coverable
+            covered={openSheets > 0}
             className="flex-1"
             style={{
               paddingTop: insets.top,
@@ -45,7 +46,7 @@ export function Screen({ children, sheets }: Props): ReactNode {
             }}
           >
             {children}
-          </View>
+          </Coverable>
           <CoverScreenContext value={cover}>{sheets}</CoverScreenContext>
         </View>
       </KeyboardAvoidingView>

@@ -1,9 +1,12 @@
-import type { ReactNode } from 'react';
-import { Pressable, StyleSheet } from 'react-native';
+import { type ReactNode, useLayoutEffect } from 'react';
+import { Keyboard, Pressable, StyleSheet } from 'react-native';
 import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
 
 /** Dims what lies behind a sheet or dialog. Screen readers use their own buttons instead. */
 export function Scrim({ onPress }: { onPress: () => void }): ReactNode {
+  // A covered field gives up the keyboard, before any field above can take it.
+  useLayoutEffect(() => Keyboard.dismiss(), []);
+
   return (
     <Animated.View
       entering={FadeIn.duration(150)}

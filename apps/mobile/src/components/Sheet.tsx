@@ -1,5 +1,4 @@
 import { spacing } from '@meanwhile/design-tokens';
-import { useIsFocused } from 'expo-router';
 import X from 'lucide-react-native/icons/x';
 import { type ReactNode, use, useEffect } from 'react';
 import { ScrollView, View } from 'react-native';
@@ -41,7 +40,7 @@ export function Sheet({ title, onClose, footer, fill = false, children }: Props)
   const insets = useSafeAreaInsets();
   const coverScreen = use(CoverScreenContext);
   useEffect(() => coverScreen(), [coverScreen]);
-  useBackButton(onClose, useIsFocused());
+  useBackButton(onClose);
 
   const pulled = useSharedValue(0);
   const followPull = useAnimatedStyle(() => ({ transform: [{ translateY: pulled.get() }] }));
@@ -60,11 +59,17 @@ export function Sheet({ title, onClose, footer, fill = false, children }: Props)
       aria-modal
       aria-label={title}
       onAccessibilityEscape={onClose}
+      collapsable={false}
       className="absolute inset-0 items-center justify-end"
-      style={{ paddingTop: insets.top + spacing.md }}
+      style={{
+        paddingTop: insets.top + spacing.md,
+        paddingLeft: insets.left,
+        paddingRight: insets.right,
+      }}
     >
       <Scrim onPress={onClose} />
-      <View className="w-full max-w-page" style={height}>
+      {/* The slide ends at a place in this view, which stays right if the keyboard opens meanwhile. */}
+      <View collapsable={false} className="w-full max-w-page" style={height}>
         <Animated.View
           entering={SlideInDown.duration(220)}
           exiting={SlideOutDown.duration(150)}

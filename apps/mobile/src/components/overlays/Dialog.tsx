@@ -1,17 +1,15 @@
-import { type ReactNode, useEffect } from 'react';
-import { AccessibilityInfo, Keyboard, ScrollView, View } from 'react-native';
+import type { ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
 import { Button } from '../Button';
 import { Scrim } from '../Scrim';
 import { Text } from '../Text';
+import { useAnnouncement } from '../use-announcement';
 import { useBackButton } from '../use-back-button';
 import type { OpenDialog } from './overlay-store';
 
 export function Dialog({ title, message, buttons, onDismiss }: OpenDialog): ReactNode {
   useBackButton(onDismiss);
-  useEffect(() => {
-    Keyboard.dismiss();
-    AccessibilityInfo.announceForAccessibility(title);
-  }, [title]);
+  useAnnouncement(title);
 
   return (
     <View
@@ -20,6 +18,7 @@ export function Dialog({ title, message, buttons, onDismiss }: OpenDialog): Reac
       aria-modal
       aria-label={title}
       onAccessibilityEscape={onDismiss}
+      collapsable={false}
       className="absolute inset-0 items-center justify-center px-lg py-16"
     >
       <Scrim onPress={onDismiss} />

@@ -10,9 +10,9 @@ const READING_MS = 4000;
 const DECIDING_MS = 8000;
 const ABOVE_ACTION_BAR = touchTargets.glove + spacing.lg;
 
-type Props = { toast: ToastContent; onHide: () => void };
+type Props = { toast: ToastContent; keyboardHeight: number; onHide: () => void };
 
-export function Toast({ toast, onHide }: Props): ReactNode {
+export function Toast({ toast, keyboardHeight, onHide }: Props): ReactNode {
   const insets = useSafeAreaInsets();
   const { message, action } = toast;
 
@@ -29,9 +29,13 @@ export function Toast({ toast, onHide }: Props): ReactNode {
 
   return (
     <View
+      testID="toast"
       role="status"
       className="absolute min-h-glove w-11/12 max-w-dialog flex-row items-center self-center rounded-card border border-line bg-panel pr-xs shadow-lg"
-      style={{ bottom: insets.bottom + ABOVE_ACTION_BAR, pointerEvents: action ? 'auto' : 'none' }}
+      style={{
+        bottom: keyboardHeight + insets.bottom + ABOVE_ACTION_BAR,
+        pointerEvents: action ? 'auto' : 'none',
+      }}
     >
       <Text className="flex-1 px-md py-sm">{message}</Text>
       {action && <Button variant="plain" label={action.label} onPress={act} />}

@@ -1,4 +1,3 @@
-import { useIsFocused } from 'expo-router';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import { type ReactNode, useState } from 'react';
 import { ScrollView, View } from 'react-native';
@@ -23,9 +22,8 @@ export function SignIn({ onLeave }: Props): ReactNode {
   const { welcome } = useRuntime();
   const [step, setStep] = useState<SignInStep>({ kind: 'choose' });
   const isChoosing = step.kind === 'choose';
-  const isFocused = useIsFocused();
   const startAgain = (): void => setStep({ kind: 'choose' });
-  useBackButton(startAgain, isFocused && !isChoosing);
+  useBackButton(startAgain, !isChoosing);
   const onBack = isChoosing ? onLeave : startAgain;
 
   function continueAsGuest(): void {

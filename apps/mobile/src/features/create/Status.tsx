@@ -4,10 +4,10 @@ import Hourglass from 'lucide-react-native/icons/hourglass';
 import MessageCircleQuestionMark from 'lucide-react-native/icons/message-circle-question-mark';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
-import { type ReactNode, useEffect } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import type { ReactNode } from 'react';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
+import { useAnnouncement } from '../../components/use-announcement';
 import { t } from '../../i18n';
 import { locateProblem } from '../../i18n/problems';
 import { formatClock, formatDay } from '../../i18n/time';
@@ -32,9 +32,7 @@ export function Status({ state, refusal, canRetry, onRetry }: Props): ReactNode 
   const now = useMinute();
   const title = t(`create.${state}.title`, { limit: GENERATIONS_PER_DAY });
   const details = refusal?.code === state ? detailsOf(refusal, now) : undefined;
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(title);
-  }, [title]);
+  useAnnouncement(title);
 
   return (
     <EmptyState icon={ICONS[state]} title={title} message={details ?? t(`create.${state}.message`)}>

@@ -3,7 +3,7 @@ import { randomUUID } from 'expo-crypto';
 import Copy from 'lucide-react-native/icons/copy';
 import Trash from 'lucide-react-native/icons/trash';
 import { type ReactNode, useCallback, useState } from 'react';
-import { Keyboard, View } from 'react-native';
+import { Coverable } from '../../../components/Coverable';
 import { IconButton } from '../../../components/IconButton';
 import { t } from '../../../i18n';
 import { errorAt, nameOf } from '../../../i18n/wording';
@@ -17,10 +17,7 @@ export function StepSheet({ step, review }: { step: Step; review: Review }): Rea
   const editor = useEditor();
   const name = nameOf(step);
   const [isChoosing, setIsChoosing] = useState(false);
-  const chooseDependencies = useCallback(() => {
-    Keyboard.dismiss();
-    setIsChoosing(true);
-  }, []);
+  const chooseDependencies = useCallback(() => setIsChoosing(true), []);
 
   function finishWith(change: Change, message: string): void {
     editor.closeSheet();
@@ -48,11 +45,11 @@ export function StepSheet({ step, review }: { step: Step; review: Review }): Rea
 
   return (
     <>
-      <View aria-hidden={isChoosing} className="absolute inset-0">
+      <Coverable covered={isChoosing} className="absolute inset-0">
         <EditSheet title={t('editor.step.title')} actions={actions}>
           <StepForm step={step} review={review} onChooseDependencies={chooseDependencies} />
         </EditSheet>
-      </View>
+      </Coverable>
       {isChoosing && (
         <DependencySheet
           step={step}

@@ -1,6 +1,6 @@
 import type { ImportResult } from '@meanwhile/contracts';
 import { memo, type ReactNode } from 'react';
-import { Keyboard, Pressable, View } from 'react-native';
+import { Pressable, View } from 'react-native';
 import { Card } from '../../../components/Card';
 import { Text } from '../../../components/Text';
 import { describeSize } from '../preview/lengths';
@@ -11,13 +11,8 @@ type Props = { result: ImportResult; onOpen: (result: ImportResult) => void };
 export const ResultRow = memo(function ResultRow({ result, onOpen }: Props): ReactNode {
   const { title, image, source, outline, totalSec } = result;
 
-  function open(): void {
-    Keyboard.dismiss();
-    onOpen(result);
-  }
-
   return (
-    <Pressable role="button" onPress={open} className="grow p-xs active:opacity-70">
+    <Pressable role="button" onPress={() => onOpen(result)} className="grow p-xs active:opacity-70">
       <Card className="grow flex-row items-center gap-3 p-3">
         <Picture path={image} />
         <View className="flex-1 gap-0.5">
