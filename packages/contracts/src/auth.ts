@@ -9,12 +9,15 @@ function plainCharacters(typed: string): string {
   return typed.normalize('NFKC').replace(/[\s\p{Cf}]/gu, '');
 }
 
+// zod's own pattern refuses real addresses, such as r&d@example.com.
+const EMAIL = /^[\w&'+/=-]+(\.[\w&'+/=-]+)*@([a-z\d][a-z\d-]*\.)+[a-z][a-z\d-]+$/;
+
 export const emailSchema = z
   .string()
   .overwrite(plainCharacters)
   .toLowerCase()
   .max(254)
-  .pipe(z.email());
+  .pipe(z.email({ pattern: EMAIL }));
 
 export const codeSchema = z
   .string()

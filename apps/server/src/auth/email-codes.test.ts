@@ -99,6 +99,20 @@ test('after twenty failures in a day even the right code waits', async () => {
   expect(body).toMatchObject({ code: 'tooManyTries', retryAt: expect.any(Number) });
 });
 
+test.each(['r&d@example.com', "o'neil+lab@example.co.uk", 'cook@example.xn--p1ai'])(
+  '%s can be sent a code',
+  async (email) => {
+    await askForCode(email).expect(204);
+  }
+);
+
+test.each(['cook@example', 'cook@example,com', 'cook.@example.com'])(
+  'the mistyped address %s is refused',
+  async (email) => {
+    await askForCode(email).expect(400);
+  }
+);
+
 test('an address with a second recipient in it is refused', async () => {
   await askForCode('cook@example.com\r\nBcc: other@example.com').expect(400);
 });
