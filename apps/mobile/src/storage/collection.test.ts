@@ -105,6 +105,14 @@ describe.each([
     expect(disk.getState().unreadableKeys).toHaveLength(1);
   });
 
+  test('is no longer reported once it has been wiped', async () => {
+    const { disk } = await openNotes(damagedStorage());
+
+    await disk.remove('guest/note/b');
+
+    expect(disk.getState().unreadableKeys).toEqual([]);
+  });
+
   test('is set aside when another takes its place', async () => {
     const { storage, notes } = await openNotes(damagedStorage());
 

@@ -45,10 +45,18 @@ export function createDisk(storage: KeyValueStorage): Disk {
     await storage.setItem(key, text);
   }
 
+  async function erase(key: string): Promise<void> {
+    await storage.removeItem(key);
+    toSetAside.delete(key);
+    faults.setState(({ unreadableKeys }) => ({
+      unreadableKeys: unreadableKeys.filter((other) => other !== key),
+    }));
+  }
+
   async function writeAll(): Promise<void> {
     for (const [key, content] of new Map(unwritten)) {
       try {
-        if (content === 'removed') await storage.removeItem(key);
+        if (content === 'removed') await erase(key);
         else await replace(key, JSON.stringify(content));
         if (unwritten.get(key) === content) unwritten.delete(key);
         failedKeys.delete(key);
