@@ -102,3 +102,8 @@ export async function twoDevices(server: TestServer, schedule: Schedule) {
 export async function syncInTurn(...devices: TestDevice[]) {
   for (const device of devices) await device.sync.now();
 }
+
+export async function everythingStored({ storage }: TestDevice) {
+  const keys = await storage.getAllKeys();
+  return [...keys, ...(await Promise.all(keys.map(storage.getItem)))].join();
+}

@@ -17,5 +17,4 @@ export const runFeedReplySchema = z.object({
   hasMore: z.boolean(),
 });
 
-export type SaveRunRequest = z.infer<typeof saveRunRequestSchema>;
 export type RunFeedReply = z.infer<typeof runFeedReplySchema>;

@@ -3,19 +3,17 @@ import type { ErrorCode, ErrorReply } from '@meanwhile/contracts';
 /** The server's reason for refusing, or `offline` when no reply of the server's came. */
 export type ApiErrorCode = ErrorCode | 'offline';
 
-type Details = { status?: number; reply?: ErrorReply; cause?: unknown };
+type Details = { reply?: ErrorReply; cause?: unknown };
 
 /** The one error that a call to the server fails with. */
 export class ApiError extends Error {
   readonly code: ApiErrorCode;
-  readonly status?: number;
   /** The whole refusal, with what its code brings: `retryAt`, `email`, `current`. */
   readonly reply?: ErrorReply;
 
-  constructor(code: ApiErrorCode, { status, reply, cause }: Details = {}) {
+  constructor(code: ApiErrorCode, { reply, cause }: Details = {}) {
     super(reply?.message ?? code, { cause });
     this.code = code;
-    this.status = status;
     this.reply = reply;
   }
 }

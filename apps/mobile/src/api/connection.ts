@@ -58,9 +58,9 @@ export function createConnection(baseURL: string): Connection {
 }
 
 // A reply of another shape is a proxy's or a Wi-Fi portal's, and says nothing about the user's data.
-function readRefusal({ status, data }: AxiosResponse<unknown>): ApiError {
+function readRefusal({ data }: AxiosResponse<unknown>): ApiError {
   const reply = errorReplySchema.safeParse(data).data;
-  return new ApiError(reply?.code ?? 'unavailable', { status, reply });
+  return new ApiError(reply?.code ?? 'unavailable', { reply });
 }
 
 export function readReply<Reply>(
@@ -68,6 +68,6 @@ export function readReply<Reply>(
   { status, data }: AxiosResponse<unknown>
 ): Reply {
   const parsed = shape.safeParse(status === 204 ? undefined : data);
-  if (!parsed.success) throw new ApiError('unavailable', { status, cause: parsed.error });
+  if (!parsed.success) throw new ApiError('unavailable', { cause: parsed.error });
   return parsed.data;
 }
