@@ -4,7 +4,7 @@ import { stepsNamed } from '../choosing/adjust-entry';
 import type { Request, StatedTime } from '../request';
 import { timeOfDay } from '../time-of-day';
 import { ARRIVAL, SETTING_UP } from '../words/vocabulary';
-import { countShared, stemsOf } from '../words/words';
+import { countShared, stemsOf, wordsOf } from '../words/words';
 import type { Appointment } from './appointments';
 import { keyOf } from './task-steps';
 
@@ -65,6 +65,8 @@ function keyAt(time: StatedTime, request: Request): string | undefined {
 function entryStepAt({ words }: StatedTime, entry: Entry): string | undefined {
   const names = stemsOf([entry.title, ...entry.otherNames].join(' '));
   const isOfTheWhole = countShared(stemsOf(words), names) > 0 || ARRIVAL.test(words);
-  const [step] = isOfTheWhole ? [] : stepsNamed(entry, words);
+  const named = isOfTheWhole ? [] : stepsNamed(entry, words);
+  // "Ceremony at 2" is the ceremony itself, and not the journey to it.
+  const step = named.find(({ id }) => wordsOf(words).includes(id)) ?? named[0];
   return step?.id ?? entry.opensWith;
 }

@@ -38,6 +38,11 @@ test.each([
   ['a list of plurals needs no commas', 'burgers hot dogs', ['Cheeseburgers', 'Hot dogs']],
   ['another meat makes another dish', 'lamb tacos and rice', ['Steamed rice']],
   ['not all rolls are bread', 'spring rolls and rice', ['Steamed rice']],
+  [
+    'a verb is no dish',
+    'toast the nuts, make risotto and peas',
+    ['Main', 'Mushroom risotto', 'Buttered peas'],
+  ],
   ['a heading adds no second main', 'Sunday roast: beef and peas', ['Roast beef', 'Buttered peas']],
 ])('%s', async (_behaviour, prompt, dishes) => {
   expect(await dishesOf(prompt)).toEqual(dishes);

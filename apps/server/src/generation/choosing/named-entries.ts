@@ -82,7 +82,10 @@ function listedThings(phrases: Phrase[]): Phrase[][] {
 function namingPhrases(thing: Phrase[], category: Category): Phrase[] {
   const exact = thing.filter(({ entry, choices }) => entry && !choices);
   const isDescribed = thing.filter(({ words }) => addsTo([], words)).length > 1;
-  const named = thing.filter(({ words, entry, choices }) => {
+  const named = thing.filter(({ words, entry, choices }, index) => {
+    // "Toast the nuts" asks for no toast, and "duck legs" for no workout.
+    if (entry?.role === 'bread' && thing[index + 1]?.words === 'the') return false;
+    if (entry?.section === 'workouts' && category === 'cooking') return false;
     if (isDescribed && exact.length === 1 && PLAIN_BAKE.test(words)) return false;
     if (!entry || !choices) return entry;
     if (isDescribed && KIND_OF_DISH.test(words)) return false;

@@ -14,6 +14,7 @@ export function readAfterthought(clause: Clause, read: Clause[]): void {
   const user = timed.find(({ text }) => stemsOf(text).includes(subject));
 
   if (user) read.push({ ...step, relation: { kind: 'before', words: withoutMarks(user.text) } });
+  else if (step.lead === ':') read.push(step);
   else if (!NEW_SENTENCE.test(step.lead) && !clause.text.endsWith('start')) putAhead(step, read);
   else if (firstStep) putAt(read.indexOf(firstStep), step, read);
   else read.push(step);

@@ -12,6 +12,8 @@ import { stepName } from './step-name';
 const FOR_EACH = pattern`(${LENGTH}) (?:(?:for |on )?each|apiece|per)(?: of| exercise| move| station| room)?\b(?! side| leg| arm)|(?:^\w+ )?\beach (?:\w+ )?(?:takes? )?(${LENGTH})`;
 const EACH_SIDE = /(\{[^}]*_side\})/i;
 const PAUSE = pattern`${REST}|${anyOf('switch change')}`;
+/** Slots whose names are made only of what is filler elsewhere. */
+const PLAIN_SLOT = /^guests$| ready$|\bsession\b/i;
 const SWAP = /^(?:swap|switch)(?: over| places)?$/i;
 const BOUNDARY = pattern`^${anyOf('ends? ending finish(?:es|ed)? done close home curfew leave bed')}$`;
 
@@ -107,5 +109,5 @@ function fromAgenda(clauses: Clause[]): Clause[] {
 
 export function namesSlot(text: string): boolean {
   const name = stepName(text);
-  return (stemsOf(name).length > 0 || /^Guests$| ready$/.test(name)) && !BOUNDARY.test(name);
+  return (stemsOf(name).length > 0 || PLAIN_SLOT.test(name)) && !BOUNDARY.test(name);
 }

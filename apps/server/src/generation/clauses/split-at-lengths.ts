@@ -21,6 +21,7 @@ const LINKS = [
 const ONE_LENGTH_CUTS = [
   pattern`(?<!start|begin|finish|end) (with|and|plus) (?=(?:an? )?(?:${COUNT} )?${LENGTH} \w)`,
   pattern` (with) (?=(?:an? )?\d+ metres ${EASY_SPELL})`,
+  / (and) (?=run an? [^{]*$)/i,
   pattern`(?<=${LENGTH}) (and) (?!starts|begins)`,
   pattern`(?<=\d|metres|km|miles?|reps)() (?=${LENGTH} ${EASY_SPELL}|${REST} ${LENGTH})`,
   pattern`(?<=\d [a-z -]+)() (?=${LENGTH} ${REST}|${REST} ${LENGTH})`,

@@ -12,8 +12,10 @@ export function withWarmUpFirst(clauses: Clause[]): Clause[] {
     return [...startingWith(atBothEnds, others), { lead: '. Then', text: atBothEnds.text }];
   }
 
-  const warmUp = laterTimed.find(isWarmUp);
-  if (!warmUp || isWarmUp(firstTimed) || !AFTERTHOUGHT_LEAD.test(warmUp.lead)) return clauses;
+  const warmUp = [firstTimed, ...laterTimed].find(isWarmUp);
+  const isLate =
+    warmUp !== firstTimed || (warmUp?.lead === 'with' && /\d/.test(clauses[0]?.text ?? ''));
+  if (!warmUp || !isLate || !AFTERTHOUGHT_LEAD.test(warmUp.lead)) return clauses;
   return startingWith(
     warmUp,
     clauses.filter((clause) => clause !== warmUp)

@@ -16,7 +16,7 @@ const UNIT =
 const NO_UNIT = pattern`(?![\w°%/]|[.,:]\d| ?[°%]|[ -]${UNIT})`;
 const HOUR = /1[0-2]|0?[1-9]/;
 const WITH_HALF = pattern`${HOUR}(?:[:.]?[0-5]\d)? ?(?:[ap]m|o'?clock)\b`;
-const WITH_MINUTES = pattern`(?:2[0-3]|[01]?\d):[0-5]\d${NO_UNIT}`;
+const WITH_MINUTES = pattern`(?:2[0-3]|[01]?\d):[0-5]\d(?:${NO_UNIT}|(?= second ))`;
 const PLAIN = pattern`${WITH_HALF}|${WITH_MINUTES}`;
 const LOOSE = pattern`${PLAIN}|${HOUR}(?:\.[0-5]\d)?${NO_UNIT}`;
 const UNTIL = anyOf('until till til');

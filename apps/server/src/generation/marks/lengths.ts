@@ -56,8 +56,15 @@ function markBareNumbers(text: string): string {
   if (!LENGTH.test(text) && countMatches(text, BARE_NUMBER) < 2) return text;
   return text.replace(everywhere(BARE_NUMBER), (number, at: number) => {
     const before = text.slice(0, at);
-    return countsDiners(before) ? number : mark('length', `${number} ${unitFor(number, before)}`);
+    return countsDiners(before) || numbersSlot(number, before)
+      ? number
+      : mark('length', `${number} ${unitFor(number, before)}`);
   });
+}
+
+/** "10:00 session 1". */
+function numbersSlot(number: string, before: string): boolean {
+  return number.length === 1 && />[^,.;\n]*$/.test(before);
 }
 
 /** "Lasagne for 6", unlike "mop for 15". */

@@ -57,6 +57,11 @@ test.each([
     'Toasts 0-30, Dancing 30-150',
   ],
   ['ranges that join up are times of day', 'set up 8-9, sale 9-1', 'Set up 0-60, Sale 60-300'],
+  [
+    "a slot's number is not its length",
+    '9:00 session 1, 10:00 session 2, 11:00 end',
+    'Session 1 0-60, Session 2 60-120',
+  ],
 ])('%s', async (_behaviour, prompt, timeline) => {
   expect((await draftOf(prompt)).timeline).toBe(timeline);
 });

@@ -19,6 +19,11 @@ const ANYWHERE: Rewrite[] = [
   ],
   // "spin 5'"
   [/(?<=\d)'(?! ?end|\w)/i, ' min'],
+  // "20 min before it is done, add the dumplings"
+  [
+    /(?<=[,.] )(?:about )?(\d+ ?min\w*) before (?:it'?s done|it is done|the end),? ([a-z ]+)(?=\.|$)/i,
+    '$2 for the last $1',
+  ],
   // "dumplings for the last 20 min"
   [
     /(?:[,.]| and| with) ([a-z ]+) (?:for|in|during) the last (\d+ ?[a-z]+)/i,
@@ -41,9 +46,11 @@ const ANYWHERE: Rewrite[] = [
   // "cocktail hour"
   [/\b((?:cocktail|happy|lunch) hour)\b(?= *(?:[,.\n]|then\b|$))/i, '$1 60 min'],
   // "10 min prep, 25 bake"
-  [pattern`(?<=min\w* \w+(?:, \d+ \w+)*,? (?:and )?)(\d+) (?=${VERB}${CLAUSE_END})`, '$1 min '],
+  [pattern`(?<=[,(] |and )(\d+) (?=${VERB}${CLAUSE_END})(?<=min.*)`, '$1 min '],
   // "10 min to dress and 15 for breakfast"
   [/(?<=min\w* (?:to|for) [a-z ]+(?:,|,? and) )(\d+) (?=(?:to|for) [a-z])/i, '$1 min '],
+  // "2 hours beforehand to set up"
+  [/ beforehand (to [a-z]+(?: up)?)\b/i, ' $1 beforehand'],
   // "lunch afterwards for an hour"
   [/(?<=[,.] )([a-z ]+) afterwards? (?=for )/i, 'then $1 '],
   // "next day, treat"

@@ -1,6 +1,8 @@
 import { cleanText } from '@meanwhile/core';
 import { anyOf, everywhere, pattern, type Rewrite, rewrite } from '../words/pattern';
 
+const GREETING: Rewrite = [/^(?:hi|hello|hey)(?: there)?[!,.]+/i, ''];
+
 const CHARACTERS: Rewrite[] = [
   [/(?<=\d) ?\* ?(?=\d)|×/, 'x'],
   [/-+>|=>|[→>]/, ' then '],
@@ -66,7 +68,7 @@ const NUMBER_IN_WORDS = pattern`
 
 /** One spelling for each thing that people type in several ways. Lines are kept. */
 export function tidy(prompt: string): string {
-  const rules = [...CHARACTERS, ...LIST_MARKERS, ...ABBREVIATIONS, ...SPACING];
+  const rules = [GREETING, ...CHARACTERS, ...LIST_MARKERS, ...ABBREVIATIONS, ...SPACING];
   const isShouted = !/[a-z]/.test(prompt);
   return inFigures(rewrite(cleanText(isShouted ? prompt.toLowerCase() : prompt), rules)).trim();
 }

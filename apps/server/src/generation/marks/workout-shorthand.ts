@@ -17,6 +17,8 @@ const FIGURES: Rewrite[] = [
       (?:${CLAUSE_END}|(?= (?:${anyOf('at with then and each rest')}|\d+ ?[sm])))`,
     ' reps',
   ],
+  // "1 x 5" is a single set.
+  [/\b1 x (?=\d+ reps)/i, ''],
   // "5 x 5 squat"
   [/(?<=^\d x \d\d?) (?=squat|bench|deadlift)/i, ' reps: '],
   // "plank 1:30"

@@ -26,6 +26,21 @@ test.each([
     "simmer the sauce 30 min. Cook the pasta 10 min so it's ready when the sauce is",
     'Simmer the sauce 0-30, Cook the pasta 20-30',
   ],
+  [
+    'mash is a dish unless there is something to mash',
+    'sausages 25 min, mash 30 min',
+    'Sausages 5-30, Mash 0-30',
+  ],
+  [
+    'a new sentence may begin a dish with its preparing',
+    'Start the rice 25 min. Marinate the tofu 15 min',
+    'Start the rice 0-25, Marinate the tofu 10-25',
+  ],
+  [
+    '"before it is done" counts back from the end',
+    'stew 2 h. 30 min before it is done, add dumplings',
+    'Stew 0-120, Add dumplings 90-120',
+  ],
 ])('%s', async (_behaviour, prompt, timeline) => {
   expect((await draftOf(prompt)).timeline).toBe(timeline);
 });

@@ -11,6 +11,8 @@ type Context = Setting & { earlier: Task[]; dishes: string[]; lead: string };
 
 const COOKS = pattern`^(?:${HEATING_VERB}|make)`;
 const NEEDS_OWN_POT = pattern`^${anyOf('boil parboil steam blanch make')}`;
+const BEGINS_A_DISH = pattern`^${anyOf('start marinate season peel stir-fry')}`;
+const MASHABLE = /potato|carrot|bean|squash|veg/;
 const OTHER_PAN = pattern`${anyOf('another separate second')} ${anyOf('pan pot skillet saucepan')}`;
 
 /** "… and 50 min in the oven" goes on with the same dish, and so does whatever follows "prep". */
@@ -25,9 +27,12 @@ export function isNewDish(task: Task, wording: Wording, setting: Setting): boole
   const context = { ...setting, earlier, dishes, lead: wording.leadOf(task) };
   const dish = dishOf(task.name);
 
-  if (OTHER_PAN.test(task.name)) return true;
+  const isMashAsDish =
+    task.name === 'Mash' && dishes.length > 0 && !dishes.some((other) => MASHABLE.test(other));
+  if (OTHER_PAN.test(task.name) || isMashAsDish) return true;
   if (!dish) return isOnMenu(task, context);
   if (dishes.includes(stem(dish)) || namesWhatWasBegun(task, context)) return false;
+  if (BEGINS_A_DISH.test(task.name) && FULL_STOP.test(context.lead)) return true;
   return COOKS.test(task.name) ? cooksApart(task, context) : !isAction(task.name);
 }
 

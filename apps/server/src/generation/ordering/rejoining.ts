@@ -85,5 +85,5 @@ function isSetApart(task: Task, { wording, previous, lead, category }: Context):
 function belongsToAside(task: Task, { previous, lead, together, category }: Context): boolean {
   const cooksWhatWasCut = CUTS.test(previous.name) && HEATING_VERB.test(task.name);
   const isChore = category === 'other' && SEPARATE_CHORE.test(task.name);
-  return together || cooksWhatWasCut || isChore || lead === 'and';
+  return together || cooksWhatWasCut || isChore || /^(?:and|followed by)$/.test(lead);
 }

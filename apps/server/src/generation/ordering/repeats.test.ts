@@ -107,6 +107,17 @@ test.each([
     'paint the fence, 2 coats, 1 h each',
     'coat coat',
   ],
+  [
+    'exercises with no figures get three sets',
+    'squats, dips',
+    'squats squats squats dips dips dips',
+  ],
+  ['a warm-up comes before a distance too', '5k run with a 10 min warmup', 'warmup 5k run'],
+  [
+    "a title's colon does not stretch the rounds",
+    'Fair: 2 rounds of 15 min games, then awards 5 min',
+    'games games awards',
+  ],
 ])('%s', async (_behaviour, prompt, steps) => {
   expect(await stepsOf(prompt)).toBe(steps);
 });

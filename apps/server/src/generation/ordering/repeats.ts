@@ -118,7 +118,7 @@ function endsRounds(step: Task, round: Task[], { wording, count }: Scope): boole
   if (!hasRested && (round.length === 1 ? EASY_SPELL : REST).test(step.name)) return false;
   if (BREAK.test(lead)) return true;
 
-  const followsColon = first.clause.lead.includes(':');
+  const followsColon = first.clause.lead.includes(':') && !COUNT.test(first.clause.text);
   if (!THEN.test(lead)) return hasRested && count.unit === 'x' && !followsColon;
   // "3 rounds: A then B then C" has no other word to join its steps with.
   const linksWithThen = round.slice(1).every((task) => THEN.test(wording.leadOf(task)));

@@ -1,6 +1,7 @@
 import { readCountMark } from '../marks/counts';
 import { COUNT } from '../marks/marks';
 import { type Repeat, type Task, totalSec } from '../request';
+import { SEPARATE_CHORE } from '../words/housework';
 import { anyOf } from '../words/pattern';
 import { singular } from '../words/words';
 import { isInside } from './nesting';
@@ -14,7 +15,7 @@ const COOL_DOWN = anyOf('cool-down');
 const EACH_STEP = anyOf('exercises? moves? stations? steps? tasks? each$ them');
 
 export function isBetween({ name, length }: Task): boolean {
-  return length !== undefined && BETWEEN.test(name);
+  return length !== undefined && BETWEEN.test(name) && !SEPARATE_CHORE.test(name);
 }
 
 /** Moves each "rest between" to where it is taken: into the rounds that it parts, or between steps. */

@@ -21,6 +21,11 @@ test.each([
     'mow 40 min. My son rakes 30 min',
     'Mow 0-40, Son rakes 0-30',
   ],
+  [
+    'what all do waits for each',
+    'Dad mows 60 min, kids tidy 30 min then we all rest 10 min',
+    'Dad mows 0-60, Kids tidy 0-30, All rest 60-70',
+  ],
 ])('%s', async (_behaviour, prompt, timeline) => {
   expect((await draftOf(prompt)).timeline).toBe(timeline);
 });

@@ -4,6 +4,8 @@ import { type Remarks, type Request, type Task, totalSec } from '../request';
 import { EXERCISE, WARM_UP, WIND_DOWN } from '../words/vocabulary';
 import { inWords } from '../words/words';
 
+const USUAL_SETS = 3;
+
 /** Spends the time that the user has on their own steps: in rounds, or on those given no length. */
 export function fillTime({ tasks, repeats, category, times, wantedSec }: Request): void {
   if (times.some(({ task }) => task)) return;
@@ -30,6 +32,26 @@ export function fillTime({ tasks, repeats, category, times, wantedSec }: Request
   for (const { length } of open) {
     if (length && minutesEach > 0) length.durationSec = minutesEach * MINUTE_SEC;
   }
+}
+
+/** Exercises that are listed with no figure at all are done in the usual sets. */
+export function assumeSets(
+  { tasks, repeats, category, wantedSec }: Request,
+  remarks: Remarks
+): void {
+  const hasFigures = tasks.some((task) => !isGuessed(task) || /\d/.test(task.name));
+  if (category !== 'workout' || wantedSec || repeats.length > 0 || hasFigures) return;
+  if (!tasks.some(({ name }) => EXERCISE.test(name))) return;
+  for (const task of tasks.filter(isMainSet)) {
+    repeats.push({
+      tasks: [task],
+      times: USUAL_SETS,
+      unit: 'set',
+      copies: false,
+      dropLastRest: false,
+    });
+  }
+  remarks.assumptions.push(`Took each exercise as ${USUAL_SETS} sets.`);
 }
 
 export function ownUpToGuesses(tasks: Task[], remarks: Remarks): void {

@@ -20,7 +20,7 @@ import { entryTask, type Remarks, type Request, type Task } from '../request';
 import { MEAL } from '../words/vocabulary';
 import { inSentence, inWords } from '../words/words';
 import { takeEquipment } from './equipment';
-import { fillTime, ownUpToGuesses } from './fill-time';
+import { assumeSets, fillTime, ownUpToGuesses } from './fill-time';
 import { settleClocks } from './half-of-day';
 import { readHeadings } from './headings';
 import { readSubject } from './subject';
@@ -83,6 +83,7 @@ export function readRequest(prompt: string, finder: EntryFinder, remarks: Remark
   };
   tailorEntries(request, wording, wishes, remarks);
   fillTime(request);
+  assumeSets(request, remarks);
   ownUpToGuesses(tasks, remarks);
   return request;
 }

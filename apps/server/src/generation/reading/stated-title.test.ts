@@ -26,6 +26,16 @@ test.each([
     'Pull day: 10 rows, 20 glute bridges',
     '10 rows 0-0.5, 20 glute bridges 0.5-1.5',
   ],
+  [
+    'a chore that is then spelled out adds no steps',
+    'Clean the flat. Kitchen 30 min, bathroom 20',
+    'Kitchen 0-30, Bathroom 30-50',
+  ],
+  [
+    'a greeting is not the title',
+    'Hi! Roast dinner. Chicken 90 min, peas 5 min',
+    'Chicken 0-90, Peas 85-90',
+  ],
 ])('%s', async (_behaviour, prompt, timeline) => {
   expect((await draftOf(prompt)).timeline).toBe(timeline);
 });

@@ -1,4 +1,6 @@
 import type { Entry, Section } from '../../catalog/entry';
+import { stepsNamed } from '../choosing/adjust-entry';
+import { choreNamed } from '../choosing/named-chores';
 import type { Choosing } from '../choosing/named-entries';
 import { type Clause, NEW_SENTENCE, THEN } from '../clauses/clause';
 import { listsExercises } from '../clauses/lists';
@@ -8,6 +10,7 @@ import { secondsIn } from '../marks/lengths';
 import { CLOCK, COUNT, LENGTH } from '../marks/marks';
 import { isAction } from '../words/actions';
 import { anyOf } from '../words/pattern';
+import { EASY_SPELL, WARM_UP } from '../words/vocabulary';
 import { stemsOf } from '../words/words';
 
 const OUTLINES: Section[] = ['events', 'chores'];
@@ -32,7 +35,8 @@ export function isTitle(
   // In "Sam: mow. Alex: dust", the first heading is only one of several.
   if (hasColon) return !nextHeading || nextHeading === rest[0] || CLOCK.test(first.text);
   if (LENGTH.test(first.text)) return givesTotal(first, timed);
-  if (choosing.category === 'other' && isCountedOut(rest)) return true;
+  if (choosing.category === 'other' && (isCountedOut(rest) || isSpelledOut(first, timed, choosing)))
+    return true;
   return countsCopies(first.text) || standsApart(first, rest[0]?.lead ?? '', choosing);
 }
 
@@ -78,10 +82,22 @@ function headsList(first: Clause, rest: Clause[], choosing: Choosing): boolean {
 
 /** "The class is an hour. Talk 20 min, …", or "tidy for 2 hours, 25 min on, 5 min off". */
 function givesTotal(first: Clause, timed: Clause[]): boolean {
+  if (WARM_UP.test(first.text) || EASY_SPELL.test(first.text)) return false;
   const stepsSec = timed.reduce((sum, { text }) => sum + secondsIn(text), 0);
   const [{ lead, text } = first] = timed;
-  const holdsSteps = (OCCASION.test(first.text) && lead.includes('.')) || stepName(text) === 'Work';
+  const holdsSteps =
+    (OCCASION.test(first.text) && lead.includes('.')) ||
+    /^(?:Work|Fast|Hard)$/.test(stepName(text));
   return holdsSteps && !THEN.test(lead) && secondsIn(first.text) >= stepsSec;
+}
+
+/** "Clean the flat. Kitchen 30 min, bathroom 20": the steps are that chore's own. */
+function isSpelledOut(first: Clause, timed: Clause[], { finder }: Choosing): boolean {
+  const chore = choreNamed(stepName(first.text), finder);
+  const ownSteps = timed.filter(
+    ({ text }) => chore && stepsNamed(chore, stepName(text)).length > 0
+  );
+  return ownSteps.length > 1;
 }
 
 /** "Paint the fence, 2 coats, 1 h each". */

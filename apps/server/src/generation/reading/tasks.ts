@@ -22,6 +22,7 @@ const TENDING = pattern`${anyOf('check stir baste flip turn rotate shake')}.* ${
 const DETAIL = pattern`^(?:${anyOf(`at in on until covered uncovered
   \\w+ing-(?:once|often|every|halfway|occasionally)`)}|${TENDING}|\d+ ?°?[cf]\b)[^<]*$`;
 
+const STARTING = anyOf('starts? begins? booked');
 const ABOUT_THE_TIME = pattern`${DEADLINE}|${ARRIVAL}|${anyOf('(?:wake|get|curtain)-up')}`;
 
 /** Turns clauses into the user's own steps and the catalogue entries that they name. */
@@ -91,7 +92,9 @@ export class TaskReader {
 
     const steps = untimedSteps(clause, { clauses, earlier: tasks, category: choosing.category });
     const namesOccasion = this.lengthCount > 0 && !/\d/.test(words) && !isAction(words);
-    const explainsTime = CLOCK.test(clause.text) && (namesOccasion || ABOUT_THE_TIME.test(words));
+    const explainsTime =
+      CLOCK.test(clause.text) &&
+      (namesOccasion || STARTING.test(clause.text) || ABOUT_THE_TIME.test(words));
     tasks.push(...steps);
     if (steps.length === 0 && !explainsTime && addsTo(this.entries, words))
       remarks.unrecognised.push(words);
@@ -112,7 +115,6 @@ export class TaskReader {
     if (category === 'event' || entry.section === 'events') {
       return isOfItsField && this.tasks.length === 0 && this.lengthCount < 2;
     }
-    if (entry.section === 'workouts' && category === 'cooking') return false;
     // "Glute bridges" is an exercise, and not the workout called "glutes".
     const isExercise = EXERCISE.test(words) || listsExercises(this.clauses);
     if (entry.section === 'workouts' && isExercise) return finder.findByName(words) === entry;

@@ -13,6 +13,7 @@ test.each([
   ['Webinar at noon: rehearsal 30 min, talk 45 min, Q&A 15 min', 'start', '11:30'],
   ['block 1 h, primary overnight, leave by 6pm', 'start', '17:00'],
   ['reception 45 min, speeches 1 h. Speeches must start at 7pm', 'start', '18:15'],
+  ['baby shower at 2pm', 'start', '13:00'],
   ['hair 1 h, make-up 45 min, the ceremony is at 2', 'finish', '14:00'],
 ])('"%s" has its %s at %s', async (prompt, kind, time) => {
   expect((await draftOf(prompt)).schedule.anchor).toEqual({ kind, time });
@@ -63,4 +64,10 @@ test('a range among timed steps is the length of its own', async () => {
   const { timeline } = await draftOf('setup 2 h, party 6-9pm, teardown 1 h');
 
   expect(timeline).toBe('Setup 0-120, Party 120-300, Teardown 300-360');
+});
+
+test("a time is given to the outline's step of that very name", async () => {
+  const { assumptions } = await draftOf('wedding day, ceremony at 2pm');
+
+  expect(assumptions).toEqual(['Starts at 09:45, so that "Wedding ceremony" is at 14:00.']);
 });

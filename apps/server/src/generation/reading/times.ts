@@ -60,7 +60,7 @@ function slotCalled(words: string, tasks: Task[]): Task | undefined {
 
 /** "Party at 6: decorate, bake, tidy" lists what comes before the party. */
 function onlyPrepares(tasks: Task[]): boolean {
-  const others = tasks.filter(({ name }) => !SETTING_UP.test(name));
+  const others = tasks.filter(({ name, entry }) => entry ?? !SETTING_UP.test(name));
   return others.length < tasks.length / 2 && !others.some(({ name }) => EVENT_SLOT.test(name));
 }
 

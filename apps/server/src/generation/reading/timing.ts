@@ -15,6 +15,7 @@ const TOGETHER = pattern`(?:${WHOLE} ){0,6}
   |\bso ${WHOLE}(?: is| are)? (?:ready|done) (?:when|with) [a-z ]+`;
 
 const TOTALS = [
+  pattern`^(?:an? )?${LENGTH} (?:long )?(?:gym )?(?:session|workout)(?=, ${anyOf('upper lower full-body legs arms abs core')})`,
   pattern`(?:\b(?:i|we)(?:'ve)?|(?<=[,.]))(?: only)?(?: have| got)+(?: only)? ${LENGTH}(?: to\b| for\b|${CLAUSE_END})`,
   pattern`(?:${anyOf('ready done finished')} |(?<=${MEAL} ))(?:in|within)(?: under| less than)? ${LENGTH}`,
   pattern`(?<=^|[,.] )(?:(?:in|within|under) )+${LENGTH}`,

@@ -18,13 +18,13 @@ const LAB = anyOf(
 );
 
 const WORKOUT =
-  anyOf(`workout warm-up cool-down rounds? sets(?!-up) laps x-\\d+00-m rower shoulders biceps stations pilates drills reps intervals? circuit tabata hiit emom
+  anyOf(`workout warm-up cool-down rounds? sets(?!-up) fartlek laps x-\\d+00-m rower shoulders biceps stations pilates drills reps intervals? circuit tabata hiit emom
   amrap jog run running swim freestyle bike rowing treadmill yoga stretch(?:es|ing)? cardio gym tempo
   exercises? training boxing sparring pace pose bench hard`);
 
 const EVENT =
   anyOf(`meetup meeting conference wedding party birthday gig concert show agenda webinar
-  bride groom fair open-house interviews? sleepover lesson lecture shoot tournament festival sale offsite caterers? movie
+  housewarming anniversary bride groom fair open-house interviews? sleepover lesson lecture shoot tournament festival sale offsite caterers? movie
   guests speakers? stand-up retro band dj florist gala rehearsal hackathon quiz set-up teardown drinks venue act-\\d curtain baby-shower gifts arrivals decorat(?:e|ions)`);
 
 /** On a tie, the earlier wins. */

@@ -15,7 +15,7 @@ export const WASHER: Machine = {
   track: 'Laundry',
   runs: pattern`^(?!fold|sort|iron|hang|.*away).*${anyOf('laundry washer dryer washing-machine in-the-machine wash-cycle')}
     |\bwash(?:ing)?(?: on)?$(?<!(?:car|power|pressure) wash(?:ing)?)|^(?:wash|dry) .*${LINEN}`,
-  isServedBy: pattern`${LINEN}|^${anyOf('dry drying sort hang(?:-(?:it-)?(?:out|up))?')}$
+  isServedBy: pattern`${LINEN}|^${anyOf('dry(?:-them)? drying sort hang(?:-(?:it-)?(?:out|up))?')}$
     |${anyOf('fold(?:ing)? iron(?:ing)? put-away back-on tumble to-dry dry-cycle (?:strip|remake|make)-(?:the-)?beds?')}`,
 };
 

@@ -28,7 +28,7 @@ export const KITCHEN_VERBS = `${HEATING} preheat chop dice slice peel mince grat
 export const LAB_VERBS = `incubate centrifuge vortex pipette lyse elute resuspend digest ligate
   denature anneal aliquot dilute permeabilise permeabilize destain sonicate transfect trypsinise
   trypsinize inoculate autoclave equilibrate quench titrate aspirate neutralise neutralize reflux
-  seed treat induce extract purify quantify`;
+  split passage seed treat induce extract purify quantify`;
 
 export const HOUSE_VERBS = `vacuum hoover mop sweep dust tidy iron scrub declutter mow rake weed sand
   prime paint varnish shower shave dress study revise commute pack unpack remake polish organi[sz]e
@@ -62,7 +62,7 @@ export const CREW = anyOf('caterers? catering dj band florist photographer crew 
 /** What is done before an event opens. */
 export const SETTING_UP = anyOf(`sets?-up setting-up decorat(?:e|ing|ions) load-in rehearsal buffer
   (?:sound|tech|mic|av)-check prep
-  food-arrives costumes? hair make-up dress(?:ed)? first-look clean tidy bake cook pick-up balloons shower`);
+  food-arrives costumes? hair make-up dress(?:ed)? first-look clean tidy make buy bake cook pick-up balloons shower`);
 
 export const COMPANION = anyOf(`wife husband partner boyfriend girlfriend room-mate flat-mate friend
   mum mom mother dad father sister brother son daughter in-laws parents colleague lab-mate`);
@@ -102,5 +102,5 @@ export const ARRIVAL = anyOf('arrives? arriving coming comes? gets?-(?:here|home
 
 /** Begins a step that needs all that went before it. */
 export const GATHERING = pattern`^${anyOf(
-  'serve serving plate plating assemble combine layer toss eat dish-up leave'
+  'serve serving plate plating assemble combine layer toss eat dish-up leave all'
 )}|${anyOf('together everything both everyone')}`;
