@@ -6,7 +6,8 @@ module.exports = function jestProject(platform) {
     ...preset,
     rootDir: __dirname,
     displayName: platform,
-    testMatch: ['<rootDir>/**/*.test.ts?(x)', `<rootDir>/**/*.test.${platform}.ts?(x)`],
+    testMatch: ['<rootDir>/**/*.test.ts?(x)'],
+    testPathIgnorePatterns: platform === 'android' ? [] : ['\\.android\\.test\\.'],
     transform: {
       ...preset.transform,
       // Without NativeWind's transform: class names do nothing in tests anyway.
