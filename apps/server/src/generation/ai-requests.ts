@@ -1,5 +1,6 @@
 import { GENERATIONS_PER_DAY } from '@meanwhile/contracts';
 import type { Pool } from 'pg';
+import { withUserKept } from '../account/users';
 import { inTransaction, onlyRow, type Queryable } from '../database/pool';
 import { Refusal } from '../http/refusal';
 
@@ -15,7 +16,9 @@ export async function withinDailyLimit<Result>(
   generate: () => Promise<Result>
 ): Promise<Result> {
   await refuseAtLimit(database, request.userId);
-  const id = await insertRequest(database, request);
+  const id = await withUserKept(database, request.userId, (transaction) =>
+    insertRequest(transaction, request)
+  );
   try {
     const result = await generate();
     await countSuccess(database, request.userId, id);
