@@ -1,5 +1,6 @@
 import {
   type Dependency,
+  formatEstimate,
   formatLength,
   LIMITS,
   type MissedWait,
@@ -13,6 +14,9 @@ import { t } from '.';
 import { describeProblem } from './problems';
 
 const MOST_LINES = 3;
+const REPEATED_UNIT = /^(\d+) (\w+)(–\d+ \2)$/;
+
+type StepLength = Pick<Step, 'durationSec' | 'variable' | 'minSec' | 'maxSec'>;
 
 /** A draft's step, track or resource may have no name for the moment. */
 export function nameOf(item: { name: string } | undefined): string {
@@ -25,6 +29,10 @@ export function titleOf({ title }: Schedule): string {
 
 export function nameById(items: { id: string; name: string }[], id: string): string {
   return nameOf(items.find((item) => item.id === id));
+}
+
+export function quoted(text: string): string {
+  return t('common.quoted', { text });
 }
 
 /** Short facts in a line, without those that don't apply. */
@@ -50,13 +58,17 @@ export function describeLimit(field: 'steps' | 'tracks' | 'resources'): string {
   return describeProblem({ code: 'tooMany', field, items: [], limit: LIMITS[field] });
 }
 
-export function describeLength({
-  durationSec,
-  variable,
-}: Pick<Step, 'durationSec' | 'variable'>): string {
-  const length = formatLength(durationSec);
-  if (variable) return t('common.estimate', { length });
-  return durationSec === 0 ? t('common.milestone') : length;
+export function describeLength({ durationSec, variable }: StepLength): string {
+  if (variable) return t('common.estimate', { length: formatEstimate(durationSec) });
+  return durationSec === 0 ? t('common.milestone') : formatLength(durationSec);
+}
+
+/** "30–35 min" where the estimate is only the middle of that range, and otherwise the length. */
+export function describeLengthOrRange(length: StepLength): string {
+  const { durationSec, minSec = durationSec, maxSec = durationSec } = length;
+  const isMiddle = minSec < maxSec && durationSec === Math.round((minSec + maxSec) / 2);
+  if (!length.variable || !isMiddle) return describeLength(length);
+  return `${formatLength(minSec)}–${formatLength(maxSec)}`.replace(REPEATED_UNIT, '$1$3');
 }
 
 /** "Oven", "2 × Burner" or "Oven 180 °C". */

@@ -1,4 +1,4 @@
-import { formatLength } from './format-length';
+import { formatEstimate, formatLength } from './format-length';
 
 test.each([
   [0, '0 s'],
@@ -13,4 +13,12 @@ test.each([
   [273_600, '3 d 4 h'],
 ])('%d seconds read "%s"', (seconds, words) => {
   expect(formatLength(seconds)).toBe(words);
+});
+
+test('an estimate of many minutes shows no seconds', () => {
+  expect(formatEstimate(990)).toBe('17 min');
+});
+
+test('a short estimate keeps its seconds', () => {
+  expect(formatEstimate(90)).toBe('1 min 30 s');
 });

@@ -3,7 +3,7 @@ import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Checkbox } from '../../../components/Checkbox';
 import { Text } from '../../../components/Text';
-import { describeLength, nameOf } from '../../../i18n/wording';
+import { describeLengthOrRange, nameOf } from '../../../i18n/wording';
 
 export type ChooseStep = (stepId: string, isChosen: boolean) => void;
 
@@ -20,7 +20,7 @@ export const StepChoice = memo(function StepChoice({ step, isChosen, onChoose }:
         />
       </View>
       <Text variant="detail" tone="muted" tabular>
-        {describeLength(step)}
+        {describeLengthOrRange(step)}
       </Text>
     </View>
   );

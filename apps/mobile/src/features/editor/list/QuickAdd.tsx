@@ -8,7 +8,7 @@ import { Icon } from '../../../components/Icon';
 import { Input } from '../../../components/Input';
 import { Text } from '../../../components/Text';
 import { t } from '../../../i18n';
-import { describeLength, describeLimit, nameOf } from '../../../i18n/wording';
+import { describeLengthOrRange, describeLimit, nameOf } from '../../../i18n/wording';
 import { addTypedStep, typeStep } from '../state/typed-steps';
 import { useEditor, useEditorState } from '../state/use-editor';
 
@@ -52,7 +52,7 @@ export function QuickAdd({ track, isFull, showsExample, onTyping }: Props): Reac
         <Button
           variant="plain"
           icon={CornerDownLeft}
-          label={describeLength(readQuickStep(text))}
+          label={describeLengthOrRange(readQuickStep(text))}
           spokenLabel={t('editor.quickAdd.submit')}
           onPress={add}
         />

@@ -3,7 +3,7 @@ import { memo, type ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 import { Text } from '../../../components/Text';
 import { t } from '../../../i18n';
-import { describeLength, nameOf } from '../../../i18n/wording';
+import { describeLengthOrRange, nameOf } from '../../../i18n/wording';
 import { useRuntime } from '../../../runtime/use-runtime';
 import { useEditor } from '../state/use-editor';
 import { MoveButtons } from './MoveButtons';
@@ -61,7 +61,7 @@ export const StepLine = memo(function StepLine({
         </View>
         {!movableFrom && (
           <Text variant="label" tabular className="pt-2.5">
-            {describeLength(step)}
+            {describeLengthOrRange(step)}
           </Text>
         )}
       </Pressable>

@@ -1,6 +1,6 @@
 import type { Schedule } from '@meanwhile/core';
 import { t } from '../../../i18n';
-import { describeUse, joinFacts, nameById } from '../../../i18n/wording';
+import { describeUse, joinFacts, nameById, quoted } from '../../../i18n/wording';
 import type { StepRow } from './rows';
 
 /** The line under a step's name. It leaves out the link to the step above, which the rail shows. */
@@ -13,7 +13,7 @@ export function stepFacts(
   const awaited =
     links.length > 1
       ? t('common.steps', { count: step.dependencies.length })
-      : links[0] && nameById(schedule.steps, links[0].fromStepId);
+      : links[0] && quoted(nameById(schedule.steps, links[0].fromStepId));
 
   return joinFacts([
     start,

@@ -1,4 +1,4 @@
-import { type Anchor, anchorTarget, SECOND_MS } from '@meanwhile/core';
+import { type Anchor, anchorTarget } from '@meanwhile/core';
 import { format } from 'date-fns/format';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
@@ -13,6 +13,7 @@ import { useRuntime } from '../../../runtime/use-runtime';
 import { usualStartAt } from '../../views/timetable';
 import { EditSheet } from '../sheets/EditSheet';
 import { useContent, useEditor } from '../state/use-editor';
+import { describeUsualTime } from './wording';
 
 const KINDS = (['none', 'start', 'finish'] as const).map((value) => ({
   value,
@@ -73,6 +74,6 @@ export function TimingSheet({ totalSec = 0 }: { totalSec?: number }): ReactNode 
 
 function describeSpan(startAt: number | undefined, totalSec: number): string {
   if (startAt === undefined) return t('timing.anchor.noneHint');
-  const endAt = startAt + totalSec * SECOND_MS;
-  return t('timing.anchor.span', { start: formatClock(startAt), end: formatClock(endAt) });
+  const end = describeUsualTime(startAt, totalSec);
+  return t('timing.anchor.span', { start: formatClock(startAt), end });
 }

@@ -1,8 +1,15 @@
-import { anchorTarget, formatLength, type Schedule, type StartReason } from '@meanwhile/core';
+import {
+  anchorTarget,
+  formatLength,
+  type Schedule,
+  SECOND_MS,
+  type StartReason,
+} from '@meanwhile/core';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { t } from '../../../i18n';
 import { formatList } from '../../../i18n/list';
 import { formatClock } from '../../../i18n/time';
-import { nameById } from '../../../i18n/wording';
+import { nameById, quoted } from '../../../i18n/wording';
 
 /** "Ready by 19:00" and "Finish together", a line each, or else "Any time". */
 export function describeTiming({ anchor, timing }: Schedule): string {
@@ -13,6 +20,13 @@ export function describeTiming({ anchor, timing }: Schedule): string {
   }
   if (timing === 'together') lines.push(t('timing.together'));
   return lines.join('\n') || t('timing.anchor.none');
+}
+
+/** A usual time holds for any date, so a later day is counted, not named: "3:35 on day 2". */
+export function describeUsualTime(startAt: number, offsetSec: number): string {
+  const at = startAt + offsetSec * SECOND_MS;
+  const day = differenceInCalendarDays(at, startAt) + 1;
+  return day === 1 ? formatClock(at) : t('timing.onDay', { day, time: formatClock(at) });
 }
 
 export function describeReason(reason: StartReason, { steps, resources }: Schedule): string {
@@ -30,9 +44,7 @@ export function describeReason(reason: StartReason, { steps, resources }: Schedu
     case 'resource':
       return t(reason.otherSetting ? 'timing.why.otherSetting' : 'timing.why.resource', {
         resource: nameById(resources, reason.resourceId),
-        names: formatList(
-          reason.holderIds.map((id) => t('common.quoted', { text: nameById(steps, id) }))
-        ),
+        names: formatList(reason.holderIds.map((id) => quoted(nameById(steps, id)))),
       });
   }
 }

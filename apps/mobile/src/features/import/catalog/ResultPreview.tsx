@@ -1,12 +1,12 @@
 import type { ImportResult } from '@meanwhile/contracts';
-import type { OutlineStep, ReadStep } from '@meanwhile/core';
+import { formatEstimate, type OutlineStep, type ReadStep } from '@meanwhile/core';
 import FlaskConical from 'lucide-react-native/icons/flask-conical';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Notice } from '../../../components/Notice';
 import { Text } from '../../../components/Text';
 import { t } from '../../../i18n';
-import { formatTotal, totalSecOf } from '../preview/lengths';
+import { totalSecOf } from '../preview/lengths';
 import { Materials } from '../preview/Materials';
 import { PreviewSheet } from '../preview/PreviewSheet';
 import { Picture } from './Picture';
@@ -22,7 +22,7 @@ export function ResultPreview({ result, ...actions }: Props): ReactNode {
       <View className="flex-row items-center gap-3">
         <Picture path={image} />
         <View className="flex-1 gap-0.5">
-          <Text variant="strong">{formatTotal(totalSec)}</Text>
+          <Text variant="strong">{formatEstimate(totalSec)}</Text>
           {totalSec < totalSecOf(steps) && (
             <Text variant="detail" tone="muted">
               {t('import.preview.inParallel')}

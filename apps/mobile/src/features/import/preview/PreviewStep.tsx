@@ -3,7 +3,7 @@ import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Text } from '../../../components/Text';
 import { t } from '../../../i18n';
-import { describeReadLength } from './lengths';
+import { describeLengthOrRange } from '../../../i18n/wording';
 
 type Props = { step: ReadStep; number: number };
 
@@ -19,7 +19,7 @@ export const PreviewStep = memo(function PreviewStep({ step, number }: Props): R
           <Text className="flex-1">{name}</Text>
           <View className="items-end">
             <Text variant="label" tone={length.guessed ? 'attention' : 'ink'} tabular>
-              {describeReadLength(length)}
+              {describeLengthOrRange(length)}
             </Text>
             {length.guessed && (
               <Text variant="caption" tone="attention">
