@@ -24,6 +24,10 @@
       textarea {
         outline: none;
       }
+      /* A multi-line field grows with its text, as it does on the phone. */
+      textarea {
+        field-sizing: content;
+      }
       /* react-native-web ignores a switch's thumb colour while it is on. */
       div:has(+ input[role='switch']) {
         background-color: white !important;

@@ -3,11 +3,12 @@ import Check from 'lucide-react-native/icons/check';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import { type ReactNode, useEffect, useRef, useState } from 'react';
+import { View } from 'react-native';
 import DropDownPicker from 'react-native-dropdown-picker';
 import { useTheme } from '../theme/use-theme';
-import { Field } from './Field';
 import { Icon } from './Icon';
 import type { Option } from './option';
+import { Text } from './Text';
 
 const Opener = (): ReactNode => <Icon icon={ChevronDown} tone="muted" />;
 const Closer = (): ReactNode => <Icon icon={ChevronUp} tone="muted" />;
@@ -42,7 +43,12 @@ export function Dropdown<Value extends string>({
   };
 
   return (
-    <Field label={label}>
+    <View className="flex-row items-start gap-md">
+      <View className="min-h-touch justify-center">
+        <Text variant="label" tone="muted">
+          {label}
+        </Text>
+      </View>
       <DropDownPicker
         props={{
           accessibilityRole: 'button',
@@ -59,6 +65,7 @@ export function Dropdown<Value extends string>({
         listMode="SCROLLVIEW"
         dropDownDirection="BOTTOM"
         scrollViewProps={{ nestedScrollEnabled: true, keyboardShouldPersistTaps: 'handled' }}
+        containerStyle={{ flex: 1 }}
         style={[frame, { minHeight: touchTargets.touch, paddingHorizontal: spacing.md }]}
         // In the flow of the form, so that no scroll view or sheet can clip the list.
         dropDownContainerStyle={[frame, { position: 'relative', top: 0 }]}
@@ -72,6 +79,6 @@ export function Dropdown<Value extends string>({
         ArrowUpIconComponent={Closer}
         TickIconComponent={Tick}
       />
-    </Field>
+    </View>
   );
 }

@@ -6,6 +6,7 @@ import Info from 'lucide-react-native/icons/info';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { Bullet } from './Bullet';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
@@ -20,7 +21,8 @@ type Props = {
   tone?: keyof typeof LOOKS;
   icon?: LucideIcon;
   title?: string;
-  message: string;
+  /** A sentence or two, or the points of a list. */
+  message: string | string[];
   /** Buttons that mend or dismiss it. */
   children?: ReactNode;
 };
@@ -37,7 +39,11 @@ export function Notice({ tone = 'primary', icon, title, message, children }: Pro
       <Icon icon={icon ?? look.icon} tone={tone} />
       <View className="flex-1 gap-xs">
         {title !== undefined && <Text variant="strong">{title}</Text>}
-        <Text variant="detail">{message}</Text>
+        {Array.isArray(message) ? (
+          message.map((text, place) => <Bullet key={place} text={text} />)
+        ) : (
+          <Text variant="detail">{message}</Text>
+        )}
         {children ? <View className="flex-row flex-wrap gap-sm pt-xs">{children}</View> : null}
       </View>
     </View>

@@ -7,7 +7,7 @@ import { Input, type InputProps } from './Input';
 const frame = cva('rounded-field border bg-well pl-md py-3', {
   variants: {
     invalid: { true: 'border-danger', false: 'border-line focus:border-primary' },
-    multiline: { true: 'min-h-24', false: 'min-h-touch' },
+    tall: { true: 'min-h-24', false: 'min-h-touch' },
     hasButton: { true: 'pr-touch', false: 'pr-md' },
   },
 });
@@ -16,6 +16,8 @@ export type TextFieldProps = InputProps & {
   label: string;
   hint?: string;
   error?: string;
+  /** Shows room for a few lines while it is still empty. */
+  tall?: boolean;
   /** An icon button inside the frame, at its end. */
   button?: ReactNode;
 };
@@ -24,6 +26,7 @@ export function TextField({
   label,
   hint,
   error,
+  tall = false,
   button,
   className,
   ...input
@@ -38,7 +41,7 @@ export function TextField({
           scrollEnabled={false}
           className={frame({
             invalid: error !== undefined,
-            multiline: input.multiline ?? false,
+            tall,
             hasButton,
           })}
           {...input}

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { t } from '../i18n';
 import { Dropdown } from './Dropdown';
-import { TextField } from './TextField';
+import { NameField } from './NameField';
 
 const CATEGORY_OPTIONS = CATEGORIES.map((value) => ({
   value,
@@ -14,6 +14,7 @@ type Props = Pick<Schedule, 'title' | 'category'> & {
   placeholder: string;
   error?: string;
   autoFocus?: boolean;
+  onSubmitEditing?: () => void;
   onChangeTitle: (title: string) => void;
   onChangeCategory: (category: Schedule['category']) => void;
 };
@@ -26,24 +27,20 @@ export function TitleAndCategory({
   ...titleField
 }: Props): ReactNode {
   return (
-    <View className="flex-row items-start gap-sm">
-      <TextField
+    <View className="gap-sm">
+      <NameField
         label={t('editor.title')}
         value={title}
         onChangeText={onChangeTitle}
         maxLength={LIMITS.titleChars}
-        enterKeyHint="done"
-        className="flex-1"
         {...titleField}
       />
-      <View className="w-2/5">
-        <Dropdown
-          label={t('editor.category')}
-          options={CATEGORY_OPTIONS}
-          value={category}
-          onChange={onChangeCategory}
-        />
-      </View>
+      <Dropdown
+        label={t('editor.category')}
+        options={CATEGORY_OPTIONS}
+        value={category}
+        onChange={onChangeCategory}
+      />
     </View>
   );
 }

@@ -19,7 +19,7 @@ const SHAPES = { timing: 'flex-[6]', resources: 'flex-[5] border-l', notes: 'fle
 export function Tiles({ schedule, canEdit }: { schedule: Schedule; canEdit: boolean }): ReactNode {
   const editor = useEditor();
   const resources = schedule.resources.map(nameOf).join(', ');
-  const [notes] = (schedule.notes ?? '').trim().split('\n', 1);
+  const [notes] = (schedule.notes ?? '').trim().split(/:?\n/, 1);
   const tiles = [
     { kind: 'timing', icon: Clock, label: t('timing.title'), value: describeTiming(schedule) },
     { kind: 'resources', icon: Box, label: t('editor.resources.title'), value: resources },

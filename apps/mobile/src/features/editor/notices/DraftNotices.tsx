@@ -8,6 +8,7 @@ import { Button } from '../../../components/Button';
 import { Notice } from '../../../components/Notice';
 import { t } from '../../../i18n';
 import { formatList } from '../../../i18n/list';
+import { quoted } from '../../../i18n/wording';
 import { isGone } from '../state/content';
 import { useContent, useEditor } from '../state/use-editor';
 
@@ -17,7 +18,7 @@ export function DraftNotices(): ReactNode {
   const { schedule, draft, saved, canEdit } = useContent();
   const gone = isGone({ draft, saved });
   const { assumptions = [], unrecognised = [] } = draft?.generated ?? {};
-  const words = formatList(unrecognised.map((text) => t('common.quoted', { text })));
+  const words = formatList(unrecognised.map(quoted));
 
   function split(): void {
     const parallel = splitIntoTracks(schedule, randomUUID, draft?.converted?.entry);
@@ -30,11 +31,7 @@ export function DraftNotices(): ReactNode {
       {!canEdit && !gone && <Notice icon={Eye} message={t('editor.readOnly.viewer')} />}
       {gone && <Notice tone="attention" message={t('editor.readOnly.gone')} />}
       {assumptions.length > 0 && (
-        <Notice
-          icon={Sparkles}
-          title={t('editor.generated.assumed')}
-          message={assumptions.map((assumption) => `• ${assumption}`).join('\n')}
-        />
+        <Notice icon={Sparkles} title={t('editor.generated.assumed')} message={assumptions} />
       )}
       {unrecognised.length > 0 && (
         <Notice

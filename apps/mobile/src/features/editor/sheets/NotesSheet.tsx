@@ -23,6 +23,7 @@ export function NotesSheet(): ReactNode {
           autoFocus={!schedule.notes}
           maxLength={LIMITS.scheduleNotesChars}
           multiline
+          tall
         />
       ) : (
         <Text selectable>{schedule.notes}</Text>

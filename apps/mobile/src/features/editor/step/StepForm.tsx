@@ -1,5 +1,6 @@
 import { LIMITS, problemsOf, type Review, type Step } from '@meanwhile/core';
 import { type ReactNode, useMemo } from 'react';
+import { NameField } from '../../../components/NameField';
 import { TextField } from '../../../components/TextField';
 import { t } from '../../../i18n';
 import { errorAt } from '../../../i18n/wording';
@@ -21,13 +22,12 @@ export function StepForm({ step, review, onChooseDependencies }: Props): ReactNo
 
   return (
     <>
-      <TextField
+      <NameField
         label={t('editor.step.name')}
         value={step.name}
         onChangeText={(name) => change({ name })}
         error={errorAt(problems, 'name')}
         maxLength={LIMITS.stepNameChars}
-        enterKeyHint="done"
       />
       <LengthFields
         stepId={step.id}
@@ -59,6 +59,7 @@ export function StepForm({ step, review, onChooseDependencies }: Props): ReactNo
         onChangeText={(text) => change({ notes: text || undefined })}
         maxLength={LIMITS.notesChars}
         multiline
+        tall
       />
     </>
   );

@@ -1,5 +1,6 @@
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
+import { Bullet } from '../../../components/Bullet';
 import { Button } from '../../../components/Button';
 import { Group } from '../../../components/Group';
 import { Text } from '../../../components/Text';
@@ -34,14 +35,5 @@ export function Materials({ notes }: { notes: string }): ReactNode {
 
 function Line({ text }: { text: string }): ReactNode {
   if (!text.startsWith(BULLET)) return <Text variant="label">{text}</Text>;
-  return (
-    <View className="flex-row gap-xs">
-      <Text aria-hidden variant="detail" tone="primary">
-        {BULLET}
-      </Text>
-      <Text variant="detail" className="flex-1">
-        {text.slice(BULLET.length)}
-      </Text>
-    </View>
-  );
+  return <Bullet text={text.slice(BULLET.length)} />;
 }
