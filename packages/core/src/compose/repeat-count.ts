@@ -1,6 +1,7 @@
 import { LIMITS, type Problem } from '../schedule';
 
-const FEWEST_TIMES = 2;
+export const FEWEST_TIMES = 2;
+export const NO_STEPS_CHOSEN: Problem = { code: 'empty', field: 'steps', items: [] };
 
 /** Refuses a count before any copy is made, so that a huge one costs nothing. */
 export function repeatCountProblems(times: number, stepsAfterwards: number): Problem[] {

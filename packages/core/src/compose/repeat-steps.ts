@@ -9,7 +9,7 @@ import {
   type Step,
 } from '../schedule';
 import { type CopyIds, copySteps, idsForCopies, onCopy, withCopies } from './copy-steps';
-import { repeatCountProblems } from './repeat-count';
+import { NO_STEPS_CHOSEN, repeatCountProblems } from './repeat-count';
 import { type Round, roundOf } from './round';
 
 export type RepeatStepsOptions = {
@@ -32,7 +32,7 @@ export function repeatSteps(
   const rest = dropLastRest && chosen.length > 1 ? round.lastSteps.at(-1) : undefined;
   const addedSteps = chosen.length * (times - 1) - (rest ? 1 : 0);
   const problems = repeatCountProblems(times, schedule.steps.length + addedSteps);
-  if (chosen.length === 0) problems.push({ code: 'empty', field: 'steps', items: [] });
+  if (chosen.length === 0) problems.push(NO_STEPS_CHOSEN);
   if (problems.length > 0) return { ok: false, problems };
 
   const rounds: Step[][] = [];

@@ -16,20 +16,39 @@ type Props = {
   chosenIds: string[];
   /** Keep it the same between renders, so that a tick redraws only its own row. */
   onChoose: ChooseStep;
+  /** Whether each track has a button that ticks all of its steps. */
+  offersAll?: boolean;
 };
 
 /** A schedule's steps to tick, under their tracks, with a search. */
-export function StepChecklist({ schedule, chosenIds, onChoose }: Props): ReactNode {
+export function StepChecklist({ schedule, chosenIds, onChoose, offersAll }: Props): ReactNode {
   const [query, setQuery] = useState('');
+  const found = searchSteps(schedule, query);
+
+  function renderAllButton(track: Track): ReactNode {
+    const steps = found.filter((item) => 'trackId' in item && item.trackId === track.id);
+    const hasAll = steps.every((step) => chosenIds.includes(step.id));
+    const label = t(hasAll ? 'editor.checklist.none' : 'editor.checklist.all');
+    return (
+      <Button
+        variant="plain"
+        label={label}
+        spokenLabel={t('editor.checklist.inTrack', { label, track: nameOf(track) })}
+        onPress={() => steps.forEach((step) => onChoose(step.id, !hasAll))}
+        className="-mr-md"
+      />
+    );
+  }
 
   function renderItem({ item }: { item: Track | Step }): ReactElement {
     if ('color' in item) {
       return (
-        <View className="flex-row items-center gap-sm pb-xs pt-md">
+        <View className="min-h-touch flex-row items-center gap-sm pt-xs">
           <TrackDot color={item.color} />
-          <Text role="heading" variant="label" tone="muted">
+          <Text role="heading" variant="label" tone="muted" className="flex-1">
             {nameOf(item)}
           </Text>
+          {offersAll && renderAllButton(item)}
         </View>
       );
     }
@@ -39,16 +58,16 @@ export function StepChecklist({ schedule, chosenIds, onChoose }: Props): ReactNo
   return (
     <View className="flex-1">
       <View className="px-md py-xs">
-        <SearchField label={t('editor.dependencies.search')} value={query} onChange={setQuery} />
+        <SearchField label={t('editor.checklist.search')} value={query} onChange={setQuery} />
       </View>
       <FlashList
-        data={searchSteps(schedule, query)}
+        data={found}
         keyExtractor={(item) => item.id}
         getItemType={(item) => ('color' in item ? 'track' : 'step')}
         renderItem={renderItem}
         ListEmptyComponent={
           <Text tone="muted" className="p-lg text-center">
-            {t(query ? 'editor.dependencies.noMatch' : 'editor.dependencies.noOthers')}
+            {t(query ? 'editor.checklist.noMatch' : 'editor.checklist.noOthers')}
           </Text>
         }
         maintainVisibleContentPosition={{ disabled: true }}

@@ -35,7 +35,7 @@ export function Overview({ review, canEdit }: { review: Review; canEdit: boolean
           <Chip
             icon={Repeat}
             label={t('timing.repeat.action')}
-            onPress={() => editor.openSheet({ kind: 'repeatSteps' })}
+            onPress={() => editor.openSheet({ kind: 'repeat' })}
           />
           {review.plan && (
             <Chip

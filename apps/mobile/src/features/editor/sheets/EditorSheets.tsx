@@ -1,8 +1,7 @@
 import type { Review } from '@meanwhile/core';
 import type { ReactNode } from 'react';
 import { StartRunSheet } from '../../run/StartRunSheet';
-import { RepeatStepsSheet } from '../repeat/RepeatStepsSheet';
-import { RepeatTrackSheet } from '../repeat/RepeatTrackSheet';
+import { RepeatSheet } from '../repeat/RepeatSheet';
 import { useContent, useEditor, useEditorState } from '../state/use-editor';
 import { StepDetailsSheet } from '../step/StepDetailsSheet';
 import { StepSheet } from '../step/StepSheet';
@@ -31,8 +30,8 @@ export function EditorSheets({ review }: { review: Review }): ReactNode {
       return <NotesSheet />;
     case 'optimize':
       return <OptimizeSheet />;
-    case 'repeatSteps':
-      return <RepeatStepsSheet />;
+    case 'repeat':
+      return <RepeatSheet trackId={sheet.trackId} />;
     case 'startRun':
       return <StartRunSheet schedule={sheet.schedule} onClose={closeSheet} />;
     case 'step': {
@@ -40,12 +39,9 @@ export function EditorSheets({ review }: { review: Review }): ReactNode {
       const SheetOfStep = canEdit ? StepSheet : StepDetailsSheet;
       return step && <SheetOfStep step={step} review={review} />;
     }
-    case 'track':
-    case 'repeatTrack': {
+    case 'track': {
       const track = schedule.tracks.find(({ id }) => id === sheet.trackId);
-      if (!track) return null;
-      if (sheet.kind === 'repeatTrack') return <RepeatTrackSheet track={track} />;
-      return <TrackSheet track={track} isNew={sheet.isNew} problems={review.problems} />;
+      return track && <TrackSheet track={track} isNew={sheet.isNew} problems={review.problems} />;
     }
   }
 }

@@ -52,8 +52,8 @@ export function TrackSheet({ track, isNew = false, problems }: Props): ReactNode
           <Row
             icon={Layers}
             title={t('timing.repeat.track')}
-            detail={t('timing.repeat.copiesHint')}
-            onPress={() => editor.openSheet({ kind: 'repeatTrack', trackId: track.id })}
+            detail={t('timing.repeat.trackHint')}
+            onPress={() => editor.openSheet({ kind: 'repeat', trackId: track.id })}
           />
           <Row icon={Trash} tone="danger" title={t('editor.track.delete')} onPress={remove} />
         </Group>

@@ -38,7 +38,7 @@ test('a dish at another setting waits for the oven', async () => {
   await press('Pizza');
 
   await press('Add a setting for Oven');
-  await typeInto('Setting of Oven', '220 °C');
+  await typeInto('Setting for Oven', '220 °C');
   await pauseTyping();
 
   expect(
