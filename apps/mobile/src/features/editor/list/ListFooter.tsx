@@ -33,6 +33,7 @@ function AddTrack({ count }: { count: number }): ReactNode {
     const track = { id: randomUUID(), name: t('editor.track.numbered', { number: count + 1 }) };
     editor.edit((schedule) => addTrack(schedule, track));
     editor.openSheet({ kind: 'track', trackId: track.id, isNew: true });
+    editor.setState({ trackToFill: track.id });
   }
 
   return (

@@ -1,8 +1,8 @@
 import { LIMITS, readQuickStep, type Track } from '@meanwhile/core';
 import CornerDownLeft from 'lucide-react-native/icons/corner-down-left';
 import Plus from 'lucide-react-native/icons/plus';
-import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { type ReactNode, useEffect, useRef } from 'react';
+import { type TextInput, View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { Icon } from '../../../components/Icon';
 import { Input } from '../../../components/Input';
@@ -25,6 +25,14 @@ export function QuickAdd({ track, isFull, showsExample, onTyping }: Props): Reac
   const text = useEditorState(({ typedSteps }) => typedSteps[track.id] ?? '');
   const add = (): void => addTypedStep(editor, track.id);
 
+  const input = useRef<TextInput>(null);
+  const isWanted = useEditorState(({ trackToFill, sheet }) => trackToFill === track.id && !sheet);
+  useEffect(() => {
+    if (!isWanted) return;
+    input.current?.focus();
+    editor.setState({ trackToFill: undefined });
+  }, [editor, isWanted]);
+
   if (isFull && text === '') {
     return (
       <Text variant="detail" tone="muted" className="px-md py-3">
@@ -36,6 +44,7 @@ export function QuickAdd({ track, isFull, showsExample, onTyping }: Props): Reac
     <View className="flex-row items-center gap-sm pb-xs pl-3">
       <Icon icon={Plus} tone="primary" size={18} />
       <Input
+        ref={input}
         aria-label={t('editor.quickAdd.label', { track: nameOf(track) })}
         placeholder={t(showsExample ? 'editor.quickAdd.example' : 'editor.quickAdd.placeholder')}
         value={text}

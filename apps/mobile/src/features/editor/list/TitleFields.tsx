@@ -12,6 +12,10 @@ export function TitleFields(): ReactNode {
   const wasRefused = useEditorState((state) => state.wasRefused);
   const lacksTitle = schedule.title.trim() === '' && (wasRefused || saved !== undefined);
 
+  function moveOnToFirstStep(): void {
+    if (schedule.steps.length === 0) editor.setState({ trackToFill: schedule.tracks[0]?.id });
+  }
+
   return (
     <TitleAndCategory
       title={schedule.title}
@@ -19,6 +23,7 @@ export function TitleFields(): ReactNode {
       placeholder={t('editor.titleExample')}
       error={lacksTitle ? NO_TITLE : undefined}
       autoFocus={!saved && !draft}
+      onSubmitEditing={moveOnToFirstStep}
       onChangeTitle={(title) => editor.edit((current) => ({ ...current, title }), 'title')}
       onChangeCategory={(category) => editor.edit((current) => ({ ...current, category }))}
     />

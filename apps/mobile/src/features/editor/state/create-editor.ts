@@ -16,6 +16,8 @@ export type EditorState = {
   typedSteps: Record<string, string>;
   /** The field of the latest edit, while more may be coming. */
   fieldInUse?: string;
+  /** The track whose "Add step" field takes the keyboard, as soon as no sheet is open. */
+  trackToFill?: string;
   sheet?: OpenSheet;
   isReordering: boolean;
   /** A new schedule's empty title is no error until a save has been refused. */
