@@ -10,6 +10,8 @@ import type { OpenSheet } from './open-sheet';
 const MOST_UNDOS = 100;
 
 export type EditorState = {
+  /** What a new schedule starts from, until it is first saved. */
+  blank?: Schedule;
   /** The draft before each edit, or nothing where there was no draft yet. */
   history: (Draft | undefined)[];
   /** What stands in each track's "Add step" field, by the track's id. */
@@ -41,8 +43,14 @@ export type Editor = StoreApi<EditorState> & {
   closeSheet: () => void;
 };
 
+/** Once edited it doesn't come back, or it would stand in for a draft that a sign-out has hidden. */
+export function untouchedBlank({ blank, history }: EditorState): Schedule | undefined {
+  return history.length === 0 ? blank : undefined;
+}
+
 export function createEditor({ local, overlays }: Runtime, id: string, blank?: Schedule): Editor {
   const store = createStore<EditorState>(() => ({
+    blank,
     history: [],
     typedSteps: {},
     isReordering: false,
@@ -50,7 +58,11 @@ export function createEditor({ local, overlays }: Runtime, id: string, blank?: S
   }));
 
   const content: Editor['content'] = () =>
-    contentOf({ draft: local.drafts.get(id), saved: local.schedules.get(id), blank });
+    contentOf({
+      draft: local.drafts.get(id),
+      saved: local.schedules.get(id),
+      blank: untouchedBlank(store.getState()),
+    });
 
   function setDraft(draft: Draft | undefined, field?: string): void {
     store.setState({ fieldInUse: field });
@@ -76,7 +88,7 @@ export function createEditor({ local, overlays }: Runtime, id: string, blank?: S
   function undo(): void {
     const { history } = store.getState();
     // A toast's Undo can outlast a sign-out, and mustn't hand the draft to whoever comes next.
-    if (history.length === 0 || !(local.drafts.get(id) ?? local.schedules.get(id))) return;
+    if (history.length === 0 || !content()) return;
     store.setState({ history: history.slice(0, -1) });
     setDraft(history.at(-1));
   }
@@ -95,6 +107,7 @@ export function createEditor({ local, overlays }: Runtime, id: string, blank?: S
       overlays.showToast({ message, action: { label: t('common.undo'), onPress: undo } }),
     dropDraft: () => startOver(),
     markSaved(draft) {
+      store.setState({ blank: undefined });
       const latest = local.drafts.get(id) ?? draft;
       startOver(latest === draft ? undefined : { schedule: latest.schedule, base: draft.schedule });
     },

@@ -13,14 +13,14 @@ import { useRuntime } from '../../../runtime/use-runtime';
 import type { SavedSchedule } from '../../../storage/records';
 import { useItem } from '../../../storage/use-collection';
 import { openSignIn } from '../../account/open-sign-in';
-import { NotFoundScreen } from '../../shell/NotFoundScreen';
+import { MissingScheduleScreen } from '../../sync/MissingScheduleScreen';
 import { Sharing } from './Sharing';
 
 export function ShareScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
   const saved = useItem(useRuntime().local.schedules, id);
 
-  if (!saved || saved.gone) return <NotFoundScreen />;
+  if (!saved || saved.gone) return <MissingScheduleScreen />;
   return (
     <Screen>
       <Header title={t('share.title')} subtitle={saved.schedule.title} />
