@@ -1,10 +1,9 @@
 import type { Conflict } from '@meanwhile/core';
 import { t } from '../../i18n';
 import { formatList } from '../../i18n/list';
+import { quoted } from '../../i18n/wording';
 
 const MOST_NAMED = 4;
-
-const quoted = (text: string): string => t('common.quoted', { text });
 
 function shortList(items: string[]): string {
   const count = items.length - MOST_NAMED;
