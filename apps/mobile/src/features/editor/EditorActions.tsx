@@ -2,12 +2,14 @@ import { router } from 'expo-router';
 import Play from 'lucide-react-native/icons/play';
 import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
+import { useUser } from '../../account/use-user';
+import { useIsOnline } from '../../api/online';
 import { ActionBar } from '../../components/ActionBar';
 import { Button } from '../../components/Button';
 import { useBackButton } from '../../components/use-back-button';
 import { t } from '../../i18n';
 import { useRuntime } from '../../runtime/use-runtime';
-import { SaveCopyButton } from './SaveCopyButton';
+import { SaveCopyButton } from '../sync/SaveCopyButton';
 import { useContent, useEditor, useEditorState } from './state/use-editor';
 import { useSave } from './state/use-save';
 
@@ -16,6 +18,8 @@ export function EditorActions({ hasChanges }: { hasChanges: boolean }): ReactNod
   const { local, runs, overlays } = useRuntime();
   const { schedule, canEdit } = useContent();
   const save = useSave();
+  const user = useUser();
+  const isOnline = useIsOnline();
   const liveRunId = useStore(local.runs, () => runs.liveOf(schedule.id)?.id);
 
   const isReordering = useEditorState((state) => state.isReordering);
@@ -24,7 +28,8 @@ export function EditorActions({ hasChanges }: { hasChanges: boolean }): ReactNod
 
   async function saveAndReport(): Promise<void> {
     await save();
-    if (!editor.content()?.draft) overlays.showToast({ message: t('editor.saved') });
+    const message = t(user && !isOnline ? 'editor.savedOffline' : 'editor.saved');
+    if (!editor.content()?.draft) overlays.showToast({ message });
   }
 
   async function saveAndRun(): Promise<void> {
@@ -45,7 +50,7 @@ export function EditorActions({ hasChanges }: { hasChanges: boolean }): ReactNod
   const isEmpty = schedule.steps.length === 0 && liveRunId === undefined;
   return (
     <ActionBar>
-      {!canEdit && <SaveCopyButton />}
+      {!canEdit && <SaveCopyButton schedule={schedule} />}
       {canEdit && hasChanges && (
         <Button
           variant="secondary"

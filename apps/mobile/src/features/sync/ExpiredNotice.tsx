@@ -14,7 +14,7 @@ export function ExpiredNotice(): ReactNode {
   if (email === undefined) return null;
   return (
     <Notice title={t('sync.expired.title')} message={t('sync.expired.message', { email })}>
-      <Button label={t('sync.expired.signIn')} onPress={() => router.navigate('/sign-in')} />
+      <Button label={t('account.signIn')} onPress={() => router.navigate('/sign-in')} />
       <Button variant="plain" label={t('sync.expired.dismiss')} onPress={account.dismissExpiry} />
     </Notice>
   );

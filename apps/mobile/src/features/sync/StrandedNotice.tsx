@@ -22,7 +22,7 @@ export function StrandedNotice({ saved }: { saved: SavedSchedule }): ReactNode {
   async function discard(): Promise<void> {
     const confirmed = await overlays.confirm({
       title: t('sync.stranded.discardQuestion', { title }),
-      confirmLabel: t('sync.stranded.discard'),
+      confirmLabel: t('common.discard'),
       destructive: true,
     });
     if (confirmed) await library.forget(id);
@@ -32,11 +32,11 @@ export function StrandedNotice({ saved }: { saved: SavedSchedule }): ReactNode {
     <Notice tone="attention" message={t(`sync.stranded.${cause}`, { title })}>
       <Button
         variant="secondary"
-        label={t('sync.stranded.saveCopy')}
+        label={t('sync.copy.save')}
         busy={isCopying}
         onPress={() => startCopying(keep)}
       />
-      <Button variant="plain" label={t('sync.stranded.discard')} onPress={() => void discard()} />
+      <Button variant="plain" label={t('common.discard')} onPress={() => void discard()} />
     </Notice>
   );
 }

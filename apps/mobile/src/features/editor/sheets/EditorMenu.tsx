@@ -40,7 +40,7 @@ export function EditorMenu(): ReactNode {
   async function discard(): Promise<void> {
     const question = {
       title: t('editor.menu.discardQuestion'),
-      confirmLabel: t('editor.leave.discard'),
+      confirmLabel: t('common.discard'),
     };
     if (await overlays.confirm({ ...question, destructive: true })) editor.dropDraft();
   }

@@ -22,7 +22,7 @@ export function useLeaveGuard(hasChanges: boolean): void {
       title: t(saving.length > 0 ? 'editor.leave.title' : 'editor.menu.discardQuestion'),
       choices: [
         ...saving,
-        { answer: 'discard', label: t('editor.leave.discard'), variant: 'danger' },
+        { answer: 'discard', label: t('common.discard'), variant: 'danger' },
         { answer: 'stay', label: t('editor.leave.stay'), variant: 'secondary' },
       ],
     });

@@ -13,7 +13,7 @@ import { EditorSheets } from '../../editor/sheets/EditorSheets';
 import type { Content } from '../../editor/state/content';
 import { createEditor } from '../../editor/state/create-editor';
 import { ContentContext, EditorContext } from '../../editor/state/use-editor';
-import { SaveCopyButton } from './SaveCopyButton';
+import { SaveCopyButton } from '../../sync/SaveCopyButton';
 import { WithLink } from './WithLink';
 
 /** What a viewer sees in the Editor, for a guest: read from the link, and never stored. */

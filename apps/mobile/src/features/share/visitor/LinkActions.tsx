@@ -9,7 +9,7 @@ import { t } from '../../../i18n';
 import { describeFailure } from '../../../i18n/failures';
 import { useRuntime } from '../../../runtime/use-runtime';
 import { openSignIn } from '../../account/open-sign-in';
-import { SaveCopyButton } from './SaveCopyButton';
+import { SaveCopyButton } from '../../sync/SaveCopyButton';
 import { type ActiveLink, linkKey } from './WithLink';
 
 export function LinkActions({ linkId, schedule, role }: ActiveLink): ReactNode {

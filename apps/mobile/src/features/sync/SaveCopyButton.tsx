@@ -1,15 +1,14 @@
+import type { Schedule } from '@meanwhile/core';
 import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { Button } from '../../components/Button';
 import { t } from '../../i18n';
 import { useRuntime } from '../../runtime/use-runtime';
-import { saveCopy } from '../sync/save-copy';
-import { useContent } from './state/use-editor';
+import { saveCopy } from './save-copy';
 
 /** Makes what is on screen the user's own schedule, and carries on in that. */
-export function SaveCopyButton(): ReactNode {
+export function SaveCopyButton({ schedule }: { schedule: Schedule }): ReactNode {
   const runtime = useRuntime();
-  const { schedule } = useContent();
   const [isCopying, setIsCopying] = useState(false);
 
   async function copy(): Promise<void> {
@@ -17,7 +16,7 @@ export function SaveCopyButton(): ReactNode {
     const copyId = await saveCopy(runtime, schedule);
     setIsCopying(false);
     router.replace(`/schedule/${copyId}`);
-    runtime.overlays.showToast({ message: t('editor.copySaved') });
+    runtime.overlays.showToast({ message: t('sync.copy.saved') });
   }
 
   return (
@@ -25,7 +24,7 @@ export function SaveCopyButton(): ReactNode {
       variant="secondary"
       size="large"
       className="flex-1"
-      label={t('editor.saveCopy')}
+      label={t('sync.copy.save')}
       busy={isCopying}
       onPress={() => void copy()}
     />
