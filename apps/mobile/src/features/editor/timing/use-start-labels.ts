@@ -6,7 +6,10 @@ import { usualStartAt } from '../../views/timetable';
 import { describeUsualTime } from './wording';
 
 /** Says when a step starts: by the clock if there is a usual time, otherwise from the start. */
-export function useStartLabels({ schedule, plan }: Review): (stepId: string) => string | undefined {
+export function useStartLabels({
+  schedule,
+  plan,
+}: Omit<Review, 'problems'>): (stepId: string) => string | undefined {
   const now = useMinute();
   const times = useMemo(() => timesByStepId(plan?.steps ?? []), [plan]);
   const startAt = plan && usualStartAt({ schedule, totalSec: plan.totalSec }, now);

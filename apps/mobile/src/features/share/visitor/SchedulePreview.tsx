@@ -6,14 +6,15 @@ import { Text } from '../../../components/Text';
 import { t } from '../../../i18n';
 import { joinFacts } from '../../../i18n/wording';
 import { TimelinePreview } from '../../views/TimelinePreview';
+import { FirstSteps } from './FirstSteps';
 
 type Props = { schedule: Schedule; notice: ReactNode };
 
 export function SchedulePreview({ schedule, notice }: Props): ReactNode {
-  const { totalSec } = useMemo(() => planSchedule(schedule), [schedule]);
+  const plan = useMemo(() => planSchedule(schedule), [schedule]);
   const facts = [
     t(`common.category.${schedule.category}`),
-    formatLength(totalSec),
+    formatLength(plan.totalSec),
     t('common.steps', { count: schedule.steps.length }),
   ];
   return (
@@ -26,6 +27,7 @@ export function SchedulePreview({ schedule, notice }: Props): ReactNode {
       </View>
       {notice}
       <TimelinePreview schedule={schedule} />
+      {plan.steps.length > 0 && <FirstSteps schedule={schedule} plan={plan} />}
       {schedule.notes ? (
         <Group title={t('share.landing.notes')}>
           <Text selectable className="p-md">
