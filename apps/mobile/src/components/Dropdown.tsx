@@ -3,12 +3,14 @@ import Check from 'lucide-react-native/icons/check';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import { type ReactNode, useEffect, useRef, useState } from 'react';
-import { View } from 'react-native';
 import DropDownPicker from 'react-native-dropdown-picker';
 import { useTheme } from '../theme/use-theme';
+import { Field } from './Field';
 import { Icon } from './Icon';
 import type { Option } from './option';
-import { Text } from './Text';
+
+/** The half row shows that a longer list scrolls. */
+const ROWS_IN_VIEW = 5.5;
 
 const Opener = (): ReactNode => <Icon icon={ChevronDown} tone="muted" />;
 const Closer = (): ReactNode => <Icon icon={ChevronUp} tone="muted" />;
@@ -16,6 +18,7 @@ const Tick = (): ReactNode => <Icon icon={Check} tone="primary" />;
 
 type Props<Value> = {
   label: string;
+  inline?: boolean;
   options: Option<Value>[];
   value: Value;
   onChange: (value: Value) => void;
@@ -23,6 +26,7 @@ type Props<Value> = {
 
 export function Dropdown<Value extends string>({
   label,
+  inline,
   options,
   value,
   onChange,
@@ -43,12 +47,7 @@ export function Dropdown<Value extends string>({
   };
 
   return (
-    <View className="flex-row items-start gap-md">
-      <View className="min-h-touch justify-center">
-        <Text variant="label" tone="muted">
-          {label}
-        </Text>
-      </View>
+    <Field label={label} inline={inline}>
       <DropDownPicker
         props={{
           accessibilityRole: 'button',
@@ -62,10 +61,10 @@ export function Dropdown<Value extends string>({
         setValue={(choose) => latestOnChange.current(choose(value))}
         open={open}
         setOpen={setOpen}
+        maxHeight={ROWS_IN_VIEW * touchTargets.touch}
         listMode="SCROLLVIEW"
         dropDownDirection="BOTTOM"
         scrollViewProps={{ nestedScrollEnabled: true, keyboardShouldPersistTaps: 'handled' }}
-        containerStyle={{ flex: 1 }}
         style={[frame, { minHeight: touchTargets.touch, paddingHorizontal: spacing.md }]}
         // In the flow of the form, so that no scroll view or sheet can clip the list.
         dropDownContainerStyle={[frame, { position: 'relative', top: 0 }]}
@@ -79,6 +78,6 @@ export function Dropdown<Value extends string>({
         ArrowUpIconComponent={Closer}
         TickIconComponent={Tick}
       />
-    </View>
+    </Field>
   );
 }

@@ -6,6 +6,8 @@ import { useAnnouncement } from './use-announcement';
 
 type Props = {
   label?: string;
+  /** Puts the label beside the control, where height is short. */
+  inline?: boolean;
   hint?: string;
   error?: string;
   className?: string;
@@ -13,17 +15,28 @@ type Props = {
 };
 
 /** Any control, under its label and above its error or hint. */
-export function Field({ label, hint, error, className, children }: Props): ReactNode {
+export function Field({ label, inline, hint, error, className, children }: Props): ReactNode {
   useAnnouncement(error);
+
+  const caption = label !== undefined && (
+    <Text variant="label" tone="muted">
+      {label}
+    </Text>
+  );
 
   return (
     <View className={cx('gap-xs', className)}>
-      {label !== undefined && (
-        <Text variant="label" tone="muted">
-          {label}
-        </Text>
+      {inline ? (
+        <View className="flex-row items-start gap-sm">
+          <View className="min-h-touch min-w-16 justify-center">{caption}</View>
+          <View className="flex-1">{children}</View>
+        </View>
+      ) : (
+        <>
+          {caption}
+          {children}
+        </>
       )}
-      {children}
       {error !== undefined && (
         <Text role="alert" variant="detail" tone="danger">
           {error}

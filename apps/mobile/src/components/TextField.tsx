@@ -14,6 +14,7 @@ const frame = cva('rounded-field border bg-well pl-md py-3', {
 
 export type TextFieldProps = InputProps & {
   label: string;
+  inline?: boolean;
   hint?: string;
   error?: string;
   /** Shows room for a few lines while it is still empty. */
@@ -24,6 +25,7 @@ export type TextFieldProps = InputProps & {
 
 export function TextField({
   label,
+  inline,
   hint,
   error,
   tall = false,
@@ -33,7 +35,7 @@ export function TextField({
 }: TextFieldProps): ReactNode {
   const hasButton = button !== undefined;
   return (
-    <Field label={label} hint={hint} error={error} className={className}>
+    <Field label={label} inline={inline} hint={hint} error={error} className={className}>
       <View className="justify-center">
         <Input
           aria-label={label}

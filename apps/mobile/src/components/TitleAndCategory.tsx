@@ -29,6 +29,7 @@ export function TitleAndCategory({
   return (
     <View className="gap-sm">
       <NameField
+        inline
         label={t('editor.title')}
         value={title}
         onChangeText={onChangeTitle}
@@ -36,6 +37,7 @@ export function TitleAndCategory({
         {...titleField}
       />
       <Dropdown
+        inline
         label={t('editor.category')}
         options={CATEGORY_OPTIONS}
         value={category}

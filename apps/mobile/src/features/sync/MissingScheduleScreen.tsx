@@ -1,10 +1,9 @@
-import { usePathname } from 'expo-router';
+import { router, usePathname } from 'expo-router';
 import LogIn from 'lucide-react-native/icons/log-in';
 import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
-import { Header } from '../../components/Header';
 import { Screen } from '../../components/Screen';
 import { t } from '../../i18n';
 import { useRuntime } from '../../runtime/use-runtime';
@@ -19,13 +18,17 @@ export function MissingScheduleScreen(): ReactNode {
 
   return (
     <Screen>
-      <Header title="" />
       <EmptyState
         icon={LogIn}
         title={t('sync.expired.title')}
         message={t('sync.expired.message', { email })}
       >
         <Button label={t('account.signIn')} onPress={() => openSignIn(pathname)} />
+        <Button
+          variant="secondary"
+          label={t('common.toLibrary')}
+          onPress={() => router.dismissTo('/')}
+        />
       </EmptyState>
     </Screen>
   );

@@ -3,6 +3,7 @@ import { spacing } from '@meanwhile/design-tokens';
 import { FlashList } from '@shopify/flash-list';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { View } from 'react-native';
+import { Button } from '../../../components/Button';
 import { SearchField } from '../../../components/SearchField';
 import { Text } from '../../../components/Text';
 import { TrackDot } from '../../../components/TrackDot';

@@ -47,7 +47,16 @@ export const StepLine = memo(function StepLine({
       >
         <Rail {...rail} />
         <View className="flex-1 py-sm">
-          <Text numberOfLines={3}>{nameOf(step)}</Text>
+          <View className="flex-row items-baseline gap-3">
+            <Text numberOfLines={3} className="flex-1">
+              {nameOf(step)}
+            </Text>
+            {!movableFrom && (
+              <Text variant="label" tabular>
+                {describeLengthOrRange(step)}
+              </Text>
+            )}
+          </View>
           {facts !== '' && (
             <Text variant="detail" tone="muted" numberOfLines={movableFrom ? 1 : 2}>
               {facts}
@@ -59,11 +68,6 @@ export const StepLine = memo(function StepLine({
             </Text>
           )}
         </View>
-        {!movableFrom && (
-          <Text variant="label" tabular className="pt-2.5">
-            {describeLengthOrRange(step)}
-          </Text>
-        )}
       </Pressable>
       {movableFrom && <MoveButtons name={nameOf(step)} place={movableFrom} onMove={move} />}
     </View>
