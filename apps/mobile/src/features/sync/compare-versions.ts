@@ -10,7 +10,7 @@ import {
 } from '../../i18n/wording';
 import { describeTiming } from '../editor/timing/wording';
 
-/** What sets the two sides of a conflict apart, in a few words each. */
+/** What sets the two sides of a conflict apart, a line for each fact. */
 export function compareVersions(
   conflict: Conflict,
   mine: Schedule,
@@ -27,7 +27,7 @@ function describeAgainst(otherFacts: string[], facts: string[]): string {
   if (facts.length === 0) return t('sync.conflict.deleted');
   const own = facts.filter((fact) => !otherFacts.includes(fact));
   const lacking = otherFacts.filter((fact) => !facts.includes(fact));
-  if (own.length > 0) return joinFacts(own);
+  if (own.length > 0) return own.join('\n');
   if (lacking.length > 0) return t('sync.conflict.without', { facts: joinFacts(lacking) });
   return t('sync.conflict.changed');
 }
