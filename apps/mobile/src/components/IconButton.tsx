@@ -1,6 +1,6 @@
 import { cva } from 'class-variance-authority';
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { Pressable } from 'react-native';
 import type { Tone } from '../theme/use-theme';
 import { Glass } from './Glass';
@@ -26,7 +26,7 @@ type Props = {
   disabled?: boolean;
 };
 
-export function IconButton({
+export const IconButton = memo(function IconButton({
   icon,
   label,
   onPress,
@@ -48,4 +48,4 @@ export function IconButton({
     </Pressable>
   );
   return variant === 'glass' ? <Glass>{face}</Glass> : face;
-}
+});

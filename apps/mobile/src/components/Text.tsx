@@ -1,5 +1,5 @@
 import { cva, type VariantProps } from 'class-variance-authority';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { Text as NativeText, type TextProps, type TextStyle } from 'react-native';
 
 const text = cva('', {
@@ -38,7 +38,14 @@ type Props = TextProps &
     tabular?: boolean;
   };
 
-export function Text({ variant, tone, tabular, className, style, ...props }: Props): ReactNode {
+export const Text = memo(function Text({
+  variant,
+  tone,
+  tabular,
+  className,
+  style,
+  ...props
+}: Props): ReactNode {
   return (
     <NativeText
       maxFontSizeMultiplier={MAX_FONT_SCALE}
@@ -47,4 +54,4 @@ export function Text({ variant, tone, tabular, className, style, ...props }: Pro
       {...props}
     />
   );
-}
+});
