@@ -5,6 +5,7 @@ import { memo, type ReactNode, useRef } from 'react';
 import { Pressable, View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 import Animated, { type SharedValue, useAnimatedStyle } from 'react-native-reanimated';
+import { shallow } from 'zustand/shallow';
 import { Card } from '../../components/Card';
 import { Icon } from '../../components/Icon';
 import { IconButton } from '../../components/IconButton';
@@ -58,7 +59,12 @@ export const EntryRow = memo(function EntryRow({ entry, onMore }: Props): ReactN
       </Card>
     </Swipeable>
   );
-});
+}, haveSameProps);
+
+/** Entries are made afresh whenever any schedule or run changes. */
+function haveSameProps(before: Props, after: Props): boolean {
+  return shallow(before.entry, after.entry) && before.onMore === after.onMore;
+}
 
 /** Grows in the gap that the swipe opens, so that it never shows through the translucent card. */
 function DeleteHint({ progress }: { progress: SharedValue<number> }): ReactNode {

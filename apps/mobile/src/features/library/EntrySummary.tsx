@@ -1,5 +1,5 @@
 import { formatLength } from '@meanwhile/core';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Text } from '../../components/Text';
 import { t } from '../../i18n';
@@ -10,7 +10,7 @@ import { SyncMark } from '../sync/SyncMark';
 import { type Entry, isValid } from './entries';
 import { Thumbnail } from './Thumbnail';
 
-export function EntrySummary({ entry }: { entry: Entry }): ReactNode {
+export const EntrySummary = memo(function EntrySummary({ entry }: { entry: Entry }): ReactNode {
   const now = useMinute();
   const { schedule, role, state, totalSec, lastRunAt } = entry;
   const facts = [
@@ -42,4 +42,4 @@ export function EntrySummary({ entry }: { entry: Entry }): ReactNode {
       </View>
     </View>
   );
-}
+});

@@ -1,14 +1,14 @@
 import { router } from 'expo-router';
 import FolderOpen from 'lucide-react-native/icons/folder-open';
 import Settings from 'lucide-react-native/icons/settings';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { IconButton } from '../../components/IconButton';
 import { Text } from '../../components/Text';
 import { t } from '../../i18n';
 import { useOpenFile } from '../files/use-open-file';
 
-export function LibraryHeader(): ReactNode {
+export const LibraryHeader = memo(function LibraryHeader(): ReactNode {
   const openFile = useOpenFile();
   return (
     <View className="flex-row items-center gap-sm px-md py-sm">
@@ -27,4 +27,4 @@ export function LibraryHeader(): ReactNode {
       />
     </View>
   );
-}
+});

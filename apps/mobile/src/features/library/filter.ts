@@ -13,10 +13,14 @@ export function ownershipOf({ role }: Entry): Ownership {
 /** A title matches if it holds every word of the query, whatever their case and accents. */
 export function applyFilter(entries: Entry[], { query, category, ownership }: Filter): Entry[] {
   const words = plainLetters(query).split(/\s+/).filter(Boolean);
+  function holdsEveryWord(title: string): boolean {
+    const letters = plainLetters(title);
+    return words.every((word) => letters.includes(word));
+  }
   return entries.filter(
     (entry) =>
       (!category || entry.schedule.category === category) &&
       (!ownership || ownershipOf(entry) === ownership) &&
-      words.every((word) => plainLetters(entry.schedule.title).includes(word))
+      (words.length === 0 || holdsEveryWord(entry.schedule.title))
   );
 }
