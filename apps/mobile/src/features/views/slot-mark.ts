@@ -9,7 +9,7 @@ import X from 'lucide-react-native/icons/x';
 import type { Tone } from '../../theme/use-theme';
 import type { Phase, Slot } from './timetable';
 
-type Mark = { icon: LucideIcon; tone: Tone };
+export type Mark = { icon: LucideIcon; tone: Tone };
 
 export const MANUAL_MARK: Mark = { icon: Pointer, tone: 'muted' };
 

@@ -36,14 +36,15 @@ export function graphLayoutOf(steps: Step[]): GraphLayout {
 /** Top to bottom, with each step below all that it waits for. */
 export function layOutGraph(steps: Step[]): GraphLayout {
   const graph = new Graph();
-  // Network simplex gives the shortest edges, but takes five times as long on a large graph.
-  const ranker = steps.length > LARGE_GRAPH_STEPS ? 'tight-tree' : 'network-simplex';
+  // Searching for the shortest edges and the fewest crossings would take seconds on a large graph.
+  const isLarge = steps.length > LARGE_GRAPH_STEPS;
+  const ranker = isLarge ? 'tight-tree' : 'network-simplex';
   graph.setGraph({ ranker, nodesep: 14, edgesep: 10, ranksep: ROW_GAP });
   for (const step of inOrder(steps)) graph.setNode(step.id, { ...NODE });
   for (const step of inOrder(steps)) {
     for (const { fromStepId } of step.dependencies) graph.setEdge(fromStepId, step.id, {});
   }
-  layout(graph);
+  layout(graph, { disableOptimalOrderHeuristic: isLarge });
 
   const { width, height } = graph.graph();
   return {

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Line, Rect } from 'react-native-svg';
+import { Line, Path, Rect } from 'react-native-svg';
 import { useTheme } from '../../../theme/use-theme';
 import type { Box } from '../canvas/camera';
 import { type UsageBar, usageBlocks, type UsageLane } from './usage-layout';
@@ -18,16 +18,8 @@ export function UsagePlot({ lane, bars, area }: Props): ReactNode {
   const overbooked = bars.filter((bar) => bar.segment.amount > capacity);
   return (
     <>
-      {usageBlocks(lane, bars).map(({ x, y, width, height, color }) => (
-        <Rect
-          key={`${x} ${y}`}
-          x={x}
-          y={y + 1}
-          width={Math.max(THINNEST, width - 1)}
-          height={Math.max(THINNEST, height - 1)}
-          rx={Math.min(4, width / 4)}
-          fill={trackColor(color)}
-        />
+      {[...pathsByColor(lane, bars)].map(([color, path]) => (
+        <Path key={color} d={path} fill={trackColor(color)} />
       ))}
       {overbooked.map(({ x, y, width }) => (
         <Rect key={x} x={x} y={y} width={width} height={capacityY - y} fill={colors.danger} />
@@ -43,4 +35,27 @@ export function UsagePlot({ lane, bars, area }: Props): ReactNode {
       />
     </>
   );
+}
+
+/** One shape for each colour, because a busy resource has hundreds of blocks. */
+function pathsByColor(lane: UsageLane, bars: UsageBar[]): Map<string, string> {
+  const paths = new Map<string, string>();
+  for (const block of usageBlocks(lane, bars)) {
+    paths.set(block.color, (paths.get(block.color) ?? '') + roundedBlock(block));
+  }
+  return paths;
+}
+
+function roundedBlock(block: Box): string {
+  const width = Math.max(THINNEST, block.width - 1);
+  const height = Math.max(THINNEST, block.height - 1);
+  const radius = Math.min(4, width / 4, height / 2);
+  const [across, down] = [width - 2 * radius, height - 2 * radius];
+  const corner = (x: number, y: number): string =>
+    `a${radius} ${radius} 0 0 1 ${x * radius} ${y * radius}`;
+  return [
+    `M${block.x + radius} ${block.y + 1}`,
+    `h${across}${corner(1, 1)}v${down}${corner(-1, 1)}`,
+    `h${-across}${corner(-1, -1)}v${-down}${corner(1, -1)}z`,
+  ].join('');
 }

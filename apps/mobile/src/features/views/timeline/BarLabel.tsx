@@ -1,5 +1,5 @@
 import { cx } from 'class-variance-authority';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { nameOf } from '../../../i18n/wording';
@@ -9,7 +9,7 @@ import { CanvasText } from '../canvas/CanvasText';
 import { inkOn } from '../canvas/ink-on';
 import { LABEL_PADDING } from '../canvas/text-fit';
 import type { Viewport } from '../canvas/use-viewport';
-import { markOf } from '../slot-mark';
+import { type Mark, markOf } from '../slot-mark';
 import { formatSlotLength } from '../slot-words';
 import { isOver } from '../timetable';
 import { isSolid } from './BarShape';
@@ -19,7 +19,6 @@ type Props = Pick<Viewport, 'camera' | 'zoom'> & { bar: Bar };
 
 /** It slides along a long bar to stay in view, and keeps its shape while a pinch stretches the bar. */
 export function BarLabel({ bar, camera, zoom }: Props): ReactNode {
-  const { colors, trackColor } = useTheme();
   const { x, slot, label, cell } = bar;
   const isInside = label.side === 'inside';
   const isBefore = label.side === 'before';
@@ -42,38 +41,61 @@ export function BarLabel({ bar, camera, zoom }: Props): ReactNode {
     transformOrigin: isBefore ? 'right' : 'left',
   } as const;
 
-  const onBar = isInside && isSolid(slot) ? inkOn(trackColor(slot.track.color)) : undefined;
-  const textAlign = isBefore ? 'right' : 'left';
-  const mark = markOf(slot);
-
   return (
     <Animated.View style={[place, stayReadable]}>
-      <View
-        className={cx(
-          'max-w-full items-center gap-xs',
-          isBefore ? 'flex-row-reverse' : 'flex-row',
-          !isInside && 'bg-panel'
-        )}
-      >
-        {mark && (
-          <View>
-            <mark.icon size={14} color={onBar ?? colors[mark.tone]} />
-          </View>
-        )}
-        <View className="shrink">
-          <CanvasText
-            numberOfLines={label.nameLines}
-            style={{ textAlign, color: onBar ?? (isOver(slot) ? colors.muted : colors.ink) }}
-          >
-            {nameOf(slot.step)}
-          </CanvasText>
-          {label.hasLength && (
-            <CanvasText style={{ textAlign, color: onBar ?? colors.muted }}>
-              {formatSlotLength(slot)}
-            </CanvasText>
-          )}
-        </View>
-      </View>
+      <Words
+        name={nameOf(slot.step)}
+        nameLines={label.nameLines}
+        length={label.hasLength ? formatSlotLength(slot) : undefined}
+        mark={markOf(slot)}
+        side={label.side}
+        isPast={isOver(slot)}
+        barColor={isInside && isSolid(slot) ? slot.track.color : undefined}
+      />
     </Animated.View>
   );
 }
+
+type WordsProps = Pick<Bar['label'], 'nameLines' | 'side'> & {
+  name: string;
+  length?: string;
+  mark?: Mark;
+  isPast: boolean;
+  /** Set where the words stand on a solid bar. */
+  barColor?: string;
+};
+
+/** Every tap in a run moves most bars, but leaves their words as they were. */
+const Words = memo(function Words(props: WordsProps): ReactNode {
+  const { name, nameLines, length, mark, side, isPast, barColor } = props;
+  const { colors, trackColor } = useTheme();
+  const onBar = barColor && inkOn(trackColor(barColor));
+  const textAlign = side === 'before' ? 'right' : 'left';
+
+  return (
+    <View
+      className={cx(
+        'max-w-full items-center gap-xs',
+        side === 'before' ? 'flex-row-reverse' : 'flex-row',
+        side !== 'inside' && 'bg-panel'
+      )}
+    >
+      {mark && (
+        <View>
+          <mark.icon size={14} color={onBar ?? colors[mark.tone]} />
+        </View>
+      )}
+      <View className="shrink">
+        <CanvasText
+          numberOfLines={nameLines}
+          style={{ textAlign, color: onBar ?? (isPast ? colors.muted : colors.ink) }}
+        >
+          {name}
+        </CanvasText>
+        {length !== undefined && (
+          <CanvasText style={{ textAlign, color: onBar ?? colors.muted }}>{length}</CanvasText>
+        )}
+      </View>
+    </View>
+  );
+});
