@@ -31,6 +31,8 @@ export function createRuntime(services: Services): Runtime {
 
   followDevice(sync.setAwake);
   account.subscribe(() => void queries.resetQueries());
+  // A toast's Undo must not act on another account's data.
+  account.subscribe(overlays.hideToast);
 
   async function load(): Promise<void> {
     await welcome.load();
