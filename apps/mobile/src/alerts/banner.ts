@@ -6,7 +6,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 /** An older alert came due while the app was away, and the system has shown it. */
 const JUST_DUE_MS = 3 * SECOND_MS;
 
-/** The alert to show inside the app. The system adds only its sound while the app is open. */
+/** The alert to show inside the app while it is open. The system adds the sound. */
 export type Banner = StoreApi<{ alert?: RunAlert }> & {
   /** Takes the alerts that lie ahead, and shows the one that has come due since the last call. */
   follow: (upcoming: RunAlert[], now: number) => void;

@@ -26,7 +26,8 @@ export function createExpoNotifier(): SharedNotifier {
     handleNotification: async () => ({
       shouldPlaySound: true,
       shouldShowBanner: false,
-      shouldShowList: false,
+      // Otherwise Android plays the sound outside its channel, and a muted ringer silences it.
+      shouldShowList: true,
       shouldSetBadge: false,
     }),
   });

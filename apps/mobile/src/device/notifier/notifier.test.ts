@@ -50,6 +50,16 @@ test('an alert is time-sensitive, has a sound, and a button that leaves the app 
   ]);
 });
 
+test('an alert is posted while the app is open too, so that it rings on its channel', async () => {
+  createExpoNotifier();
+  const [handler] = library.setNotificationHandler.mock.lastCall;
+
+  expect(await handler.handleNotification()).toMatchObject({
+    shouldPlaySound: true,
+    shouldShowList: true,
+  });
+});
+
 test('an alert never rings before its time', async () => {
   expect((await requestFor(NOW + 5400)).trigger.date).toBe(NOW + 6000);
 });
