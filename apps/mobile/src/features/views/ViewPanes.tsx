@@ -4,6 +4,7 @@ import Maximize from 'lucide-react-native/icons/maximize-2';
 import Minimize from 'lucide-react-native/icons/minimize-2';
 import { type ReactNode, useDeferredValue, useState } from 'react';
 import { Keyboard, useWindowDimensions, View } from 'react-native';
+import { Coverable } from '../../components/Coverable';
 import { IconButton } from '../../components/IconButton';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { t } from '../../i18n';
@@ -63,13 +64,12 @@ export function ViewPanes({ label, schedule, run, onOpenStep, children }: Props)
       )}
       <View className={cx('flex-1', layout.both)}>
         {/* It stays mounted under a view, so that it keeps its place in a long list. */}
-        <View
-          aria-hidden={coversOwn}
-          collapsable={false}
+        <Coverable
+          covered={coversOwn}
           className={cx(layout.own, coversOwn && 'pointer-events-none opacity-0')}
         >
           {children}
-        </View>
+        </Coverable>
         {(isTablet || coversOwn) && (
           <View className={layout.view}>
             {isTablet && (
