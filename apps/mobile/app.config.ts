@@ -3,6 +3,7 @@ import type { ExpoConfig } from 'expo/config';
 const APP_ID = 'app.meanwhile.mobile';
 
 const apiUrl = process.env.API_URL;
+const buildNumber = Number(process.env.BUILD_NUMBER || 1);
 const googleWebClientId = process.env.GOOGLE_WEB_CLIENT_ID || undefined;
 const googleIosClientId = process.env.GOOGLE_IOS_CLIENT_ID || undefined;
 
@@ -23,6 +24,7 @@ const config: ExpoConfig = {
   icon: './assets/icon.png',
   ios: {
     bundleIdentifier: APP_ID,
+    buildNumber: String(buildNumber),
     appleTeamId: process.env.APPLE_TEAM_ID,
     supportsTablet: true,
     usesAppleSignIn: true,
@@ -50,6 +52,7 @@ const config: ExpoConfig = {
   },
   android: {
     package: APP_ID,
+    versionCode: buildNumber,
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-icon.png',
       monochromeImage: './assets/adaptive-icon.png',
