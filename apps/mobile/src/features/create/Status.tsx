@@ -10,7 +10,7 @@ import { EmptyState } from '../../components/EmptyState';
 import { useAnnouncement } from '../../components/use-announcement';
 import { t } from '../../i18n';
 import { locateProblem } from '../../i18n/problems';
-import { formatClock, formatDay } from '../../i18n/time';
+import { formatClock, formatOnDay } from '../../i18n/time';
 import { useMinute } from '../../runtime/clock';
 import { openSignIn } from '../account/open-sign-in';
 import type { RestingState } from './use-generation';
@@ -48,6 +48,6 @@ export function Status({ state, refusal, canRetry, onRetry }: Props): ReactNode 
 
 function detailsOf({ retryAt, problems = [] }: ErrorReply, now: number): string | undefined {
   if (retryAt === undefined) return problems[0] && locateProblem(problems[0]);
-  const day = formatDay(retryAt, now).toLowerCase();
+  const day = formatOnDay(retryAt, now);
   return t('create.dailyLimit.resets', { day, time: formatClock(retryAt) });
 }

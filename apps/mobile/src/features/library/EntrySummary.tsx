@@ -3,7 +3,7 @@ import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Text } from '../../components/Text';
 import { t } from '../../i18n';
-import { formatDay } from '../../i18n/time';
+import { formatOnDay } from '../../i18n/time';
 import { joinFacts, titleOf } from '../../i18n/wording';
 import { useMinute } from '../../runtime/clock';
 import { SyncMark } from '../sync/SyncMark';
@@ -21,7 +21,7 @@ export const EntrySummary = memo(function EntrySummary({ entry }: { entry: Entry
   const lastRun =
     lastRunAt === undefined
       ? t('library.neverRun')
-      : t('library.lastRun', { day: formatDay(lastRunAt, now) });
+      : t('library.lastRun', { day: formatOnDay(lastRunAt, now) });
 
   return (
     <View className="flex-1 flex-row items-center gap-3">

@@ -129,7 +129,7 @@ test('a run that has ended gives its schedule a last-run day', async () => {
 
   await passMinutes(24 * 60);
 
-  expect(screen.getByText('Last run: Yesterday')).toBeVisible();
+  expect(screen.getByText('Last run yesterday')).toBeVisible();
 });
 
 test('an unreadable record is reported', async () => {

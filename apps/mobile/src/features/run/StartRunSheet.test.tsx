@@ -85,9 +85,9 @@ test('the time can be moved to another day', async () => {
   await openSheet(forSeven);
 
   await typeInto('Ready by', '2027-03-02T13:00Z');
-  await press('Start at 11:15');
+  await press('Start at 11:15 tomorrow');
 
-  expect(screen.getByText('Starts Tomorrow 11:15')).toBeVisible();
+  expect(screen.getByText('Starts at 11:15 tomorrow')).toBeVisible();
 });
 
 test('without a usual time, Ready by suggests the next quarter of an hour that can be met', async () => {

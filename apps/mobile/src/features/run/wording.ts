@@ -7,17 +7,10 @@ import {
   type Step,
   type WaitReason,
 } from '@meanwhile/core';
-import { isSameDay } from 'date-fns/isSameDay';
 import { t } from '../../i18n';
 import { formatList } from '../../i18n/list';
 import { formatMoment } from '../../i18n/time';
 import { describeLength } from '../../i18n/wording';
-
-/** "at 17:15", or "Tomorrow 03:00". */
-export function describeWhen(at: number, now: number): string {
-  const time = formatMoment(at, now);
-  return isSameDay(at, now) ? t('run.atTime', { time }) : time;
-}
 
 /** "Pause all", or "Done: Roast". */
 export function describeAction(kind: RunAction['kind'], step?: Step): string {
@@ -44,7 +37,7 @@ export function describeWait(reason: WaitReason, now: number): string {
   if (reason.kind === 'dependency') return t('run.wait.dependency', { step: reason.step.name });
   if (reason.kind !== 'resource') return t(`run.wait.${reason.kind}`, { time });
   const resources = formatList(reason.resources.map(({ name }) => name));
-  return t('run.wait.resource', { resources, when: describeWhen(reason.untilAt, now) });
+  return t('run.wait.resource', { resources, time });
 }
 
 export function describeConflict(conflict: StartConflict, now: number): string {

@@ -1,6 +1,6 @@
 import { formatLength, SECOND_MS } from '@meanwhile/core';
 import { t } from '../../i18n';
-import { formatMoment } from '../../i18n/time';
+import { formatMoment, formatPeriod } from '../../i18n/time';
 import { describeLength, nameOf } from '../../i18n/wording';
 import { isOver, type Slot } from './timetable';
 
@@ -12,13 +12,15 @@ export function formatOffset(offsetSec: number): string {
 
 /** "18:00 to 18:20", or "0 min to 20 min" where the start has no clock time. */
 export function formatSpan({ startSec, endSec }: Span, originAt: number | undefined): string {
-  const format = (offsetSec: number): string =>
-    originAt === undefined
-      ? formatOffset(offsetSec)
-      : formatMoment(originAt + offsetSec * SECOND_MS, Date.now());
-  return startSec === endSec
-    ? t('views.step.moment', { time: format(startSec) })
-    : t('views.step.span', { start: format(startSec), end: format(endSec) });
+  const isMoment = startSec === endSec;
+  if (originAt === undefined) {
+    const start = formatOffset(startSec);
+    if (isMoment) return t('views.step.moment', { time: start });
+    return t('common.span', { start, end: formatOffset(endSec) });
+  }
+  const startAt = originAt + startSec * SECOND_MS;
+  if (isMoment) return t('views.step.moment', { time: formatMoment(startAt, Date.now()) });
+  return formatPeriod(startAt, originAt + endSec * SECOND_MS, Date.now());
 }
 
 export function formatSlotLength(slot: Slot): string {

@@ -10,7 +10,6 @@ import { Text } from '../../../components/Text';
 import { t } from '../../../i18n';
 import { formatMoment, formatTimer } from '../../../i18n/time';
 import { useMinute, useSecond } from '../../../runtime/clock';
-import { describeWhen } from '../wording';
 
 type Wait = { status: RunStatus; untilAt: number };
 
@@ -28,6 +27,7 @@ export function LullCard({ onStartNow, ...wait }: Wait & { onStartNow: () => voi
       {isScheduled && (
         <Button
           size="large"
+          variant="secondary"
           icon={Play}
           label={t('run.start.now')}
           onPress={onStartNow}
@@ -40,9 +40,8 @@ export function LullCard({ onStartNow, ...wait }: Wait & { onStartNow: () => voi
 
 function headline({ status, untilAt }: Wait, now: number): string {
   if (status.state === 'paused') return t('run.state.paused');
-  return status.state === 'scheduled'
-    ? t('run.lull.scheduled', { when: describeWhen(untilAt, now) })
-    : t('run.lull.free', { time: formatMoment(untilAt, now) });
+  const time = formatMoment(untilAt, now);
+  return t(status.state === 'scheduled' ? 'run.lull.scheduled' : 'run.lull.free', { time });
 }
 
 function Countdown({ status, untilAt }: Wait): ReactNode {

@@ -7,11 +7,10 @@ import { View } from 'react-native';
 import { ProgressBar } from '../../../components/ProgressBar';
 import { Text } from '../../../components/Text';
 import { t } from '../../../i18n';
-import { formatClock, formatTimer } from '../../../i18n/time';
+import { formatClock, formatMoment, formatTimer } from '../../../i18n/time';
 import { useSecond } from '../../../runtime/clock';
 import { Badge, type BadgeProps } from '../Badge';
 import { Figures } from '../Figures';
-import { describeWhen } from '../wording';
 
 /** Answers "are we on time?". */
 export function RunClocks({ status }: { status: RunStatus }): ReactNode {
@@ -21,7 +20,7 @@ export function RunClocks({ status }: { status: RunStatus }): ReactNode {
     <View className="gap-sm px-xs pb-3">
       <View className="flex-row flex-wrap items-center justify-between gap-x-md">
         <Text variant="heading" tabular>
-          {t('run.clock.readyAt', { when: describeWhen(endAt, now) })}
+          {t('run.clock.readyAt', { time: formatMoment(endAt, now) })}
         </Text>
         <Badge {...pace(behindSec)} />
       </View>

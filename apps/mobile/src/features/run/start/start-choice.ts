@@ -7,7 +7,7 @@ import {
   type TargetTime,
 } from '@meanwhile/core';
 import { t } from '../../../i18n';
-import { formatClock } from '../../../i18n/time';
+import { formatClock, formatMoment } from '../../../i18n/time';
 
 const QUARTER_HOUR_MS = 15 * MINUTE_SEC * SECOND_MS;
 
@@ -22,5 +22,5 @@ export function suggestTarget({ kind, anchor, totalSec, now }: Wish): TargetTime
 
 export function startLabel({ at, endAt, meetsTarget }: StartOffer, now: number): string {
   if (!meetsTarget) return t('run.start.late', { time: formatClock(endAt) });
-  return at > now ? t('run.start.later', { time: formatClock(at) }) : t('run.start.now');
+  return at > now ? t('run.start.later', { time: formatMoment(at, now) }) : t('run.start.now');
 }

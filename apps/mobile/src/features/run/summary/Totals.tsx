@@ -1,6 +1,5 @@
 import { formatLength, type RunStatus, type RunSummary } from '@meanwhile/core';
 import { cx } from 'class-variance-authority';
-import { isSameDay } from 'date-fns/isSameDay';
 import Check from 'lucide-react-native/icons/check';
 import Flag from 'lucide-react-native/icons/flag';
 import type { ReactNode } from 'react';
@@ -9,7 +8,7 @@ import { Card } from '../../../components/Card';
 import { Icon } from '../../../components/Icon';
 import { Text } from '../../../components/Text';
 import { t } from '../../../i18n';
-import { formatClock, formatDayAndClock } from '../../../i18n/time';
+import { formatPeriod } from '../../../i18n/time';
 import { useMinute } from '../../../runtime/clock';
 import { Figures } from '../Figures';
 import { describeDifference } from './difference';
@@ -21,8 +20,6 @@ export function Totals({ status, summary }: { status: RunStatus; summary: RunSum
   const startedAt = Math.min(status.startedAt, endAt);
   const { plannedSec, actualSec, pausedSec, steps } = summary;
   const finished = status.state === 'finished';
-  const start = formatDayAndClock(startedAt, now);
-  const end = isSameDay(startedAt, endAt) ? formatClock(endAt) : formatDayAndClock(endAt, now);
   const done = steps.filter(({ outcome }) => outcome === 'done').length;
   // A run that was ended early is shorter than its plan without having saved any time.
   const verdict = finished
@@ -43,7 +40,7 @@ export function Totals({ status, summary }: { status: RunStatus; summary: RunSum
             {t(finished ? 'run.summary.finished' : 'run.summary.abandoned')}
           </Text>
           <Text variant="detail" tone="muted">
-            {t('run.summary.span', { start, end })}
+            {formatPeriod(startedAt, endAt, now)}
           </Text>
         </View>
       </View>
