@@ -81,12 +81,12 @@ export function describeUse(
   return setting ? `${counted} ${setting}` : counted;
 }
 
-/** "Turkey · Oven 180 °C". A track that is named after what the step uses is named once. */
+/** "Turkey · Oven 180 °C". The track is left out if it is the only one, or is named "Oven" too. */
 export function describeTrackAndUses(step: Step, { tracks, resources }: Schedule): string {
   const track = nameById(tracks, step.trackId);
   const isRepeated = step.resources.some((use) => nameById(resources, use.resourceId) === track);
   const uses = step.resources.map((use) => describeUse(use, resources));
-  return joinFacts([!isRepeated && track, ...uses]);
+  return joinFacts([tracks.length > 1 && !isRepeated && track, ...uses]);
 }
 
 export function describeLongestWait(maxWaitSec: number): string {

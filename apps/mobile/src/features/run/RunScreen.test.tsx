@@ -18,7 +18,7 @@ const dinner = buildSchedule({
 });
 const oneOven = buildSchedule({
   Roast: { minutes: 20, uses: ['Oven'], setting: '180 °C', notes: 'Skin side up' },
-  Bread: { minutes: 20, uses: ['Oven'] },
+  Bread: { minutes: 20, uses: ['Oven'], track: 'Oven' },
 });
 
 const expectText = (text: string | RegExp) => expect(screen.getByText(text)).toBeVisible();
@@ -82,7 +82,13 @@ test('a variable step past its maximum says so and keeps running', async () => {
 test('a card shows its track, resources, setting and notes', async () => {
   await launchRun(oneOven);
 
-  expect(topCard()).toHaveTextContent(/Main · 20 min · Oven 180 °C.*Skin side up/);
+  expect(topCard()).toHaveTextContent(/20 min · Main · Oven 180 °C.*Skin side up/);
+});
+
+test('a track that is named after its resource is named once', async () => {
+  await launchRun(oneOven);
+
+  expectText('20 min · Oven');
 });
 
 test('a step that waits for a resource says when it is free', async () => {

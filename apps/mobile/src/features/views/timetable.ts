@@ -14,17 +14,7 @@ import {
   type TimedStep,
   type Track,
 } from '@meanwhile/core';
-
-/** Where a step stands in a run, as the views tell it. */
-export type Phase =
-  | 'waiting'
-  | 'ready'
-  | 'running'
-  | 'paused'
-  | 'overdue'
-  | 'done'
-  | 'skipped'
-  | 'unfinished';
+import { type Phase, phaseOf } from './phase';
 
 /** A step at its time. In a plan it has no phase. */
 export type Slot = TimedStep & {
@@ -120,14 +110,6 @@ export function isOver({ phase }: Slot): boolean {
 function lengthOf(current: StepStatus, run: RunStatus): number {
   const { elapsedSec, remainingSec } = stepClock(run, current, run.at);
   return elapsedSec + remainingSec || current.step.durationSec;
-}
-
-function phaseOf({ state, overdue, mayStart }: StepStatus, run: RunStatus): Phase {
-  if (state === 'done' || state === 'skipped') return state;
-  if (hasEnded(run)) return 'unfinished';
-  if (state !== 'running') return mayStart ? 'ready' : 'waiting';
-  if (run.state === 'paused') return 'paused';
-  return overdue ? 'overdue' : 'running';
 }
 
 function byStart(a: Slot, b: Slot): number {

@@ -23,7 +23,7 @@ export function CardBody({ notes, onOpen, className, children }: Props): ReactNo
     >
       {children}
       {notes ? (
-        <Text variant="detail" tone="muted" numberOfLines={2}>
+        <Text variant="detail" tone="muted" numberOfLines={1}>
           {notes}
         </Text>
       ) : null}

@@ -39,7 +39,7 @@ export function LullCard({ onStartNow, ...wait }: Wait & { onStartNow: () => voi
 }
 
 function headline({ status, untilAt }: Wait, now: number): string {
-  if (status.state === 'paused') return t('run.state.paused');
+  if (status.state === 'paused') return t('views.phase.paused');
   const time = formatMoment(untilAt, now);
   return t(status.state === 'scheduled' ? 'run.lull.scheduled' : 'run.lull.free', { time });
 }

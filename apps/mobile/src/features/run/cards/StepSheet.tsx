@@ -1,4 +1,4 @@
-import { formatLength, type StepAction, stepButtons } from '@meanwhile/core';
+import { formatLength, hasEnded, type StepAction, stepButtons } from '@meanwhile/core';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Sheet } from '../../../components/Sheet';
@@ -28,7 +28,7 @@ export function StepSheet({ controls, onClose, ...props }: Props): ReactNode {
     if (kind !== 'extend') onClose();
   }
 
-  const buttons = stepButtons(stepStatus).length > 0 && (
+  const buttons = !hasEnded(statusOf(run)) && stepButtons(stepStatus).length > 0 && (
     <StepButtons stepStatus={stepStatus} calmVariant="primary" onTap={tap} />
   );
   return (
@@ -47,11 +47,11 @@ export function StepSheet({ controls, onClose, ...props }: Props): ReactNode {
 function Timing(props: StepProps): ReactNode {
   const now = useMinute();
   const { state, mayStart, elapsedSec, endAt } = props.stepStatus;
-  if (state === 'skipped' || mayStart) return null;
   if (state === 'done') {
     const time = formatMoment(endAt, now);
     return <Text>{t('run.step.took', { length: formatLength(elapsedSec), time })}</Text>;
   }
+  if (state === 'skipped' || mayStart || hasEnded(statusOf(props.run))) return null;
   if (state !== 'running') return <WaitLine {...props} />;
   return (
     <>

@@ -13,22 +13,26 @@ export function UpNextCard({ controls, onOpen, ...props }: CardProps): ReactNode
   const { run, stepStatus } = props;
   const { step } = stepStatus;
   return (
-    <Card className="flex-row items-center gap-sm py-sm pl-md pr-sm">
-      <CardBody notes={step.notes} onOpen={onOpen} className="flex-1 py-xs">
-        <Text variant="strong">{step.name}</Text>
+    <Card>
+      <View className="border-b border-line px-md py-1.5">
         <WaitLine {...props} />
-        <FactsLine schedule={run.schedule} step={step} />
-      </CardBody>
-      <View>
-        {stepButtons(stepStatus).map((kind) => (
-          <StepButton
-            key={kind}
-            kind={kind}
-            step={step}
-            variant={kind === 'start' ? 'secondary' : 'plain'}
-            onTap={controls.tapStep}
-          />
-        ))}
+      </View>
+      <View className="flex-row items-center py-xs pl-md pr-sm">
+        <CardBody notes={step.notes} onOpen={onOpen} className="flex-1 py-sm pr-sm">
+          <Text variant="strong">{step.name}</Text>
+          <FactsLine schedule={run.schedule} step={step} />
+        </CardBody>
+        <View>
+          {stepButtons(stepStatus).map((kind) => (
+            <StepButton
+              key={kind}
+              kind={kind}
+              step={step}
+              variant={kind === 'start' ? 'secondary' : 'plain'}
+              onTap={controls.tapStep}
+            />
+          ))}
+        </View>
       </View>
     </Card>
   );

@@ -4,11 +4,13 @@ import { View } from 'react-native';
 import { Text } from '../../../components/Text';
 import { TrackDot } from '../../../components/TrackDot';
 import { t } from '../../../i18n';
+import { joinFacts } from '../../../i18n/wording';
 import { describeDifference } from './difference';
 
 export function StepResult({ run, result }: { run: Run; result: StepSummary }): ReactNode {
   const { step, outcome, plannedSec, actualSec, differenceSec = 0 } = result;
   const track = trackOf(run.schedule, step);
+  const planned = t('run.summary.plannedLength', { length: formatLength(plannedSec) });
   const verdict =
     outcome === 'done'
       ? describeDifference(differenceSec)
@@ -23,7 +25,7 @@ export function StepResult({ run, result }: { run: Run; result: StepSummary }): 
       <View className="flex-1">
         <Text>{step.name}</Text>
         <Text variant="detail" tone="muted" numberOfLines={1}>
-          {t('run.summary.plannedLength', { length: formatLength(plannedSec), track: track.name })}
+          {joinFacts([planned, run.schedule.tracks.length > 1 && track.name])}
         </Text>
       </View>
       <View className="items-end">

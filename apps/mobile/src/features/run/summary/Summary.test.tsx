@@ -44,6 +44,27 @@ test('a finished run sets actual against planned, in total and for each step', a
   expect(roast).toHaveTextContent(/^RoastPlanned 20 min.*25 min\+5 min$/);
 });
 
+test("a finished run's Timeline shows when each step really ran", async () => {
+  await finishDinner();
+
+  await press('Timeline', 'tab');
+
+  expect(button(/^Roast, 17:06 to 17:31/)).toBeOnTheScreen();
+});
+
+test('a step of an ended run opens without its buttons', async () => {
+  await launchRun(dinner);
+  await passMinutes(3);
+  await press('End run');
+  await answerDialog('End run');
+  await press('Itinerary', 'tab');
+
+  await press(/^Prep/);
+
+  expect(screen.getByLabelText('Step')).toHaveTextContent(/Not finishedPrep/);
+  expect(button('Done: Prep')).toBeNull();
+});
+
 test('End run asks, and then shows how far the run got', async () => {
   await launchRun(dinner);
   await passMinutes(3);

@@ -11,6 +11,8 @@ import { Screen } from '../../../components/Screen';
 import { SectionTitle } from '../../../components/SectionTitle';
 import { t } from '../../../i18n';
 import { statusOf } from '../../../runtime/runs';
+import { ViewPanes } from '../../views/ViewPanes';
+import { StepSheet } from '../cards/StepSheet';
 import type { RunControls } from '../use-run-controls';
 import { StepResult } from './StepResult';
 import { Totals } from './Totals';
@@ -20,25 +22,44 @@ import { UseTimesSheet } from './UseTimesSheet';
 
 export function Summary({ run, controls }: { run: Run; controls: RunControls }): ReactNode {
   const [choosesTimes, setChoosesTimes] = useState(false);
+  const [openStepId, setOpenStepId] = useState<string>();
   const newLengths = useNewLengths(run);
   const status = statusOf(run);
   const summary = runSummary(status);
+  const openStep = status.steps.find(({ stepId }) => stepId === openStepId);
 
   const heading = (
-    <View className="gap-md pt-sm">
+    <View className="gap-md">
       <Totals status={status} summary={summary} />
       <UndoEnding run={run} onUndo={() => controls.undo(run)} />
       <SectionTitle>{t('run.summary.steps')}</SectionTitle>
     </View>
   );
-  const sheet = choosesTimes && newLengths && (
-    <UseTimesSheet {...newLengths} onClose={() => setChoosesTimes(false)} />
+  const sheets = (
+    <>
+      {choosesTimes && newLengths && (
+        <UseTimesSheet {...newLengths} onClose={() => setChoosesTimes(false)} />
+      )}
+      {openStep && (
+        <StepSheet
+          run={run}
+          stepStatus={openStep}
+          controls={controls}
+          onClose={() => setOpenStepId(undefined)}
+        />
+      )}
+    </>
   );
 
   return (
-    <Screen sheets={sheet}>
+    <Screen sheets={sheets}>
       <Header title={run.schedule.title} />
-      <View className="w-full max-w-page flex-1 self-center">
+      <ViewPanes
+        label={t('run.summary.tab')}
+        schedule={run.schedule}
+        run={run}
+        onOpenStep={setOpenStepId}
+      >
         <FlashList
           data={summary.steps}
           keyExtractor={({ step }) => step.id}
@@ -46,7 +67,7 @@ export function Summary({ run, controls }: { run: Run; controls: RunControls }):
           ListHeaderComponent={heading}
           contentContainerStyle={{ paddingHorizontal: spacing.md }}
         />
-      </View>
+      </ViewPanes>
       <ActionBar>
         {newLengths && (
           <Button

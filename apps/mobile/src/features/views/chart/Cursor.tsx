@@ -31,7 +31,7 @@ export function Cursor({ live, viewport, pointsPerSec, isFollowed }: Props): Rea
         className="-ml-[5px] w-2.5 flex-1 items-center"
       >
         <View className="h-2 w-2.5 rounded-b-full bg-ink" />
-        <View className="w-0.5 flex-1 bg-ink opacity-70" />
+        <View className="w-0.5 flex-1 bg-ink opacity-50" />
       </View>
     </Upright>
   );

@@ -95,6 +95,10 @@ export function TimeChart(props: Props): ReactNode {
           <View className={cx('flex-1 bg-line', startsDay ? 'w-0.5' : 'w-px opacity-50')} />
         </Upright>
       ))}
+      <Drawing viewport={viewport}>{children(viewport)}</Drawing>
+      {lanesIn(area, lanes).map((lane) => (
+        <LaneName key={lane.id} lane={lane} camera={camera} />
+      ))}
       {live && (
         <Cursor
           live={live}
@@ -103,10 +107,6 @@ export function TimeChart(props: Props): ReactNode {
           isFollowed={!hasMoved}
         />
       )}
-      <Drawing viewport={viewport}>{children(viewport)}</Drawing>
-      {lanesIn(area, lanes).map((lane) => (
-        <LaneName key={lane.id} lane={lane} camera={camera} />
-      ))}
     </Canvas>
   );
 }

@@ -38,10 +38,14 @@ export function ItineraryStep({ slot, at, schedule, onPress }: Props): ReactNode
         <Text variant="strong" tone={tone}>
           {nameOf(step)}
         </Text>
-        <Text variant="detail" tone="muted">
+        <Text variant="detail" tone={tone}>
           {formatParticulars(slot, schedule)}
         </Text>
-        {step.notes && !isOver(slot) ? <Text variant="detail">{step.notes}</Text> : null}
+        {step.notes && !isOver(slot) ? (
+          <Text variant="detail" tone="muted">
+            {step.notes}
+          </Text>
+        ) : null}
         <SlotBadge slot={slot} />
       </View>
     </Pressable>
