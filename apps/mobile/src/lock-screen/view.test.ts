@@ -56,7 +56,7 @@ test('nothing moves while the run is paused', () => {
 
 test('an end after midnight is named by its weekday', () => {
   const { summary } = viewAt(buildRun({ Incubate: { minutes: 24 * 60 } }), 0).current;
-  expect(summary).toMatch(/^Ready at \w{3} \d+:\d\d$/);
+  expect(summary).toMatch(/^Ready at \d\d:\d\d \w{3}$/);
 });
 
 test('no countdown of a running step runs out before the view goes stale', () => {

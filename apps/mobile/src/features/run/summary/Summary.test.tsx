@@ -176,6 +176,6 @@ describe('with 300 past runs', () => {
   test('each opens its summary', async () => {
     await press('Yesterday 17:00');
 
-    expect(screen.getByText('Yesterday 17:00 to 17:07')).toBeVisible();
+    expect(screen.getByText('17:00 to 17:07 yesterday')).toBeVisible();
   });
 });
