@@ -57,7 +57,29 @@ test('a track with a name of its own keeps it', () => {
     { Roll: { minutes: 5, track: 'Pastry' }, Fill: { minutes: 5 } },
     { title: 'Pie' }
   );
-  expect(trackNames(combine(chicken, pie))).toEqual(['Chicken', 'Pastry', 'Pie: Main']);
+  expect(trackNames(combine(chicken, pie))).toEqual(['Chicken', 'Pastry', 'Pie']);
+});
+
+describe('dishes that each preheat the oven', () => {
+  const baked = (title: string, setting: string) =>
+    buildSchedule(
+      {
+        'Preheat the oven': { minutes: 15, track: 'Oven', uses: ['Oven'], setting },
+        [title]: { minutes: 30, after: ['Preheat the oven'], uses: ['Oven'], setting },
+      },
+      { title, capacities: { Oven: 2 } }
+    );
+
+  test('wait for one preheat if their temperatures match', () => {
+    const { steps } = combine(baked('Fish', '200 °C'), baked('Chips', '200 °C'));
+    const dependencies = [{ fromStepId: steps[0].id }];
+    expect(steps).toMatchObject([{ name: 'Preheat the oven' }, { dependencies }, { dependencies }]);
+  });
+
+  test('keep a preheat each if their temperatures differ', () => {
+    const dinner = combine(baked('Fish', '180 °C'), baked('Chips', '220 °C'));
+    expect(trackNames(dinner)).toEqual(['Fish: Oven', 'Fish', 'Chips: Oven', 'Chips']);
+  });
 });
 
 test('the same dish twice gives numbered tracks', () => {
@@ -68,13 +90,19 @@ test('each schedule’s notes stand under its title', () => {
   expect(combine(chicken, rolls).notes).toBe('Chicken\n1 chicken\n\nRolls\n8 rolls');
 });
 
-test('the category is kept only if all agree on it', () => {
+test('a category that all agree on is kept', () => {
   expect(combine(chicken, rolls).category).toBe('cooking');
+});
+
+test('mixed categories give Other', () => {
   expect(combine(chicken, { ...rolls, category: 'lab' }).category).toBe('other');
 });
 
-test('a usual finish time is kept unless another differs', () => {
+test("one schedule's usual finish time is kept", () => {
   expect(combine(readyBy('19:00', chicken), rolls).anchor?.time).toBe('19:00');
+});
+
+test('usual finish times that differ are dropped', () => {
   expect(combine(readyBy('19:00', chicken), readyBy('08:00', rolls)).anchor).toBeUndefined();
 });
 

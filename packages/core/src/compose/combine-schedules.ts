@@ -1,6 +1,7 @@
 import { planSchedule } from '../planning';
 import {
   type Anchor,
+  byId,
   copySchedule,
   createSchedule,
   lookUp,
@@ -13,6 +14,7 @@ import {
 } from '../schedule';
 import { combineTracks } from './combine-tracks';
 import { nameKey } from './names';
+import { preheatOnce } from './preheat-once';
 
 /** One new draft from valid schedules, which share their resources and finish together. */
 export function combineSchedules(
@@ -20,17 +22,10 @@ export function combineSchedules(
   { title }: { title: string },
   newId: NewId
 ): ParsedSchedule {
-  const parts = schedules.map((schedule) => copySchedule(schedule, newId));
-  const shared = shareByName(parts.flatMap((part) => part.resources));
-  const steps = longestFirst(parts)
-    .flatMap((part) => part.steps)
-    .map((step) => ({
-      ...step,
-      resources: step.resources.map((use) => ({
-        ...use,
-        resourceId: lookUp(shared, use.resourceId).id,
-      })),
-    }));
+  const copies = schedules.map((schedule) => copySchedule(schedule, newId));
+  const shared = shareByName(copies.flatMap((copy) => copy.resources));
+  const parts = preheatOnce(copies.map((copy) => usingShared(copy, shared)));
+  const steps = longestFirst(copies).flatMap(({ id }) => lookUp(byId(parts), id).steps);
 
   return parseSchedule(
     createSchedule({
@@ -58,6 +53,17 @@ function shareByName(resources: Resource[]): Map<string, Resource> {
     sharedById.set(resource.id, shared);
   }
   return sharedById;
+}
+
+function usingShared(part: Schedule, shared: Map<string, Resource>): Schedule {
+  const steps = part.steps.map((step) => ({
+    ...step,
+    resources: step.resources.map((use) => ({
+      ...use,
+      resourceId: lookUp(shared, use.resourceId).id,
+    })),
+  }));
+  return { ...part, steps };
 }
 
 /** The longest part decides when everything ends, so it gets the first turn on what is shared. */

@@ -26,8 +26,9 @@ function namesakes(track: Track, tracks: Track[]): Track[] {
   return tracks.filter((other) => nameKey(other.name) === nameKey(track.name));
 }
 
-/** "Gravy" for a schedule's only track, and "Gravy: Prep" for one of several. */
+/** "Gravy" for a schedule's main or only track, and "Gravy: Prep" for any other. */
 function titledName(track: Track, { title, tracks }: Schedule): string {
-  const ending = tracks.length === 1 ? '' : `: ${withEnding(track.name, '', MAX_CHARS / 2)}`;
+  const isMain = tracks.length === 1 || track.name === FIRST_TRACK;
+  const ending = isMain ? '' : `: ${withEnding(track.name, '', MAX_CHARS / 2)}`;
   return withEnding(title, ending, MAX_CHARS);
 }

@@ -13,3 +13,7 @@ export function withEnding(name: string, ending: string, maxChars: number): stri
 export function numbered(name: string, number: number, maxChars: number): string {
   return withEnding(name, ` (${number})`, maxChars);
 }
+
+export function withoutNumber(name: string): string {
+  return name.replace(/ \(\d+\)$/, '');
+}
