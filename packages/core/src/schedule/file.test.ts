@@ -24,8 +24,10 @@ test('null stands for a field that is left out', () => {
   expect(parseScheduleFile(text)).toEqual({ ok: true, schedule: dinner });
 });
 
-test('a file that is cut short gives nothing', () => {
-  expect(parseScheduleFile(toScheduleFile(dinner).text.slice(0, 100))).toBeUndefined();
+test('a file that is cut short gives the parser’s complaint', () => {
+  expect(parseScheduleFile(toScheduleFile(dinner).text.slice(0, 100))).toEqual({
+    syntaxError: expect.stringContaining('JSON'),
+  });
 });
 
 test('a file with too many steps is refused for that alone', () => {

@@ -15,14 +15,14 @@ export function toScheduleFile(schedule: Schedule): { name: string; text: string
   };
 }
 
-/** Gives nothing for text that isn't JSON. */
-export function parseScheduleFile(text: string): ParsedSchedule | undefined {
+/** For text that isn't JSON, gives the parser's own account of the fault. */
+export function parseScheduleFile(text: string): ParsedSchedule | { syntaxError: string } {
   let content: unknown;
   try {
     // Trimming drops a byte order mark too. Other programs write null for a field left out.
     content = JSON.parse(text.trim(), (_key, value: unknown) => value ?? undefined);
-  } catch {
-    return undefined;
+  } catch (error) {
+    return { syntaxError: error instanceof Error ? error.message : String(error) };
   }
   return parseSchedule(content);
 }

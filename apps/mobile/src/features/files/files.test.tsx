@@ -34,7 +34,9 @@ test("an old export doesn't overwrite the schedule that it came from", async () 
 });
 
 test.each([
-  ['is cut short', fileOf('{"title":"Ro'), /isn't complete JSON/],
+  ['is empty', fileOf('\n'), /is empty/],
+  ['is cut short', fileOf('{"title":"Ro'), /isn't valid JSON.*Unterminated string/s],
+  ['has a trailing comma', fileOf('{"title":"Roast",}'), /isn't valid JSON.*position 17/s],
   ['holds other JSON', fileOf('{"name":"app"}'), /not a schedule/],
   ['holds a cycle', fileOf(JSON.stringify(circular)), /“.” and “.” wait for each other/],
   ['is oversized', { sizeBytes: 5_000_001 }, /larger than 5 MB/],
