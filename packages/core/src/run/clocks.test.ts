@@ -39,6 +39,10 @@ describe("a run's clock", () => {
     expect(clockAt(soup, 13).behindSec).toBe(180);
   });
 
+  test('shows no more progress for as long as a step is overdue', () => {
+    expect(clockAt(soup, 500).progress).toBe(0.5);
+  });
+
   test('stays on time while an overdue step has time to spare', () => {
     const run = buildRun({ Roast: { minutes: 60 }, Salad: { minutes: 5, variable: true } });
     expect(runClock(runStatus(run, atMinute(8)), atMinute(8.1)).behindSec).toBe(0);

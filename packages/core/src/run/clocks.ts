@@ -34,13 +34,15 @@ export function runClock(status: RunStatus, now: number): RunClock {
     state === 'running'
       ? secondsBetween(timersAt, endAt)
       : secondsBetween(Math.max(at, startedAt), status.endAt);
+  // Time that passes while the end comes no closer is no progress.
+  const gainedSec = Math.max(0, Math.min(elapsedSec, status.plannedSec - remainingSec));
   return {
     startsInSec: state === 'scheduled' ? Math.ceil(secondsBetween(now, startedAt)) : 0,
     elapsedSec: Math.floor(elapsedSec),
     remainingSec: Math.ceil(remainingSec),
     endAt,
     behindSec: Math.floor((endAt - status.dueAt) / SECOND_MS),
-    progress: state === 'finished' ? 1 : share(elapsedSec, remainingSec),
+    progress: state === 'finished' ? 1 : share(gainedSec, remainingSec),
   };
 }
 
