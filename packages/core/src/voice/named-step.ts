@@ -1,3 +1,4 @@
+import { withoutNumber } from '../compose/names';
 import type { StepStatus } from '../run';
 import { lookUp, type Track } from '../schedule';
 import { spokenWords } from './spoken-words';
@@ -20,7 +21,7 @@ const NAMELESS = new Set(
 
 /**
  * The one step that the words name: by its whole name, or else by words that all come from its
- * name and its track's. If several fit equally, none is meant.
+ * name and its track's. If several fit equally, none is meant, unless they are rounds of one step.
  */
 export function namedStep(
   spokenName: string,
@@ -37,10 +38,25 @@ export function namedStep(
 
   const trackWords = new Map(tracks.map(({ id, name }) => [id, keywords(name)]));
   const partly = named.filter(({ status, words }) => {
-    const known = [...words, ...lookUp(trackWords, status.step.trackId)];
-    return said.every((word) => known.includes(word));
+    const { name, trackId } = status.step;
+    const known = [...words, ...compounds(name), ...lookUp(trackWords, trackId)];
+    return said.every((word) => known.includes(word)) || known.includes(stem(said.join('')));
   });
-  return only(partly)?.status;
+  return soonestRound(partly.map(({ status }) => status));
+}
+
+/** "Rest (2)" out of "Rest (2)" and "Rest (3)" on one track. Different steps give none. */
+function soonestRound(steps: StepStatus[]): StepStatus | undefined {
+  const kinds = steps.map(({ step }) => `${step.trackId} ${withoutNumber(step.name)}`);
+  if (new Set(kinds).size !== 1) return undefined;
+  const soonestAt = Math.min(...steps.map(({ startAt }) => startAt));
+  return only(steps.filter(({ state, startAt }) => state === 'running' || startAt === soonestAt));
+}
+
+/** A recognizer may write "push-ups" as "pushups". */
+function compounds(text: string): string[] {
+  const words = spokenWords(text);
+  return words.slice(1).map((word, place) => stem(`${words[place]}${word}`));
 }
 
 function keywords(text: string): string[] {

@@ -96,6 +96,27 @@ describe('a named step', () => {
     expect(say('plate done', plates)).toBeUndefined();
   });
 
+  test('is the soonest of its rounds', () => {
+    const circuit = buildRun({
+      Plank: { minutes: 9 },
+      'Rest (1)': { minutes: 1, after: ['Plank'] },
+      'Rest (2)': { minutes: 1, after: ['Rest (1)'] },
+    });
+    expect(say('skip the rest', circuit)).toBe('skip: Rest (1)');
+  });
+
+  test('is not guessed among copies that run side by side', () => {
+    const samples = buildRun({ 'Wash (1)': { minutes: 9 }, 'Wash (2)': { minutes: 9 } });
+    expect(say('wash done', samples)).toBeUndefined();
+  });
+
+  test.each([
+    ['pushups', '10 push-ups'],
+    ['push ups', 'Pushups'],
+  ])('may be written "%s" where its name is "%s"', (heard, name) => {
+    expect(say(`${heard} done`, buildRun({ [name]: { minutes: 9 } }))).toBe(`done: ${name}`);
+  });
+
   test('is never started by force', () => {
     expect(say('start the creme brulee')).toBeUndefined();
   });

@@ -8,6 +8,7 @@ import { Button } from '../../components/Button';
 import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
 import { t } from '../../i18n';
+import { statusOf } from '../../runtime/runs';
 import { useRuntime } from '../../runtime/use-runtime';
 
 const SHOWN_MS = 6000;
@@ -30,6 +31,7 @@ export function HeardBanner({ run }: { run: Run }): ReactNode {
   }
 
   if (runId !== run.id) return null;
+  const isPaused = statusOf(run).state === 'paused';
   const isLastAction = heard?.action !== undefined && heard.action.at === run.actions.at(-1)?.at;
   return (
     <View className="w-full max-w-page self-center px-md pt-sm">
@@ -46,7 +48,7 @@ export function HeardBanner({ run }: { run: Run }): ReactNode {
           </View>
         ) : (
           <Text variant="detail" className="flex-1 py-xs">
-            {t('handsFree.voice.listening')}
+            {t(isPaused ? 'handsFree.voice.listeningPaused' : 'handsFree.voice.listening')}
           </Text>
         )}
         {isLastAction && <Button variant="plain" label={t('common.undo')} onPress={undo} />}
