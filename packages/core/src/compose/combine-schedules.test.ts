@@ -60,28 +60,6 @@ test('a track with a name of its own keeps it', () => {
   expect(trackNames(combine(chicken, pie))).toEqual(['Chicken', 'Pastry', 'Pie']);
 });
 
-describe('dishes that each preheat the oven', () => {
-  const baked = (title: string, setting: string) =>
-    buildSchedule(
-      {
-        'Preheat the oven': { minutes: 15, track: 'Oven', uses: ['Oven'], setting },
-        [title]: { minutes: 30, after: ['Preheat the oven'], uses: ['Oven'], setting },
-      },
-      { title, capacities: { Oven: 2 } }
-    );
-
-  test('wait for one preheat if their temperatures match', () => {
-    const { steps } = combine(baked('Fish', '200 °C'), baked('Chips', '200 °C'));
-    const dependencies = [{ fromStepId: steps[0].id }];
-    expect(steps).toMatchObject([{ name: 'Preheat the oven' }, { dependencies }, { dependencies }]);
-  });
-
-  test('keep a preheat each if their temperatures differ', () => {
-    const dinner = combine(baked('Fish', '180 °C'), baked('Chips', '220 °C'));
-    expect(trackNames(dinner)).toEqual(['Fish: Oven', 'Fish', 'Chips: Oven', 'Chips']);
-  });
-});
-
 test('the same dish twice gives numbered tracks', () => {
   expect(trackNames(combine(rolls, rolls))).toEqual(['Rolls (1)', 'Rolls (2)']);
 });

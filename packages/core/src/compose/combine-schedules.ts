@@ -14,7 +14,7 @@ import {
 } from '../schedule';
 import { combineTracks } from './combine-tracks';
 import { nameKey } from './names';
-import { preheatOnce } from './preheat-once';
+import { shareOven } from './share-oven';
 
 /** One new draft from valid schedules, which share their resources and finish together. */
 export function combineSchedules(
@@ -23,9 +23,18 @@ export function combineSchedules(
   newId: NewId
 ): ParsedSchedule {
   const copies = schedules.map((schedule) => copySchedule(schedule, newId));
-  const shared = shareByName(copies.flatMap((copy) => copy.resources));
-  const parts = preheatOnce(copies.map((copy) => usingShared(copy, shared)));
-  const steps = longestFirst(copies).flatMap(({ id }) => lookUp(byId(parts), id).steps);
+  const parts = shareOven(copies);
+  const shared = shareByName(parts.flatMap((part) => part.resources));
+  // The copies are measured, since a part may now wait for steps of another.
+  const steps = longestFirst(copies)
+    .flatMap(({ id }) => lookUp(byId(parts), id).steps)
+    .map((step) => ({
+      ...step,
+      resources: step.resources.map((use) => ({
+        ...use,
+        resourceId: lookUp(shared, use.resourceId).id,
+      })),
+    }));
 
   return parseSchedule(
     createSchedule({
@@ -53,17 +62,6 @@ function shareByName(resources: Resource[]): Map<string, Resource> {
     sharedById.set(resource.id, shared);
   }
   return sharedById;
-}
-
-function usingShared(part: Schedule, shared: Map<string, Resource>): Schedule {
-  const steps = part.steps.map((step) => ({
-    ...step,
-    resources: step.resources.map((use) => ({
-      ...use,
-      resourceId: lookUp(shared, use.resourceId).id,
-    })),
-  }));
-  return { ...part, steps };
 }
 
 /** The longest part decides when everything ends, so it gets the first turn on what is shared. */

@@ -4,6 +4,7 @@ export * from './duration/read-duration';
 export * from './duration/read-length';
 export * from './guess-category';
 export * from './schedule-from-text';
+export { onlyPreheats } from './split/oven';
 export * from './split/split-into-tracks';
 export { startsWithAction } from './steps/actions';
 export * from './steps/clean-text';
