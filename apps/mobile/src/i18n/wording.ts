@@ -63,12 +63,18 @@ export function describeLength({ durationSec, variable }: StepLength): string {
   return durationSec === 0 ? t('common.milestone') : formatLength(durationSec);
 }
 
-/** "30–35 min" where the estimate is only the middle of that range, and otherwise the length. */
+/** Whether the estimate is only the middle of a range. */
+export function isRange(length: StepLength): length is Required<StepLength> {
+  const { durationSec, variable, minSec, maxSec } = length;
+  if (!variable || minSec === undefined || maxSec === undefined) return false;
+  return minSec < maxSec && durationSec === Math.round((minSec + maxSec) / 2);
+}
+
+/** "30–35 min" for a range, and otherwise the length. */
 export function describeLengthOrRange(length: StepLength): string {
-  const { durationSec, minSec = durationSec, maxSec = durationSec } = length;
-  const isMiddle = minSec < maxSec && durationSec === Math.round((minSec + maxSec) / 2);
-  if (!length.variable || !isMiddle) return describeLength(length);
-  return `${formatLength(minSec)}–${formatLength(maxSec)}`.replace(REPEATED_UNIT, '$1$3');
+  if (!isRange(length)) return describeLength(length);
+  const range = `${formatLength(length.minSec)}–${formatLength(length.maxSec)}`;
+  return range.replace(REPEATED_UNIT, '$1$3');
 }
 
 /** "Oven", "2 × Burner" or "Oven 180 °C". */

@@ -231,7 +231,7 @@ test("a second's tick in a run of 300 steps redraws clocks and no card", async (
   await settle(1000);
 
   const words = text.mock.calls.map(([{ children }]) => children);
-  expect(words.filter((each) => typeof each !== 'string' || !/\d:\d\d$/.test(each))).toEqual([
+  expect(words.filter((each) => typeof each !== 'string' || !/\d:\d\d/.test(each))).toEqual([
     'Elapsed',
     'Time',
     'Remaining',

@@ -10,7 +10,7 @@ import {
 import { t } from '../../i18n';
 import { formatList } from '../../i18n/list';
 import { formatMoment } from '../../i18n/time';
-import { describeLength } from '../../i18n/wording';
+import { describeLength, describeLengthOrRange, isRange } from '../../i18n/wording';
 
 /** "Pause all", or "Done: Roast". */
 export function describeAction(kind: RunAction['kind'], step?: Step): string {
@@ -23,8 +23,9 @@ export function describeLastAction(run: Run): string | undefined {
   return last && describeAction(last.action.kind, last.step);
 }
 
-/** "20 min", or "About 10 min, at most 12 min". */
+/** "20 min", "30–35 min" or "~10 min, at most 12 min". */
 export function describeRange(step: Step): string {
+  if (isRange(step)) return describeLengthOrRange(step);
   const { variable, minSec, maxSec } = step;
   const parts = [describeLength(step)];
   if (variable && minSec) parts.push(t('run.step.atLeast', { length: formatLength(minSec) }));

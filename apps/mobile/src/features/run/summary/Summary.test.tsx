@@ -33,15 +33,26 @@ const savedMinutes = ({ local }: Runtime) =>
 
 const button = (name: string | RegExp) => screen.queryByRole('button', { name });
 
-test('a finished run sets actual against planned, in total and for each step', async () => {
+test('a finished run sets actual against planned in total', async () => {
   await finishDinner();
 
   for (const total of ['Actual 31 min', 'Planned 30 min', 'Difference +1 min']) {
     expect(screen.getByLabelText(total)).toBeVisible();
   }
+});
+
+test('a finished run sets actual against planned for each step', async () => {
+  await finishDinner();
+
   const [prep, roast] = screen.getAllByRole('listitem');
   expect(prep).toHaveTextContent(/^PrepPlanned 10 min.*6 min−4 min$/);
   expect(roast).toHaveTextContent(/^RoastPlanned 20 min.*25 min\+5 min$/);
+});
+
+test('a late run names the step that overran most', async () => {
+  await finishDinner();
+
+  expect(screen.getByText('“Roast” overran most, by 5 min')).toBeVisible();
 });
 
 test("a finished run's Timeline shows when each step really ran", async () => {

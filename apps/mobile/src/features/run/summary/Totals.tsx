@@ -11,7 +11,7 @@ import { t } from '../../../i18n';
 import { formatPeriod } from '../../../i18n/time';
 import { useMinute } from '../../../runtime/clock';
 import { Figures } from '../Figures';
-import { describeDifference } from './difference';
+import { describeDifference, describeOverrun } from './difference';
 
 export function Totals({ status, summary }: { status: RunStatus; summary: RunSummary }): ReactNode {
   const now = useMinute();
@@ -21,6 +21,7 @@ export function Totals({ status, summary }: { status: RunStatus; summary: RunSum
   const { plannedSec, actualSec, pausedSec, steps } = summary;
   const finished = status.state === 'finished';
   const done = steps.filter(({ outcome }) => outcome === 'done').length;
+  const overrun = actualSec > plannedSec && describeOverrun(steps);
   // A run that was ended early is shorter than its plan without having saved any time.
   const verdict = finished
     ? { label: t('run.summary.difference'), ...describeDifference(actualSec - plannedSec) }
@@ -51,6 +52,11 @@ export function Totals({ status, summary }: { status: RunStatus; summary: RunSum
           verdict,
         ]}
       />
+      {overrun ? (
+        <Text variant="detail" tone="muted">
+          {overrun}
+        </Text>
+      ) : null}
       {pausedSec > 0 && (
         <Text variant="detail" tone="muted">
           {t('run.summary.paused', { length: formatLength(pausedSec) })}

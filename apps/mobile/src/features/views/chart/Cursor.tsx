@@ -8,8 +8,8 @@ import type { Viewport } from '../canvas/use-viewport';
 import { cursorSec } from '../timetable';
 import { Upright } from './Upright';
 
-/** How far across the frame a followed cursor stands: what is coming matters more than the past. */
-const FOLLOW_SHARE = 0.3;
+/** How far across the frame a followed cursor stands. A running step's name must fit before it. */
+const FOLLOW_SHARE = 0.4;
 
 type Props = { live: RunStatus; viewport: Viewport; pointsPerSec: number; isFollowed: boolean };
 

@@ -1,3 +1,4 @@
+import type { RunStatus } from '@meanwhile/core';
 import { cx } from 'class-variance-authority';
 import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
@@ -15,10 +16,10 @@ import { isOver } from '../timetable';
 import { isSolid } from './BarShape';
 import type { Bar } from './timeline-layout';
 
-type Props = Pick<Viewport, 'camera' | 'zoom'> & { bar: Bar };
+type Props = Pick<Viewport, 'camera' | 'zoom'> & { bar: Bar; live: RunStatus | undefined };
 
 /** It slides along a long bar to stay in view, and keeps its shape while a pinch stretches the bar. */
-export function BarLabel({ bar, camera, zoom }: Props): ReactNode {
+export function BarLabel({ bar, live, camera, zoom }: Props): ReactNode {
   const { x, slot, label, cell } = bar;
   const isInside = label.side === 'inside';
   const isBefore = label.side === 'before';
@@ -50,7 +51,7 @@ export function BarLabel({ bar, camera, zoom }: Props): ReactNode {
         mark={markOf(slot)}
         side={label.side}
         isPast={isOver(slot)}
-        barColor={isInside && isSolid(slot) ? slot.track.color : undefined}
+        barColor={isInside && isSolid(slot, live) ? slot.track.color : undefined}
       />
     </Animated.View>
   );

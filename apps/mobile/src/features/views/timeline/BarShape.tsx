@@ -12,9 +12,9 @@ const MILESTONE_SIDE = 12;
 /** The hairline of ground that tells two touching bars apart. */
 const SEAM = 1;
 
-/** A plan's bars are solid. In a run only those under way are, so that they stand out. */
-export function isSolid(slot: Slot): boolean {
-  return slot.phase === undefined || isUnderWay(slot);
+/** While a run is live only the bars under way are solid, so that they stand out. */
+export function isSolid(slot: Slot, live: RunStatus | undefined): boolean {
+  return live ? isUnderWay(slot) : slot.phase === undefined || slot.phase === 'done';
 }
 
 export function BarShape({ bar, live }: { bar: Bar; live: RunStatus | undefined }): ReactNode {
@@ -43,7 +43,7 @@ export function BarShape({ bar, live }: { bar: Bar; live: RunStatus | undefined 
         className="flex-1 overflow-hidden"
         style={{
           borderRadius,
-          backgroundColor: isSolid(slot) ? color : tint,
+          backgroundColor: isSolid(slot, live) ? color : tint,
           borderColor: needsTap ? colors.attention : outline,
           borderWidth: needsTap ? 2 : 1,
         }}

@@ -19,7 +19,9 @@ export const StepBar = memo(function StepBar(props: Props): ReactNode {
       onPress={() => onOpenStep(slot.stepId)}
     >
       <BarShape bar={bar} live={timetable.live} />
-      {bar.label.nameLines > 0 && <BarLabel bar={bar} camera={camera} zoom={zoom} />}
+      {bar.label.nameLines > 0 && (
+        <BarLabel bar={bar} live={timetable.live} camera={camera} zoom={zoom} />
+      )}
     </CanvasButton>
   );
 });
