@@ -1,5 +1,4 @@
-import { canSplitIntoTracks, splitIntoTracks } from '@meanwhile/core';
-import { randomUUID } from 'expo-crypto';
+import { canSplitIntoTracks } from '@meanwhile/core';
 import Eye from 'lucide-react-native/icons/eye';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import Split from 'lucide-react-native/icons/split';
@@ -10,6 +9,7 @@ import { t } from '../../../i18n';
 import { formatList } from '../../../i18n/list';
 import { quoted } from '../../../i18n/wording';
 import { isGone } from '../state/content';
+import { splitTracks } from '../state/split-tracks';
 import { useContent, useEditor } from '../state/use-editor';
 
 /** What to know about where this schedule came from, and what the user may do with it. */
@@ -19,12 +19,6 @@ export function DraftNotices(): ReactNode {
   const gone = isGone({ draft, saved });
   const { assumptions = [], unrecognised = [] } = draft?.generated ?? {};
   const words = formatList(unrecognised.map(quoted));
-
-  function split(): void {
-    const parallel = splitIntoTracks(schedule, randomUUID, draft?.converted?.entry);
-    editor.edit(() => parallel);
-    editor.offerUndo(t('editor.split.done', { count: parallel.tracks.length }));
-  }
 
   return (
     <>
@@ -42,7 +36,7 @@ export function DraftNotices(): ReactNode {
       )}
       {draft?.converted && canSplitIntoTracks(schedule) && (
         <Notice icon={Split} message={t('editor.split.offer')}>
-          <Button label={t('editor.split.action')} onPress={split} />
+          <Button label={t('editor.split.action')} onPress={() => splitTracks(editor)} />
         </Notice>
       )}
     </>

@@ -1,10 +1,11 @@
 import { hasRight } from '@meanwhile/contracts';
-import type { Schedule } from '@meanwhile/core';
+import { canSplitIntoTracks, type Schedule } from '@meanwhile/core';
 import { router } from 'expo-router';
 import Copy from 'lucide-react-native/icons/copy';
 import FileUp from 'lucide-react-native/icons/file-up';
 import LogOut from 'lucide-react-native/icons/log-out';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import Split from 'lucide-react-native/icons/split';
 import Trash from 'lucide-react-native/icons/trash';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import type { ReactNode } from 'react';
@@ -15,6 +16,7 @@ import { useRuntime } from '../../../runtime/use-runtime';
 import { useExportSchedule } from '../../files/use-export-schedule';
 import { useDeleteSchedule } from '../../library/use-delete-schedule';
 import { useDuplicateSchedule } from '../../library/use-duplicate-schedule';
+import { splitTracks } from '../state/split-tracks';
 import { useContent, useEditor } from '../state/use-editor';
 import { useSave, useValidSchedule } from '../state/use-save';
 
@@ -61,6 +63,12 @@ export function EditorMenu(): ReactNode {
         title: t('editor.menu.share'),
         icon: UserPlus,
         onPress: () => void share(),
+      },
+    canEdit &&
+      canSplitIntoTracks(schedule) && {
+        title: t('editor.split.action'),
+        icon: Split,
+        onPress: () => splitTracks(editor),
       },
     canEdit && {
       title: t('editor.menu.duplicate'),

@@ -129,15 +129,34 @@ test('a generated draft lists what it assumed and what it left out', async () =>
   expect(screen.getByText(/Didn't recognise “zorbs”/)).toBeVisible();
 });
 
-test('a converted draft splits into parallel tracks in one tap that can be undone', async () => {
+describe('splitting into parallel tracks', () => {
   const instructions = 'Boil the pasta for 10 minutes. Meanwhile, fry the onion for 8 minutes.';
   const schedule = scheduleFromText({ title: 'Pasta', category: 'cooking', instructions }, newId);
-  await openDraft({ schedule, converted: {} });
   const tracks = () => screen.getAllByRole('button', { name: /^Edit track/ });
 
-  await press('Split into parallel tracks');
-  expect(tracks()).toHaveLength(2);
+  test('is one tap on a converted draft', async () => {
+    await openDraft({ schedule, converted: {} });
 
-  await press('Undo');
-  expect(tracks()).toHaveLength(1);
+    await press('Split into parallel tracks');
+
+    expect(tracks()).toHaveLength(2);
+  });
+
+  test('can be undone', async () => {
+    await openDraft({ schedule, converted: {} });
+    await press('Split into parallel tracks');
+
+    await press('Undo');
+
+    expect(tracks()).toHaveLength(1);
+  });
+
+  test('is in the menu once the draft is saved', async () => {
+    await openEditor(schedule);
+
+    await press('More');
+    await press('Split into parallel tracks');
+
+    expect(tracks()).toHaveLength(2);
+  });
 });
