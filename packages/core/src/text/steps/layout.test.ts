@@ -24,6 +24,12 @@ describe('tables', () => {
 });
 
 describe('sections', () => {
+  test('a label between the materials and a numbered step heads that step', () => {
+    expect(
+      stepsIn('Materials:', '- Lysis buffer', '', 'Sample preparation', '1. Wash the cells.')
+    ).toMatchObject([{ name: 'Wash the cells', notes: 'Sample preparation:' }]);
+  });
+
   test('an overview above the method gives no step', () => {
     expect(
       namesIn('## Overview', 'Count cells over 3 days.', '## Procedure', 'Seed the wells.')

@@ -4,7 +4,7 @@ import { gatherSteps, type ReadStep } from './gather-steps';
 import { readLines } from './lines';
 import { separateMaterials } from './materials';
 import { readPassages } from './passages';
-import { withSubheadings } from './subheadings';
+import { withListHeadings, withSubheadings } from './subheadings';
 
 export const MAX_TEXT_CHARS = 50_000;
 
@@ -24,7 +24,7 @@ export function readSteps(text: string): ReadText {
   const clean = cleanText(text).trim();
   if (!clean) return refuse({ code: 'empty' });
 
-  const { materials, method } = separateMaterials(readLines(clean));
+  const { materials, method } = separateMaterials(withListHeadings(readLines(clean)));
   const notes = materials.join('\n');
   if (notes.length > LIMITS.scheduleNotesChars) {
     return refuse({ code: 'materialsTooLong', limit: LIMITS.scheduleNotesChars });

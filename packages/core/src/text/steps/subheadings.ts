@@ -21,6 +21,18 @@ export function withSubheadings(lines: Line[]): Line[] {
   });
 }
 
+/** A label between a bulleted list and a numbered one heads the second, and is no item of the first. */
+export function withListHeadings(lines: Line[]): Line[] {
+  return lines.map((line, index) => {
+    const isBetween = lines[index - 1]?.kind === 'bullet' && lines[index + 1]?.kind === 'numbered';
+    return isBetween && isPlainLabel(line) ? { kind: 'heading', text: line.text } : line;
+  });
+}
+
+function isPlainLabel({ kind, text }: Line): boolean {
+  return kind === 'plain' && LABEL.test(text) && !startsWithAction(text);
+}
+
 function standsOut({ kind, text }: Line, above?: Line, below?: Line): boolean {
   if (kind !== 'plain' || !LABEL.test(text) || !below || readDuration(text)) return false;
   const followsBreak = !above || above.kind === 'heading' || ENDS_SENTENCE.test(above.text);
