@@ -5,13 +5,13 @@ import { Page } from '../../components/Page';
 import { Screen } from '../../components/Screen';
 import { t } from '../../i18n';
 import { useRuntime } from '../../runtime/use-runtime';
+import { useTryDraft } from '../editor/use-try-draft';
 import { Composer } from './Composer';
 import { Examples } from './Examples';
 import { Progress } from './Progress';
 import { isOwnWriting, isSendable } from './prompt';
 import { Status } from './Status';
 import { useGeneration } from './use-generation';
-import { useTryDraft } from './use-try-draft';
 
 const REPLACE_QUESTION = {
   title: t('create.replace.title'),

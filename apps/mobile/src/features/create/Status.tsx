@@ -37,7 +37,7 @@ export function Status({ state, refusal, canRetry, onRetry }: Props): ReactNode 
   return (
     <EmptyState icon={ICONS[state]} title={title} message={details ?? t(`create.${state}.message`)}>
       {state === 'signedOut' && (
-        <Button label={t('create.signedOut.action')} onPress={() => openSignIn('/create')} />
+        <Button label={t('account.signIn')} onPress={() => openSignIn('/create')} />
       )}
       {WORTH_RETRYING.has(state) && (
         <Button label={t('common.retry')} disabled={!canRetry} onPress={onRetry} />

@@ -11,7 +11,7 @@ import { Screen } from '../../../components/Screen';
 import { SearchField } from '../../../components/SearchField';
 import { SegmentedControl } from '../../../components/SegmentedControl';
 import { t } from '../../../i18n';
-import { useTryDraft } from '../../create/use-try-draft';
+import { useTryDraft } from '../../editor/use-try-draft';
 import { convertResult } from './convert-result';
 import { ResultPreview } from './ResultPreview';
 import { Results } from './Results';

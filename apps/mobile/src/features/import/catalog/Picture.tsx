@@ -7,7 +7,7 @@ export function Picture({ path }: { path: string }): ReactNode {
   const { apiUrl } = useRuntime().services;
   return (
     <View aria-hidden className="h-16 w-16 overflow-hidden rounded-field bg-well">
-      <Image source={apiUrl.replace(/\/$/, '') + path} recyclingKey={path} style={{ flex: 1 }} />
+      <Image source={apiUrl + path} recyclingKey={path} style={{ flex: 1 }} />
     </View>
   );
 }

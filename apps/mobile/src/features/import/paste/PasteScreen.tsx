@@ -10,7 +10,7 @@ import { Input } from '../../../components/Input';
 import { Screen } from '../../../components/Screen';
 import { t } from '../../../i18n';
 import type { Draft } from '../../../storage/records';
-import { useTryDraft } from '../../create/use-try-draft';
+import { useTryDraft } from '../../editor/use-try-draft';
 import { PastePreview } from './PastePreview';
 import { type Naming, type Reading, readPasted } from './read-pasted';
 

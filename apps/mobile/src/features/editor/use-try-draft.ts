@@ -4,8 +4,8 @@ import { useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 import { useRuntime } from '../../runtime/use-runtime';
 import type { Draft } from '../../storage/records';
-import { useOpenDraft } from '../editor/use-open-draft';
 import { useDiscardGuard } from './use-discard-guard';
+import { useOpenDraft } from './use-open-draft';
 
 /**
  * Opens a draft over the screen that made it, so that discarding it leads back to try again.
