@@ -62,6 +62,16 @@ test('fifteen steps are typed in a row, and the field stays in view', async ({ p
   await expect(page.getByLabel('Add a step to Main')).toBeInViewport({ ratio: 1 });
 });
 
+test('naming a new track moves the keyboard on to its first step', async ({ page }) => {
+  await createSchedule(page, 'Gala', ['Doors open 30 min']);
+  await tap(page, 'Add track');
+
+  await page.getByLabel('Track name').fill('Lights');
+  await page.keyboard.press('Enter');
+
+  await expect(page.getByLabel('Add a step to Lights')).toBeFocused();
+});
+
 test('a draft survives a reload', async ({ page }) => {
   await createSchedule(page, 'Baking', ['Pie 20 min']);
 

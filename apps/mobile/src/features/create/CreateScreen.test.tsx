@@ -92,7 +92,7 @@ describe('writing', () => {
 });
 
 describe('sending', () => {
-  test('progress shows until the draft opens with its assumptions', async () => {
+  test('progress shows until the draft opens', async () => {
     await sendPrompt(slowReply);
     expect(screen.getByRole('progressbar', { name: 'Building your schedule' })).toBeVisible();
 

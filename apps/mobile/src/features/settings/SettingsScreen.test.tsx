@@ -22,9 +22,14 @@ test("Settings shows the account's address", async () => {
   expect(screen.getByText(USER.email)).toBeOnTheScreen();
 });
 
-test('a guest is offered Sign in, in place of the account', async () => {
-  const { pathname } = await launchApp({ url: '/settings' });
+test("a guest sees none of an account's rows", async () => {
+  await launchApp({ url: '/settings' });
+
   expect(screen.queryByText(/Sign out|Delete account|Set a password/)).toBeNull();
+});
+
+test('a guest is offered Sign in', async () => {
+  const { pathname } = await launchApp({ url: '/settings' });
 
   await press('Sign in');
 

@@ -99,6 +99,16 @@ describe('when the app syncs', () => {
 });
 
 describe('in the Editor', () => {
+  test('a save made offline says that it has yet to sync', async () => {
+    const { setOnline } = await launchSynced(EDITOR);
+    await setOnline(false);
+    await typeInto('Title', 'Supper');
+
+    await press('Save');
+
+    expect(screen.getByText("Saved. It syncs when you're online.")).toBeVisible();
+  });
+
   test("another's change shows within five seconds", async () => {
     const { server } = await launchSynced(EDITOR);
     server.store({ ...dinner, title: 'Supper' });

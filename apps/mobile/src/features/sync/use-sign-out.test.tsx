@@ -5,11 +5,18 @@ import { answerDialog, LAUNCH_AT, launchApp, press } from '../../../test/launch-
 const dinner = buildSchedule({ Roast: { minutes: 20 } });
 const SETTINGS = { url: '/settings', signedIn: true, schedules: [dinner] };
 
-test('signing out warns of unsynced edits, and Cancel keeps them', async () => {
-  const { runtime } = await launchApp({ ...SETTINGS, online: false });
+test('signing out warns of unsynced edits', async () => {
+  await launchApp({ ...SETTINGS, online: false });
 
   await press('Sign out');
+
   expect(screen.getByText(/^Changes to 1 schedule haven't synced/)).toBeVisible();
+});
+
+test('Cancel keeps the unsynced edits', async () => {
+  const { runtime } = await launchApp({ ...SETTINGS, online: false });
+  await press('Sign out');
+
   await answerDialog('Cancel');
 
   expect(runtime.local.schedules.all()).toHaveLength(1);

@@ -20,6 +20,17 @@ test('a usual finish time gives every step its clock time', async () => {
   expect(stepLine('Prep')).toHaveTextContent(/18:45/);
 });
 
+test('a usual time that runs past midnight counts its days', async () => {
+  const blot = buildSchedule({
+    Incubate: { minutes: 720 },
+    Wash: { minutes: 30, after: ['Incubate'] },
+  });
+
+  await openEditor({ ...blot, anchor: { kind: 'start', time: '22:15' } });
+
+  expect(stepLine('Wash')).toHaveTextContent(/10:15 on day 2/);
+});
+
 test('Finish together holds a short dish back', async () => {
   await openEditor({ ...roastDinner(), timing: 'asap' });
   await press('Timing');
@@ -82,9 +93,16 @@ test('Optimize reports how much shorter the plan has become', async () => {
   await openEditor(baking);
 
   await press('Optimize');
+
   expect(screen.getByText('1 h 50 → 1 h 20')).toBeVisible();
+});
+
+test('the shorter order stays in the draft', async () => {
+  await openEditor(baking);
+  await press('Optimize');
 
   await press('Done');
+
   expect(screen.getByText('1 h 20 · 3 steps')).toBeVisible();
 });
 

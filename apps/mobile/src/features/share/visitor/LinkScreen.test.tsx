@@ -36,6 +36,12 @@ test('a link previews the schedule, with its timeline and notes', async () => {
   expect(screen.getByText('Serves four')).toBeOnTheScreen();
 });
 
+test('the preview says when each of the first steps starts', async () => {
+  await openLink('view');
+
+  expect(screen.getByText('At 15 min · Main')).toBeOnTheScreen();
+});
+
 test('check 10: a revoked link is no longer active', async () => {
   const server = serverWithLink('view');
   revoke(server);
@@ -94,6 +100,18 @@ test("Save a copy makes a schedule of the visitor's own", async () => {
   expect(role).toBe('owner');
   expect(schedule.id).not.toBe(roast.id);
   expect(pathname()).toBe(`/schedule/${schedule.id}`);
+});
+
+test("Save a copy leaves the visitor's unsaved edits to the original alone", async () => {
+  const draft = { schedule: { ...roast, title: 'Goose' }, base: roast };
+  const { runtime } = await openLink('edit', {
+    schedules: [roast],
+    prepare: ({ local }) => local.drafts.put(roast.id, draft),
+  });
+
+  await press('Save a copy');
+
+  expect(runtime.local.drafts.get(roast.id)).toEqual(draft);
 });
 
 test('editing needs sign-in, which returns to the link', async () => {
