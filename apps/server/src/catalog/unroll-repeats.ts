@@ -28,7 +28,7 @@ function roundsOf(body: EntryStep[], { times, lastRest }: Block): EntryStep[] {
       rounds.push({
         ...step,
         id: `${step.id}#${round}`,
-        name: `${step.name} (${round} of ${times})`,
+        name: times > 1 ? `${step.name} (${round} of ${times})` : step.name,
         after: previous ? [previous.id] : step.after,
       });
     }

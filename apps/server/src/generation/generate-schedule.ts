@@ -1,7 +1,9 @@
 import { setImmediate } from 'node:timers/promises';
 import type { GenerateReply, GenerateRequest } from '@meanwhile/contracts';
 import {
+  byId,
   formatLength,
+  lookUp,
   MINUTE_SEC,
   optimizeSchedule,
   parseSchedule,
@@ -17,6 +19,8 @@ const MODEL_WAIT_MS = 12_000;
 
 /** A try costs more the more steps there are, so this many step placings are shared out. */
 const OPTIMIZE_PLACINGS = 20_000;
+
+const STAYS_HOT_SEC = 20 * MINUTE_SEC;
 
 /** Drafts a schedule, with one more attempt if the first is no good, and optimizes it. */
 export async function generateSchedule(
@@ -53,7 +57,7 @@ function optimize(schedule: Schedule): Promise<Schedule> {
 }
 
 function replyFor(
-  { wantedSec, anchoredStepId, ...reply }: Draft,
+  { wantedSec, anchoredStepId, servedHotIds = [], ...reply }: Draft,
   startTime?: string
 ): GenerateReply {
   const plan = planSchedule(reply.schedule);
@@ -71,6 +75,14 @@ function replyFor(
   if (wantedSec && plan.totalSec - setUpSec > wantedSec) {
     const [takes, wanted] = [plan.totalSec - setUpSec, wantedSec].map(formatLength);
     assumptions.push(`This takes ${takes}, which is more than the ${wanted} that you have.`);
+  }
+  for (const { stepId, endSec } of plan.steps) {
+    const standsSec = plan.totalSec - endSec;
+    if (!servedHotIds.includes(stepId) || standsSec <= STAYS_HOT_SEC) continue;
+    const { name } = lookUp(byId(reply.schedule.steps), stepId);
+    assumptions.push(
+      `"${name}" ends ${Math.round(standsSec / MINUTE_SEC)} min before the meal. Keep that dish warm.`
+    );
   }
   return { ...reply, schedule: { ...reply.schedule, anchor }, assumptions };
 }

@@ -7,6 +7,8 @@ export type Draft = GenerateReply & {
   wantedSec?: number;
   /** The step that the start anchor is the time of, where others come before it. */
   anchoredStepId?: string;
+  /** The last step of each dish that is served hot. */
+  servedHotIds?: string[];
 };
 
 export type Attempt =

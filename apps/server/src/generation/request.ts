@@ -42,6 +42,8 @@ export type Remarks = { assumptions: string[]; unrecognised: string[] };
 /** All that a prompt asks for. */
 export type Request = {
   title: string;
+  /** The name of the track that has no dish, person or machine to be named after. */
+  mainTrack: string;
   category: Category;
   together: boolean;
   tasks: Task[];

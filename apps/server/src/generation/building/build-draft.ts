@@ -6,7 +6,7 @@ import { type Attempt, invalidAttempt } from '../generator';
 import type { Remarks, Request, Task } from '../request';
 import { keepAppointments } from './appointments';
 import { capacitiesOf, spreadOverOvens, unusedEquipment } from './equipment';
-import { asMeal, assumedKitchen } from './meal';
+import { asMeal, assumedKitchen, servedHot } from './meal';
 import { withRepeats } from './repeat';
 import { anchorOf, appointmentsOf } from './stated-times';
 import { stepsByTask } from './task-steps';
@@ -19,7 +19,7 @@ export function buildDraft(request: Request, remarks: Remarks): Attempt {
     capacities: capacitiesOf(request, steps),
   };
   const single = scheduleFromOutline(
-    asMeal(outline, request),
+    asMeal(outline, request, remarks),
     {
       title: cutAtWord(request.title, LIMITS.titleChars),
       category: request.category,
@@ -48,6 +48,7 @@ export function buildDraft(request: Request, remarks: Remarks): Attempt {
       unrecognised: [...new Set(remarks.unrecognised)],
       wantedSec: request.wantedSec,
       anchoredStepId,
+      servedHotIds: servedHot(request).flatMap((task) => lookUp(stepIds, task).slice(-1)),
     },
   };
 }

@@ -3,10 +3,11 @@ import type { Equipment, Request } from '../request';
 import { isAction } from '../words/actions';
 import { usesEquipment } from '../words/equipment-signs';
 import { anyOf } from '../words/pattern';
+import { countShared, stemsOf } from '../words/words';
 
 const UNATTENDED =
-  anyOf(`bake roast simmer boil steam preheat rise proof prove rest chill cool marinate
-  soak wait let dry dries runs? incubate incubation digest treat treatment block centrifuge spin
+  stemsOf(`bake roast simmer boil steam preheat rise proof prove rest chill cool marinate
+  soak wait let dry run incubate digest treat treatment block centrifuge spin fix stain develop ice
   laundry dishwasher dryer washer`);
 
 const OVEN_FOOD =
@@ -19,7 +20,7 @@ const TEMPERATURE =
 /** What one of the user's own steps uses, out of the equipment that they named. */
 export function usesOf(stepName: string, equipment: Equipment[]): OutlineUse[] {
   const machines = equipment.filter(({ name }) => name !== HANDS && needs(stepName, name));
-  const isHandsOn = machines.length === 0 && !UNATTENDED.test(stepName);
+  const isHandsOn = machines.length === 0 && countShared(stemsOf(stepName), UNATTENDED) === 0;
   const hands = equipment.filter(({ name }) => name === HANDS && isHandsOn);
   return [...machines, ...hands].map(({ name }) => ({
     resource: name,

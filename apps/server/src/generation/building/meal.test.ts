@@ -37,3 +37,15 @@ test("the notes list every dish's ingredients", async () => {
 
   expect(schedule.notes).toMatch(/^Roast chicken\n.*whole chicken.*Buttered peas\n.*peas/s);
 });
+
+test('roast potatoes stay in while the oven goes up for another side', async () => {
+  const { step, minutes } = await draftOf('roast beef, roast potatoes and Yorkshire puddings');
+
+  expect(step('Roast the potatoes').end).toBe(minutes);
+});
+
+test('a hot dish that has to stand is named', async () => {
+  const { assumptions } = await draftOf('roast dinner for 4 with all the trimmings');
+
+  expect(assumptions).toContainEqual(expect.stringMatching(/potatoes.*Keep that dish warm/));
+});

@@ -1,18 +1,42 @@
 import { BURNER, HANDS, MINUTE_SEC, type Outline, type OutlineStep, OVEN } from '@meanwhile/core';
-import type { Request } from '../request';
-import { inWords } from '../words/words';
+import type { Remarks, Request, Task } from '../request';
+import { inSentence, inWords } from '../words/words';
 import { inOvenOrder } from './oven-order';
 
 const QUICK_DISH_SEC = 12 * MINUTE_SEC;
+const TOLERATED_DEGREES = 20;
 
 /** Makes several of the catalogue's dishes work as one meal. */
-export function asMeal(outline: Outline, { tasks }: Request): Outline {
+export function asMeal(outline: Outline, { tasks }: Request, remarks: Remarks): Outline {
   const dishes = tasks.flatMap(({ entry }) => (entry?.role ? entry : []));
   if (dishes.length < 2) return outline;
   const isOrderedByUser = tasks.some(({ after }) => after.length > 0);
   const steps = isOrderedByUser ? outline.steps : withQuickDishesLast(outline.steps);
   const hotTracks = dishes.filter(({ role }) => role !== 'dessert').map(({ title }) => title);
-  return inOvenOrder({ ...outline, steps }, hotTracks);
+  const sides = dishes.filter(({ role }) => role === 'side').map(({ title }) => title);
+  return inOvenOrder({ ...outline, steps: withRoastSidesLeftIn(steps, sides, remarks) }, hotTracks);
+}
+
+/** Roast vegetables take a slightly hotter oven, and so needn't come out early for another side. */
+function withRoastSidesLeftIn(
+  steps: OutlineStep[],
+  sides: string[],
+  { assumptions }: Remarks
+): OutlineStep[] {
+  const hottest = Math.max(...steps.filter(({ track }) => sides.includes(track)).map(degreesOf));
+  return steps.map((step) => {
+    const rise = hottest - degreesOf(step);
+    const isRoastSide = sides.includes(step.track) && step.name.startsWith('Roast');
+    if (!isRoastSide || rise === 0 || rise > TOLERATED_DEGREES) return step;
+    assumptions.push(
+      `Left the ${inSentence(step.track)} in as the oven goes up to ${hottest} °C. Check early.`
+    );
+    return { ...step, uses: step.uses.map(({ resource, amount }) => ({ resource, amount })) };
+  });
+}
+
+function degreesOf(step: OutlineStep): number {
+  return Number.parseInt(step.uses.find(({ resource }) => resource === OVEN)?.setting ?? '0', 10);
 }
 
 /** Scrambled eggs would fit an early gap, and then go cold while the cook fries the pancakes. */
@@ -28,6 +52,16 @@ function withQuickDishesLast(steps: OutlineStep[]): OutlineStep[] {
       ? { ...step, after: [...step.after, ...longJobs] }
       : step;
   });
+}
+
+/** The mains and sides that come off the heat in their last steps. */
+export function servedHot({ tasks, together }: Request): Task[] {
+  return tasks.filter(
+    ({ entry }) =>
+      together &&
+      (entry?.role === 'main' || entry?.role === 'side') &&
+      entry.steps.slice(-2).some((step) => step.uses.length > 0)
+  );
 }
 
 export function assumedKitchen({ tasks, equipment }: Request, steps: OutlineStep[]): string[] {

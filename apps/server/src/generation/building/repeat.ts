@@ -3,18 +3,21 @@ import {
   createStep,
   deleteStep,
   HANDS,
+  LIMITS,
   lookUp,
   type ParsedSchedule,
   repeatSteps,
   repeatTrack,
   type Schedule,
   type Step,
+  withEnding,
 } from '@meanwhile/core';
 import type { Repeat, Request, Task } from '../request';
 
 /** These go through each step one after another, even where no equipment is named. */
 const TAKE_TURNS = /^(?:batch|load|tray|pizza|loaf|room|candidate)$/;
-const NEEDS_NO_TURN = /\b(?:cool|rest|rise|chill)\b/i;
+const NEEDS_NO_TURN = /\b(?:cool|rest|rise|chill)s?\b/i;
+const NUMBERING = /(?: \((\d+ of [^()]+)\))? \((\d+)\)$/;
 
 /** Writes out every repeat. `stepIds` gains the copies, so that an outer repeat takes them in. */
 export function withRepeats(
@@ -29,11 +32,24 @@ export function withRepeats(
       ? copy(current, repeat, ids.flat(), staggerSec)
       : repeatSteps(current, { ...repeat, stepIds: ids.flat() }, randomUUID);
     if (!repeated.ok) return repeated;
-    const known = new Set(current.steps.map(({ id }) => id));
-    current = withOneInterval(repeated.schedule, repeat);
+    const known = new Map(current.steps.map(({ id, name }) => [id, name]));
+    const steps = repeated.schedule.steps.map((step) =>
+      step.name === known.get(step.id) ? step : { ...step, name: relabelled(step.name, repeat) }
+    );
+    current = withOneInterval({ ...repeated.schedule, steps }, repeat);
     ids[0]?.push(...current.steps.map(({ id }) => id).filter((id) => !known.has(id)));
   }
   return { ok: true, schedule: current };
+}
+
+/** Says what a copy's number counts: "Wash (2 of 3)", "Fix (plate 1)", "Wash (2 of 3, plate 1)". */
+function relabelled(name: string, { times, unit, copies }: Repeat): string {
+  const [, inner, number] = NUMBERING.exec(name) ?? [];
+  if (!number) return name;
+  const counted = `${unit === 'x' ? 'round' : unit} ${number}`;
+  const alone = copies ? counted : `${number} of ${times}`;
+  const label = inner ? `${inner}, ${counted}` : alone;
+  return withEnding(name.replace(NUMBERING, ''), ` (${label})`, LIMITS.stepNameChars);
 }
 
 /** Every round was written out with the interval, and all but one now lose it. */

@@ -1,9 +1,9 @@
 import { HOUR_SEC, type OutlineStep, type Schedule } from '@meanwhile/core';
 import type { Entry } from '../../catalog/entry';
 import { stepsNamed } from '../choosing/adjust-entry';
-import type { Request, StatedTime } from '../request';
+import type { Request, StatedTime, Task } from '../request';
 import { timeOfDay } from '../time-of-day';
-import { ARRIVAL, SETTING_UP } from '../words/vocabulary';
+import { ARRIVAL, KICK_OFF, SETTING_UP, WARM_UP } from '../words/vocabulary';
 import { countShared, stemsOf, wordsOf } from '../words/words';
 import type { Appointment } from './appointments';
 import { keyOf } from './task-steps';
@@ -56,10 +56,14 @@ function keyAt(time: StatedTime, request: Request): string | undefined {
     const stepId = entryStepAt(time, first.entry);
     return stepId && keyOf(first, request, stepId);
   }
-  const opening =
-    tasks.find(({ name }) => !(category === 'event' && SETTING_UP.test(name))) ?? first;
-  const hasOwnTime = times.some(({ task, kind }) => task === opening && kind === 'start');
-  return time === times[0] && !hasOwnTime ? keyOf(opening, request) : undefined;
+  const leadsUp = ({ name }: Task): boolean =>
+    (category === 'event' && SETTING_UP.test(name)) ||
+    (KICK_OFF.test(time.words) && WARM_UP.test(name));
+  const opening = tasks.find((task) => !leadsUp(task)) ?? first;
+  const ownTime = times.find(({ task, kind }) => task === opening && kind === 'start');
+  if (time !== times[0] || (ownTime && (opening === first || ownTime.minutes <= time.minutes)))
+    return undefined;
+  return keyOf(ownTime ? first : opening, request);
 }
 
 function entryStepAt({ words }: StatedTime, entry: Entry): string | undefined {

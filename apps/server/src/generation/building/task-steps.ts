@@ -11,7 +11,10 @@ import {
 import type { Entry } from '../../catalog/entry';
 import { entrySteps } from '../../catalog/entry-outline';
 import type { Request, StepLength, Task } from '../request';
+import { anyOf } from '../words/pattern';
 import { usesOf } from './equipment';
+
+const URGENTLY = anyOf('immediately straight-away right-away');
 
 /** The steps of each task, linked to those of the tasks that it waits for. */
 export function stepsByTask(request: Request): Map<Task, OutlineStep[]> {
@@ -69,10 +72,11 @@ function spelledOutStep(length: StepLength, task: Task, request: Request): Outli
   };
 }
 
-function trackOf(task: Task, { tasks, repeats }: Request): string {
+function trackOf(task: Task, { tasks, repeats, mainTrack }: Request): string {
   const copied = repeats.find((repeat) => repeat.copies && repeat.tasks.includes(task));
   if (copied) return capitalised(copied.unit);
-  return tasks.every(({ track }) => track === task.track) ? FIRST_TRACK : task.track;
+  const isMain = task.track === FIRST_TRACK || tasks.every(({ track }) => track === task.track);
+  return isMain ? mainTrack : task.track;
 }
 
 /** A sample that waited for free hands would be treated for longer than the others. */
@@ -81,6 +85,7 @@ function waitOf(
   { category, equipment }: Request
 ): Pick<OutlineLink, 'maxWaitSec'> {
   const sharesHands = category === 'lab' && equipment.some(({ name }) => name === HANDS);
-  const isUrgent = /\b(?:immediately|straight away|right away)\b/i.test(clause.text);
+  const isUrgent =
+    URGENTLY.test(clause.text) || after.some((timed) => /exactly/i.test(timed.clause.text));
   return after.length === 1 && (isUrgent || sharesHands) ? { maxWaitSec: 0 } : {};
 }

@@ -17,7 +17,7 @@ test("the user's own chores are done while the washer runs", async () => {
 test('a second load goes in once the first is out', async () => {
   const { step } = await draftOf('2 loads of laundry');
 
-  expect(step('load the washing (2)').start).toBe(step('to the dryer (1)').end);
+  expect(step('load the washing (load 2)').start).toBe(step('to the dryer (load 1)').end);
 });
 
 test('each person has hands of their own', async () => {

@@ -41,7 +41,7 @@ test.each([
   [
     'a verb is no dish',
     'toast the nuts, make risotto and peas',
-    ['Main', 'Mushroom risotto', 'Buttered peas'],
+    ['Kitchen', 'Mushroom risotto', 'Buttered peas'],
   ],
   ['a heading adds no second main', 'Sunday roast: beef and peas', ['Roast beef', 'Buttered peas']],
 ])('%s', async (_behaviour, prompt, dishes) => {

@@ -20,7 +20,7 @@ const SEPARATOR = pattern`^${anyOf('and with plus on for of from to in or over u
 const IDLE = everywhere(
   pattern`${LOOSE_VERB}|${MEAL}|${CUISINE}|${FEAST}|${COMPANION}|${anyOf(`bake baking hosting throwing running organi[sz]e set
   start starting sides? dessert starter mains? course batch loaf loaves dozen products? samples?
-  agenda order eat eating arrives? arriving coming finish(?:ed|ing)? sit down healthy light cheap romantic food bowls? fillets? platter kick-off
+  agenda order eat eating arrives? arriving coming finish(?:ed|ing)? sit down healthy light cheap romantic food bowls? fillets? platter kick-off party
   warm-up cool-down prep years?-old place backyard gym lab beginners?`)}`
 );
 

@@ -31,7 +31,7 @@ const AMOUNT =
 const LIST_START = /(?<=^|[,:.\n(] ?|\b(?:with|and|plus|pick|choose|suggest|make) )/;
 const LIST_END =
   /(?= *(?:$|[,.;\n)<{])| (?:and|with|for|to|ready|of your|that|please|tonight|on|in)\b)/;
-const COURSES = /\b([2-5])[- ]course\b/i;
+const COURSES = /\b([2-5])[- ]courses?\b/i;
 const MOST_OF_A_KIND = 6;
 
 /** Takes "two sides", "a dessert" and "three-course" out of a marked prompt about food. */
@@ -105,7 +105,8 @@ function fit(entry: Entry, menu: Entry[], themes: string[]): number {
   const partnership = partners.includes(entry.id) ? 30 - partners.indexOf(entry.id) : 0;
   const sharedTags = countShared(entry.tags, menu[0]?.tags ?? ['weeknight', 'quick']);
   const isRepetitive = entry.kind !== 'vegetable' && menu.some(({ kind }) => kind === entry.kind);
-  const themeFit = 5 * countShared(entry.tags, themes) + sharedTags;
+  const themeWords = entry.tags.filter((tag) => themes.includes(tag)).flatMap(wordsOf);
+  const themeFit = 5 * themeWords.length + sharedTags;
   const hours = entry.steps.reduce((sum, step) => sum + lengthSec(step), 0) / HOUR_SEC;
   return (partnership || themeFit - hours) - (isRepetitive ? 20 : 0);
 }

@@ -1,16 +1,29 @@
-import { LENGTH, withoutMarks } from '../marks/marks';
+import { CLOCK, LENGTH, withoutMarks } from '../marks/marks';
 import { anyOf, pattern } from '../words/pattern';
+import { SETTING_UP } from '../words/vocabulary';
 import { stemsOf } from '../words/words';
-import { type Clause, NEW_SENTENCE } from './clause';
+import {
+  type Clause,
+  FULL_STOP,
+  NEW_SENTENCE,
+  STATES_A_NEED,
+  THEN,
+  withoutClauses,
+} from './clause';
 
 export const DONE_FIRST = pattern`(?<!the) ${anyOf('first before beforehand in-advance ahead-of-time at-the-start')}$(?<=${LENGTH}.*)`;
+
+const BEFORE_THAT = pattern`^${anyOf('before-(?:that|then|this) beforehand')} ?`;
+const NEED_TO = pattern`^(?:i |we )?(?:still )?${anyOf('need-to have-to')}`;
+const MIXING = pattern`^(?:the )?${anyOf('dough batter prep')} ${STATES_A_NEED}`;
+const LASTS = pattern`${LENGTH}|<[^>]*_to_`;
 
 /** "The reader needs 20 min to warm up first": before the step that uses it, or else before all. */
 export function readAfterthought(clause: Clause, read: Clause[]): void {
   const step = { ...clause, text: clause.text.replace(DONE_FIRST, '') };
   const [subject = ''] = stemsOf(withoutMarks(step.text));
   const timed = read.filter(({ text }) => LENGTH.test(text));
-  const [firstStep] = timed;
+  const firstStep = timed[0] ?? read.find(({ lead }) => lead === ':');
   const user = timed.find(({ text }) => stemsOf(text).includes(subject));
 
   if (user) read.push({ ...step, relation: { kind: 'before', words: withoutMarks(user.text) } });
@@ -33,4 +46,38 @@ function putAt(index: number, step: Clause, clauses: Clause[]): void {
   const place = Math.max(index, 0);
   const [displaced = step] = clauses.splice(place, 1);
   clauses.splice(place, 0, { ...step, lead: displaced.lead }, { ...displaced, lead: 'then' });
+}
+
+/** Moves a sentence of preparations ahead of the one that they prepare for. */
+export function withPreparationsAhead(clauses: Clause[]): Clause[] {
+  const sentences: Clause[][] = [];
+  for (const clause of clauses) {
+    if (sentences.length === 0 || FULL_STOP.test(clause.lead)) sentences.push([]);
+    sentences.at(-1)?.push(clause);
+  }
+  const place = sentences.findIndex((sentence, index) =>
+    preparesFor(sentences[index - 1] ?? [], sentence)
+  );
+  const [opening, ...preparations] = sentences[place] ?? [];
+  const occasion = sentences[place - 1]?.find(({ text }) => LASTS.test(text));
+  if (!opening || !occasion) return clauses;
+  const moved = [
+    { lead: occasion.lead, text: opening.text.replace(BEFORE_THAT, '') },
+    ...preparations,
+    { ...occasion, lead: '. Then' },
+  ];
+  const others = clauses.filter((clause) => clause !== opening && !preparations.includes(clause));
+  return withoutClauses(
+    others.flatMap((clause) => (clause === occasion ? moved : clause)),
+    ({ text }) => text === ''
+  );
+}
+
+function preparesFor(previous: Clause[], sentence: Clause[]): boolean {
+  const [said = '', words = ''] = [previous, sentence].map((list) =>
+    list.map(({ text }) => text).join(', ')
+  );
+  if (!LASTS.test(said) || THEN.test(sentence[0]?.lead ?? '')) return false;
+  const setsUp = CLOCK.test(said) && NEED_TO.test(words) && SETTING_UP.test(words);
+  return BEFORE_THAT.test(words) || setsUp || (/\bbake\b/i.test(said) && MIXING.test(words));
 }

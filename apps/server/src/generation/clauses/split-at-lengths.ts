@@ -7,6 +7,8 @@ import { stepName } from './step-name';
 const TWO_LENGTHS = pattern`^(?<head>[^{]*)(?<length>${LENGTH})(?<gap>[^{]*)(?<tail>\{.*)$`;
 const DETAIL = pattern`^ ${anyOf('at in on per until each of to with')}`;
 
+const ENDS_WITH_REST = pattern`^${LENGTH} ${REST}[^{]*$`;
+
 /** Where to cut the words between two lengths, the surest sign first. Group 1 is the lead. */
 const LINKS = [
   / (?=(?:while|whilst|after|before) )(?!.* and )()/i,
@@ -22,25 +24,26 @@ const ONE_LENGTH_CUTS = [
   pattern`(?<!start|begin|finish|end) (with|and|plus) (?=(?:an? )?(?:${COUNT} )?${LENGTH} \w)`,
   pattern` (with) (?=(?:an? )?\d+ metres ${EASY_SPELL})`,
   / (and) (?=run an? [^{]*$)/i,
-  pattern`(?<=${LENGTH}) (and) (?!starts|begins)`,
+  pattern`(?<=${LENGTH}(?: (?:in|on) the \w+)?) (and) (?!starts|begins)`,
   pattern`(?<=\d|metres|km|miles?|reps)() (?=${LENGTH} ${EASY_SPELL}|${REST} ${LENGTH})`,
   pattern`(?<=\d [a-z -]+)() (?=${LENGTH} ${REST}|${REST} ${LENGTH})`,
 ];
 
 /** Cuts a run of words with no punctuation, so that each length has a clause of its own. */
 export function splitAtLengths(clause: Clause): Clause[] {
-  const { head = '', length, gap = '', tail } = TWO_LENGTHS.exec(clause.text)?.groups ?? {};
+  const { head = '', length, gap = '', tail = '' } = TWO_LENGTHS.exec(clause.text)?.groups ?? {};
   if (!length) return splitOffUntimed(clause);
-  const [end, lead, start] = cutAtFirst(gap, [...LINKS, ...unlinkedCuts(head, gap)]);
+  const [end, lead, start] = cutAtFirst(gap, [...LINKS, ...unlinkedCuts(head, gap, tail)]);
   return [
     ...splitOffUntimed({ lead: clause.lead, text: `${head}${length}${end}`.trim() }),
     ...splitAtLengths({ lead, text: `${start}${tail}`.trim() }),
   ];
 }
 
-/** With no linking word, the first step shows whether names come before lengths or after. */
-function unlinkedCuts(head: string, gap: string): RegExp[] {
-  if (!stepName(head)) return [pattern`() (?=(?:${COUNT}|${CLOCK}) $)`, /()$/];
+/** With no linking word, the first or last step shows whether names come before lengths or after. */
+function unlinkedCuts(head: string, gap: string, tail: string): RegExp[] {
+  const namesComeAfter = !stepName(head) || (gap.trim() !== '' && ENDS_WITH_REST.test(tail));
+  if (namesComeAfter) return [pattern`() (?=(?:${COUNT}|${CLOCK}) $)`, /()$/];
   if (!DETAIL.test(gap)) return [pattern`(?<=^ \[x[^\]]*\])()|^(?! \[x)()`];
   return [pattern`() (?=${ACTIVITY})`, /() (?=\S+ $)/];
 }

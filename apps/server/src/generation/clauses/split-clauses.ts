@@ -1,6 +1,7 @@
 import { CLAUSE_END, CLOCK, COUNT, LENGTH } from '../marks/marks';
 import { FOOD } from '../words/food';
 import { anyOf, countMatches, pattern } from '../words/pattern';
+import { withPreparationsAhead } from './afterthoughts';
 import { AT_ONCE, type Clause, STATES_A_NEED, THEN, withoutClauses } from './clause';
 import { withRelations } from './relations';
 import { splitAtLengths } from './split-at-lengths';
@@ -23,14 +24,16 @@ export function splitClauses(text: string): Clause[] {
     index % 2 === 0 ? { lead, text: parts[index + 1]?.trim() ?? '' } : []
   );
   const clauses = withoutClauses(pieces, (piece) => piece.text === '');
-  return withRelations(rejoinFigures(clauses.flatMap(splitAtLengths)));
+  return withRelations(withPreparationsAhead(rejoinFigures(clauses.flatMap(splitAtLengths))));
 }
 
 /** Brackets part clauses only when they hold a list or a step: "shape (5 min)" is one clause. */
 function withAsidesInline(text: string): string {
-  return text.replace(/\( ([^()]*) \)/g, (bracketed, inside: string) => {
+  return text.replace(/\( ([^()]*) \)/g, (bracketed, inside: string, at: number) => {
     const lengths = countMatches(inside, LENGTH);
     const isList = lengths > 1 || (lengths === 0 && /,| and |^no /.test(inside));
+    const awaitsLength = lengths === 0 && text.startsWith(' {', at + bracketed.length);
+    if (isList && awaitsLength) return `(${inside.replaceAll(', ', ' / ')})`;
     if (isList || STEP_BESIDE.test(inside)) return bracketed;
     return /[{<[]/.test(inside) ? inside.replaceAll(', ', ' ') : `(${inside})`;
   });

@@ -23,7 +23,7 @@ export function withWarmUpFirst(clauses: Clause[]): Clause[] {
 }
 
 function isWarmUp(clause?: Clause): boolean {
-  return /\bwarm[- ]?up/i.test(clause?.text ?? '');
+  return /\bwarms?[- ]?up/i.test(clause?.text ?? '');
 }
 
 function startingWith({ text }: Clause, clauses: Clause[]): Clause[] {

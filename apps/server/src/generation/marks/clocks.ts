@@ -40,7 +40,7 @@ const FORMS = [
   pattern`${WORD_START}${HOUR}-${HOUR}${CLAUSE_END}${AMONG_TIMES}`,
   pattern`${HOUR}${NO_UNIT}(?<=>[^,\n]+[,\n] ?\d+)(?= [^,\n\d]+[,\n] ?<)`,
   // A heading's hours: "picnic 1-3: games, lunch".
-  pattern`(?<=^[^\d:,]* )${HOUR}-${HOUR}(?=: )(?<!${anyOf('days? weeks? steps? sets?')} \S+)`,
+  pattern`(?<=^[^\d:,]* )(?<!${anyOf('days? weeks? steps? sets? for serves')} )${HOUR}${TO}${HOUR}(?=: |\. before)`,
   pattern`(?<=doors )${HOUR}${CLAUSE_END}${AMONG_TIMES}`,
 ];
 

@@ -40,7 +40,7 @@ const NOUNS = /(?:[a-z]+ )?(?:[a-z]+[^s\W]s|people)\b/;
 /** "3 talks of 20 min", "3 talks, 20 min each", "three 20-minute talks". */
 const COUNTED_NOUNS = [
   pattern`${WORD_START}(?<times>\d+) (?<nouns>${NOUNS}),? (?:of|x|each(?: of| for| gets?)?) (?<length>${LENGTH})(?: each)?`,
-  pattern`${WORD_START}(?<times>\d+) (?<nouns>${NOUNS}(?: of [a-z]+)?),? (?:\( |at |for |get )?(?<length>${LENGTH}) (?:each|per \w+)(?: \))?`,
+  pattern`${WORD_START}(?<times>\d+) (?<nouns>${NOUNS}(?: of (?:the )?[a-z]+)?),? (?:\( |at |for |get )?(?<length>${LENGTH}) (?:each|per \w+)(?: \))?`,
   pattern`${WORD_START}(?<times>\d+) (?<nouns>(?:[a-z]+ )?${NOUNS}),? (?<length>${LENGTH}) apart`,
   pattern`${WORD_START}(?<times>\d+) (?<length>${LENGTH}) (?<nouns>${NOUNS})`,
 ];

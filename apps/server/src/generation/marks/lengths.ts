@@ -5,7 +5,8 @@ import { anyOf, countMatches, everywhere, pattern } from '../words/pattern';
 import { MEAL } from '../words/vocabulary';
 import { CLAUSE_END, LENGTH, mark, markAll, unmark } from './marks';
 
-const QUALIFIER = anyOf(`about around roughly approximately maybe like at-least up-to another
+const QUALIFIER =
+  anyOf(`about around roughly approximately maybe like exactly at-least up-to another
   no-more-than`);
 const QUALIFIED = pattern`(?:\bfor )?(?:${QUALIFIER} )*${LENGTH}
   (?:-? ?ish\b| or so\b| or more\b)?(?: (?:per|a|(?:on )?each) side\b)?`;

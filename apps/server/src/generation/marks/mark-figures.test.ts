@@ -29,7 +29,7 @@ test.each([
   [
     'later washes are as long as the first',
     'wash 10 min, secondary 1 h, 2 more washes',
-    'Wash 0-10, Secondary 10-70, Wash (1) 70-80, Wash (2) 80-90',
+    'Wash 0-10, Secondary 10-70, Wash (1 of 2) 70-80, Wash (2 of 2) 80-90',
   ],
   [
     'a ladder has a step for each rung',
@@ -39,12 +39,12 @@ test.each([
   [
     'odd and even minutes take turns',
     'EMOM 4: odd swings, even burpees',
-    'Swings (1) 0-1, Burpees (1) 1-2, Swings (2) 2-3, Burpees (2) 3-4',
+    'Swings (1 of 2) 0-1, Burpees (1 of 2) 1-2, Swings (2 of 2) 2-3, Burpees (2 of 2) 3-4',
   ],
   [
     'all that "every" lists fits in the one length',
     'every 2 min for 4 min: 3 squats and 5 dips',
-    '3 squats and 5 dips (1) 0-2, 3 squats and 5 dips (2) 2-4',
+    '3 squats and 5 dips (1 of 2) 0-2, 3 squats and 5 dips (2 of 2) 2-4',
   ],
   [
     'later figures of a list need no unit',

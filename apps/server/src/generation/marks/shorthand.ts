@@ -47,8 +47,13 @@ const ANYWHERE: Rewrite[] = [
   [/\b((?:cocktail|happy|lunch) hour)\b(?= *(?:[,.\n]|then\b|$))/i, '$1 60 min'],
   // "10 min prep, 25 bake"
   [pattern`(?<=[,(] |and )(\d+) (?=${VERB}${CLAUSE_END})(?<=min.*)`, '$1 min '],
-  // "10 min to dress and 15 for breakfast"
-  [/(?<=min\w* (?:to|for) [a-z ]+(?:,|,? and) )(\d+) (?=(?:to|for) [a-z])/i, '$1 min '],
+  // "10 min to dress and 15 for breakfast", "20 min lid on and 25 lid off"
+  [/(?<=min\w* ([a-z]+) [a-z ]+(?:,|,? and) )\d+(?= (?:to|for|\1) [a-z])/i, '$& min'],
+  // "the oven takes 25 min to heat up"
+  [
+    /\b(?:the )?(oven|grill) (?:takes|needs) ([^,.]+) to (?:pre)?heat(?: up)?/i,
+    'preheat the $1 $2',
+  ],
   // "2 hours beforehand to set up"
   [/ beforehand (to [a-z]+(?: up)?)\b/i, ' $1 beforehand'],
   // "lunch afterwards for an hour"

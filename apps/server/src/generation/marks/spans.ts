@@ -5,6 +5,9 @@ import { CLAUSE_END, LENGTH, mark, markAll, unmark } from './marks';
 const FOR_LENGTH = /\{for_[^}]*\}/;
 
 const EVERY_FOR = pattern`\bevery (${LENGTH})([^,.{\n]*),? (${FOR_LENGTH})`;
+/** "Study 2 h with a 10 min break every 30 min". "Stirring every 5 min" is only a detail. */
+const INTERRUPTED = pattern`(${LENGTH})([^,.{\n]*?)(?:,? and|,? with|,) (?!\w+ing )
+  ((?:(?:take )?(?:an? )?${LENGTH})?[^,.{\n]+) every (${LENGTH})${CLAUSE_END}`;
 const ASIDES = pattern`(?<=\b(?:every|(?:the|at) (?:last|first)) )${LENGTH}`;
 
 const SPANS = [
@@ -16,7 +19,7 @@ const SPANS = [
 
 /** Marks as counts the lengths that say how long to keep repeating: "… for 20 minutes". */
 export function markSpans(text: string): string {
-  const counted = text.replace(
+  const counted = withInterruptions(text).replace(
     everywhere(EVERY_FOR),
     (_words, each: string, between: string, span: string) => {
       const times = Math.floor(secondsIn(span) / Math.max(secondsIn(each), 1));
@@ -24,4 +27,17 @@ export function markSpans(text: string): string {
     }
   );
   return markAll(counted, 'count', SPANS).replace(everywhere(ASIDES), unmark);
+}
+
+/** Cuts a long step into spells, with what is done every so often between them. */
+function withInterruptions(text: string): string {
+  return text.replace(
+    everywhere(INTERRUPTED),
+    (words, whole: string, detail: string, interruption: string, spell: string) => {
+      const times = secondsIn(whole) / secondsIn(spell);
+      if (!Number.isInteger(times) || times < 2) return words;
+      const length = LENGTH.test(interruption) ? '' : ` ${mark('length', '0 sec')}`;
+      return `${spell}${detail} ${mark('count', `${times} x each`)}, ${interruption}${length} between`;
+    }
+  );
 }

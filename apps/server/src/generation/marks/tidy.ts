@@ -33,6 +33,8 @@ const ABBREVIATIONS: Rewrite[] = [
   [/ [&+] | '?n'? /, ' and '],
   [/@/, ' at '],
   [/\bduring (?:which|(?:that|this) time)(?: time)?\b/i, 'meanwhile'],
+  [/(?<=\b(?:second|minute|min|hour))(?:'s|s')(?= )/i, ''],
+  [/\bevery hour\b/i, 'every 1 hour'],
   [/\bppl\b/i, 'people'],
   [/\b(?:12 )?(?:noon|midday)\b/i, '12pm'],
   [/\bmidnight\b/i, '12am'],

@@ -21,9 +21,9 @@ const FIGURES: Rewrite[] = [
   [/\b1 x (?=\d+ reps)/i, ''],
   // "5 x 5 squat"
   [/(?<=^\d x \d\d?) (?=squat|bench|deadlift)/i, ' reps: '],
-  // "plank 1:30"
+  // "plank 1:30", but not the hours of "practice 5:30-6:30"
   [
-    /(?<!(?:at|by|from|until) )\b(\d):([0-5]\d)\b(?! ?[ap]m| ?pace|\/)(?: min\w*)?/i,
+    /(?<!(?:at|by|from|until) |[4-9]:\d\d ?- ?)\b(?![4-9]:\d\d ?- ?\d)(\d):([0-5]\d)\b(?! ?[ap]m| ?pace|\/)(?: min\w*)?/i,
     '$1 min $2 sec',
   ],
   // "40/20"

@@ -44,3 +44,19 @@ test.each([
 ])('%s', async (_behaviour, prompt, timeline) => {
   expect((await draftOf(prompt)).timeline).toBe(timeline);
 });
+
+test('a sauce and the oven are got ready while the dough rises', async () => {
+  const { minutes } = await draftOf(
+    'knead 10 min, rise 90 min, sauce simmers 30 min, oven takes 25 min to heat up, then bake 10 min'
+  );
+
+  expect(minutes).toBe(110);
+});
+
+test('a dish that is cooked after one that is only named is cooked beside it', async () => {
+  const { tracks } = await draftOf(
+    'eggs 6 min then ice bath 5 min, noodles 3 min, fry the pork 8 min'
+  );
+
+  expect(tracks).toEqual(['Eggs', 'Noodles', 'Pork']);
+});

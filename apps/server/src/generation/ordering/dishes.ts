@@ -1,9 +1,10 @@
 import { FULL_STOP, STATES_A_NEED } from '../clauses/clause';
+import { LENGTH } from '../marks/marks';
 import type { Task } from '../request';
 import { isAction } from '../words/actions';
-import { dishOf } from '../words/food';
+import { dishOf, FOOD } from '../words/food';
 import { anyOf, pattern } from '../words/pattern';
-import { HEATING_VERB } from '../words/vocabulary';
+import { HEATING_VERB, PREHEAT } from '../words/vocabulary';
 import { stem } from '../words/words';
 import type { Setting, Wording } from './wording';
 
@@ -12,6 +13,8 @@ type Context = Setting & { earlier: Task[]; dishes: string[]; lead: string };
 const COOKS = pattern`^(?:${HEATING_VERB}|make)`;
 const NEEDS_OWN_POT = pattern`^${anyOf('boil parboil steam blanch make')}`;
 const BEGINS_A_DISH = pattern`^${anyOf('start marinate season peel stir-fry')}`;
+/** "The rice takes 20 min", "the sauce simmers for 30". */
+const COOKS_BY_ITSELF = pattern`${STATES_A_NEED}|${FOOD} \w+s ${LENGTH}`;
 const MASHABLE = /potato|carrot|bean|squash|veg/;
 const OTHER_PAN = pattern`${anyOf('another separate second')} ${anyOf('pan pot skillet saucepan')}`;
 
@@ -29,7 +32,7 @@ export function isNewDish(task: Task, wording: Wording, setting: Setting): boole
 
   const isMashAsDish =
     task.name === 'Mash' && dishes.length > 0 && !dishes.some((other) => MASHABLE.test(other));
-  if (OTHER_PAN.test(task.name) || isMashAsDish) return true;
+  if (OTHER_PAN.test(task.name) || PREHEAT.test(task.name) || isMashAsDish) return true;
   if (!dish) return isOnMenu(task, context);
   if (dishes.includes(stem(dish)) || namesWhatWasBegun(task, context)) return false;
   if (BEGINS_A_DISH.test(task.name) && FULL_STOP.test(context.lead)) return true;
@@ -45,7 +48,7 @@ function isOnMenu(task: Task, { earlier, dishes, lead, together, isMeal }: Conte
 
 /** "Boil water, cook the pasta": the first dish named is what the steps before it were for. */
 function namesWhatWasBegun(task: Task, { earlier, dishes, together }: Context): boolean {
-  const isAside = !isAction(task.name) && STATES_A_NEED.test(task.clause.text);
+  const isAside = !isAction(task.name) && COOKS_BY_ITSELF.test(task.clause.text);
   if (dishes.length > 0 || isAside || (together && earlier.length > 1)) return false;
   return earlier.some(({ name }) => isAction(name)) && !endsWithRestedMeat(earlier);
 }
@@ -53,7 +56,11 @@ function namesWhatWasBegun(task: Task, { earlier, dishes, together }: Context): 
 function cooksApart(task: Task, { earlier, lead, together, isShared, isMeal }: Context): boolean {
   if (together || isShared || NEEDS_OWN_POT.test(task.name)) return true;
   if (endsWithRestedMeat(earlier) || (isMeal && FULL_STOP.test(lead))) return true;
-  return earlier.every(({ name }) => dishOf(name) && (COOKS.test(name) || !isAction(name)));
+  const followsBareDish = earlier.slice(-1).some(({ name }) => dishOf(name) && !isAction(name));
+  return (
+    followsBareDish ||
+    earlier.every(({ name }) => dishOf(name) && (COOKS.test(name) || !isAction(name)))
+  );
 }
 
 function endsWithRestedMeat(tasks: Task[]): boolean {

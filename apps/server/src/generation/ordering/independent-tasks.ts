@@ -4,13 +4,13 @@ import type { Task } from '../request';
 import { FOOD } from '../words/food';
 import { LEFT_TO_WORK, SEPARATE_CHORE } from '../words/housework';
 import { pattern } from '../words/pattern';
-import { COMPANION, CREW, GATHERING } from '../words/vocabulary';
+import { COMPANION, CREW, GATHERING, VERB } from '../words/vocabulary';
 import { countShared, stemsOf } from '../words/words';
 import { isNewDish } from './dishes';
 import { namedTasks } from './named-tasks';
 import type { Setting, Wording } from './wording';
 
-const SOMEONE_ELSE = pattern`^${COMPANION} (?:can|will|\w+s)\b`;
+const SOMEONE_ELSE = pattern`^${COMPANION} (?:can|will|\w+s|${VERB})\b`;
 
 /** The tasks that needn't wait for the one listed before them, though no "meanwhile" says so. */
 export function independentTasks(wording: Wording, setting: Setting): Set<Task> {
@@ -84,7 +84,7 @@ export function listedAtOnce(wording: Wording): Task[] {
     lists.at(-1)?.push(task);
   }
   const saysSo = (task: Task): boolean =>
-    (AT_ONCE.test(task.clause.text) && !task.name.includes(' and ')) ||
+    (AT_ONCE.test(task.clause.text) && !/ and |^\d+ \w+s\b/.test(task.name)) ||
     pattern`${AT_ONCE}.*:`.test(wording.leadOf(task));
   const ofEverything = wording.clauses.some(
     (clause) => AT_ONCE.test(clause.text) && !wording.tasks.some((task) => task.clause === clause)

@@ -17,6 +17,11 @@ test.each([
     'Start the laundry 0-40, Dust 0-10',
   ],
   [
+    'a battery charges while other chores go on',
+    'charge the drill 60 min, sweep 10 min',
+    'Charge the drill 0-60, Sweep 0-10',
+  ],
+  [
     'other chores fill a soak',
     'soak the racks 60 min, dust 20 min, scrub the racks 10 min',
     'Soak the racks 0-60, Dust 0-20, Scrub the racks 60-70',

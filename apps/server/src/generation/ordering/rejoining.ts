@@ -2,7 +2,7 @@ import { AT_ONCE, NEW_SENTENCE, THEN } from '../clauses/clause';
 import { type Task, totalSec } from '../request';
 import { LEFT_TO_WORK, SEPARATE_CHORE } from '../words/housework';
 import { anyOf, pattern } from '../words/pattern';
-import { GATHERING, HEATING_VERB } from '../words/vocabulary';
+import { GATHERING, HEATING_VERB, PREHEAT } from '../words/vocabulary';
 import { namedTasks } from './named-tasks';
 import { looseEnds } from './strands';
 import type { Setting, Wording } from './wording';
@@ -23,7 +23,7 @@ const CUTS = pattern`^${anyOf('peel chop dice slice cut trim')}`;
 export function awaitedBy(task: Task, earlier: Task[], wording: Wording, setting: Setting): Task[] {
   const ends = looseEnds(earlier);
   const previous = earlier.at(-1);
-  if (!previous || ends.length === 1) return ends;
+  if (!previous || ends.length === 1 || PREHEAT.test(previous.name)) return ends;
   if (wording.isTimer(previous)) return [previous];
   if (earlier.slice(-2).some((other) => wording.isTimer(other))) return ends;
   if (GATHERING.test(task.name) && setting.category !== 'lab') return ends;

@@ -131,11 +131,25 @@ test('each sample has a track of its own', async () => {
 test('staggered samples start that far apart', async () => {
   const { step } = await draftOf('3 samples staggered by 2 min: treat 10 min, quench 1 min');
 
-  expect(step('Treat (3)').start).toBe(4);
+  expect(step('Treat (sample 3)').start).toBe(4);
 });
 
 test('loads take turns at each step', async () => {
   const { timeline } = await draftOf('2 loads: wash 40 min, dry 60 min');
 
-  expect(timeline).toBe('Wash (1) 0-40, Dry (1) 40-100, Wash (2) 40-80, Dry (2) 100-160');
+  expect(timeline).toBe(
+    'Wash (load 1) 0-40, Dry (load 1) 40-100, Wash (load 2) 40-80, Dry (load 2) 100-160'
+  );
+});
+
+test('a step that is repeated twice over says what each number counts', async () => {
+  const { names } = await draftOf('2 plates: fix 10 min, wash 3 x 5 min');
+
+  expect(names).toContain('Wash (3 of 3, plate 2)');
+});
+
+test('there is no half time after the last half', async () => {
+  const { minutes } = await draftOf('two 45 minute halves with 15 min half time');
+
+  expect(minutes).toBe(105);
 });

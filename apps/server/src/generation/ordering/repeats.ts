@@ -14,6 +14,7 @@ import type { Wording } from './wording';
 const BREAK = pattern`${FULL_STOP}|\n \n`;
 const CLOSES_ROUNDS = pattern`${WIND_DOWN}|^hold(?: at|$)|\bhold$(?<=\d.*)`;
 const CLOSES_COPIES = anyOf('all pool combine together everything');
+const ONLY_BETWEEN = anyOf('half-time changeovers? intermissions?');
 const PREPARES = pattern`${WARM_UP}|${anyOf('preheat')}`;
 
 /** Finds which of the user's own steps each count in the prompt covers. */
@@ -30,8 +31,8 @@ export function readRepeats(wording: Wording, category: Category): Repeat[] {
       const roundSec = Math.max(totalSec(tasks), 1);
       const times = count.spanSec ? Math.floor(count.spanSec / roundSec) : count.times;
       const { unit, copies } = count;
-      if (tasks.length > 0 && times > 1)
-        repeats.push({ tasks, times, unit, copies, dropLastRest: false });
+      const dropLastRest = ONLY_BETWEEN.test(tasks.at(-1)?.name ?? '');
+      if (tasks.length > 0 && times > 1) repeats.push({ tasks, times, unit, copies, dropLastRest });
     }
   }
   return repeats;
@@ -84,10 +85,13 @@ function introduces(count: Count, next?: Task): boolean {
 
 /** "Squats 3 x 45 s, rest 1 min": the step, and the rest that is listed straight after it. */
 function withItsRest(steps: Task[], { wording }: Scope): Task[] {
-  const [, next] = steps;
+  const [step, next] = steps;
   const rests =
     next &&
-    (EASY_SPELL.test(next.name) || /^(?:with|plus)$/i.test(wording.leadOf(next))) &&
+    wording.tasks[wording.tasks.indexOf(next) - 1] === step &&
+    (EASY_SPELL.test(next.name) ||
+      /^(?:with|plus)$/i.test(wording.leadOf(next)) ||
+      /^each /i.test(next.clause.text)) &&
     !CLOSES_ROUNDS.test(next.name) &&
     !wording.hasCount(next) &&
     !THEN.test(wording.leadOf(next));

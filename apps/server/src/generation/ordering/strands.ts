@@ -1,10 +1,10 @@
 import { capitalised, FIRST_TRACK, OVEN } from '@meanwhile/core';
 import { type Task, totalSec } from '../request';
 import { dishOf } from '../words/food';
+import { PREHEAT } from '../words/vocabulary';
 
 export type Place = Pick<Task, 'after' | 'track'>;
 
-const PREHEAT = /^preheat/i;
 const RECENT_STEPS = 3;
 
 /** On a track of its own, starting when `host` does. */

@@ -25,5 +25,13 @@ test.each([
 test('one person starts samples far enough apart that none is treated for longer', async () => {
   const { step } = await draftOf('3 samples: add 1 min, treat 10 min, lyse 3 min. Just me.');
 
-  expect(['Add (1)', 'Add (2)', 'Add (3)'].map((name) => step(name).start)).toEqual([0, 3, 6]);
+  expect(
+    ['Add (sample 1)', 'Add (sample 2)', 'Add (sample 3)'].map((name) => step(name).start)
+  ).toEqual([0, 3, 6]);
+});
+
+test('"the dryer takes 60" is a length', async () => {
+  const { timeline } = await draftOf('washer takes 45 min, dryer takes 60');
+
+  expect(timeline).toBe('Washer 0-45, Dryer 45-105');
 });

@@ -10,7 +10,7 @@ const NAME = anyOf(
     .map((name) => `${name.replaceAll(' ', '-')}s?`)
     .join(' '),
   `hobs? (?:hob-)?rings? stoves? pans? pots? washers? dryers? (?<=1-)bathroom showers? treadmills? rowers?
-  barbells? tanks? \\w+(?:ator|ometer|izer)s? projectors? printers?`
+  barbells? tanks? \\w+(?:ator|ometer|izer)s? projectors? printers? sprinklers?`
 );
 
 const OTHER_NAMES: [RegExp, string][] = [
@@ -28,9 +28,11 @@ const OPENING = pattern`(?:${HAVE}{1,6}|(?<=^|[,.;:(\n] ?|${NAME} ))`;
 const CLOSING = pattern`(?: only| available| free| to share)?(?:${CLAUSE_END}|(?= (?:and|so|but|for|with|at|\d)))`;
 const AT_A_TIME = / (?:at a time|at once)/;
 
+/** "The dryer takes 60" is how long, and not how many. */
+const BARE_MINUTES = pattern`(?<=takes )\d+[05]${CLAUSE_END}`;
 const HOLDS = pattern`,?(?: ${anyOf('that which and but it can only will')})*
   [ ]${anyOf('fits? holds? takes? does spins? handles? has-room-for has with')}(?: only| up to)?
-  [ ](?<holds>\d+)(?! ?(?:min|h|sec))(?: [a-z]+)??(?:${AT_A_TIME}|${CLAUSE_END})`;
+  [ ](?!${BARE_MINUTES})(?<holds>\d+)(?! ?(?:min|h|sec))(?: [a-z]+)??(?:${AT_A_TIME}|${CLAUSE_END})`;
 
 const OWNED = pattern`${OPENING}(?:(?:the )?(?<units>\d+)|(?:an? |the )?(?:single|(?<double>double)))(?: shared| small| big)? (?<name>${NAME})`;
 

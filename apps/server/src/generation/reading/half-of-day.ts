@@ -5,8 +5,10 @@ import { HALF_DAY_MINUTES, timeOfDay } from '../time-of-day';
 import { anyOf, everywhere } from '../words/pattern';
 import type { Subject } from './subject';
 
-const MORNING = anyOf('morning breakfast brunch wake school commute');
-const EVENING = anyOf('tonight evening night dinner supper bed bedtime gig concert lights-out');
+const MORNING = anyOf('morning breakfast brunch wake school commute race marathon');
+const EVENING = anyOf(
+  'tonight evening night dinner supper (?<!the-|my-)bed bedtime gig concert lights-out'
+);
 const SOCIAL = anyOf('party show doors drinks quiz gala meetup curtain');
 
 /** An agenda may go back this far in time before a figure is taken for the afternoon's. */

@@ -28,7 +28,7 @@ import { tailorEntries } from './tailor-entries';
 import { TaskReader } from './tasks';
 import { readTimes, secondsBetween } from './times';
 import { takeTiming } from './timing';
-import { titleFor } from './title';
+import { mainTrackFor, titleFor } from './title';
 import { handsForChores, takeWorkers } from './workers';
 
 /** Reads a prompt. What it assumes or can't place on the way goes into `remarks`. */
@@ -72,6 +72,7 @@ export function readRequest(prompt: string, finder: EntryFinder, remarks: Remark
   const isTimetable = times.filter(({ task }) => task).length > 1;
   const request: Request = {
     title: headed.title ?? titleFor(tasks, category),
+    mainTrack: mainTrackFor(headed.title, tasks, category),
     category,
     together: together || (category === 'cooking' && !isTimetable && listsDishes(wording)),
     tasks,

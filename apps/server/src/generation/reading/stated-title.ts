@@ -114,7 +114,7 @@ function standsApart(first: Clause, nextLead: string, { finder, category }: Choo
   const [opening] = finder.phrasesIn(name);
   const opensWithDish = opening?.entry?.role !== undefined && opening.words.includes(' ');
   if (/\d reps/.test(name)) return false;
-  const namesEvent = category === 'event' && CLOCK.test(first.text);
+  const namesEvent = category === 'event' && /\d/.test(first.text);
   if ((isAction(name) && !opensWithDish && !namesEvent) || THEN.test(nextLead)) return false;
   return NEW_SENTENCE.test(nextLead) || (nextLead === ',' && category !== 'cooking');
 }

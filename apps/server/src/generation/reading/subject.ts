@@ -6,8 +6,12 @@ import { MEAL } from '../words/vocabulary';
 
 export type Subject = { category: Category; isBreakfast: boolean };
 
+/** A runner's gel is no sign of a lab. */
+const ENERGY_GEL = /\benergy gels?|\bgels? every/gi;
+
 /** What a prompt is about, at a first glance: it decides how the rest is read. */
-export function readSubject(text: string, finder: EntryFinder): Subject {
+export function readSubject(prompt: string, finder: EntryFinder): Subject {
+  const text = prompt.replace(ENERGY_GEL, '');
   const entries = text
     .split(/[,.:;\n]/)
     .flatMap((part) => finder.phrasesIn(part))

@@ -59,3 +59,9 @@ test('a later sentence retimes the dish that it speaks of', async () => {
 
   expect(step('Marinate').durationSec).toBe(2 * 60 * 60);
 });
+
+test('one of several workouts is fitted to its own length', async () => {
+  const { step } = await draftOf('12 minute core workout then stretching');
+
+  expect(step('Stretch your neck').start).toBe(12);
+});

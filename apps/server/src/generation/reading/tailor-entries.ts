@@ -7,6 +7,7 @@ import { atWeight } from '../choosing/roast-weight';
 import { clashes } from '../choosing/suits';
 import type { Wishes } from '../choosing/wishes';
 import { type Count, readCountMark } from '../marks/counts';
+import { secondsIn } from '../marks/lengths';
 import { COUNT } from '../marks/marks';
 import type { Wording } from '../ordering/wording';
 import type { Remarks, Request, Task } from '../request';
@@ -63,7 +64,7 @@ function countOf(task: Task, { clauses, tasks }: Wording): Count | undefined {
 function tailorProgramme(
   entry: Entry,
   task: Task,
-  { tasks, equipment, wantedSec }: Request,
+  { tasks, equipment, wantedSec: wholeSec }: Request,
   { wishes, count, remarks }: Asked
 ): Entry {
   const exercises = tasks.filter((other) => !other.entry?.role);
@@ -79,7 +80,8 @@ function tailorProgramme(
   // One past the limit is enough to be refused, and costs nothing to write out.
   if (count) return withRounds(trimmed, Math.max(1, Math.min(count.times, LIMITS.steps + 1)));
   const hasHelp = equipment.some(({ units }) => units > 1);
-  if (!wantedSec || wantedSec >= DAY_SEC || tasks.length > 1 || hasHelp) return trimmed;
+  const wantedSec = secondsIn(task.clause.text) || (tasks.length === 1 ? wholeSec : undefined);
+  if (!wantedSec || wantedSec >= DAY_SEC || hasHelp) return trimmed;
   const fitted = fitEntry(trimmed, wantedSec);
   if (fitted !== trimmed) {
     remarks.assumptions.push(`Fitted the usual outline to ${formatLength(wantedSec)}.`);

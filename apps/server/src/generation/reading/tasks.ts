@@ -5,7 +5,7 @@ import { choreNamed } from '../choosing/named-chores';
 import { addsTo, type Choosing, nameEntries } from '../choosing/named-entries';
 import { type Clause, movesOn } from '../clauses/clause';
 import { listsExercises } from '../clauses/lists';
-import { stepName } from '../clauses/step-name';
+import { asQuoted, stepName } from '../clauses/step-name';
 import { lengthIn } from '../marks/lengths';
 import { CLOCK, COUNT, LENGTH } from '../marks/marks';
 import { entryTask, ownStep, type Remarks, type StepLength, type Task } from '../request';
@@ -13,7 +13,7 @@ import { isAction, isActivity } from '../words/actions';
 import { dishOf } from '../words/food';
 import { anyOf, pattern } from '../words/pattern';
 import { ARRIVAL, DEADLINE, EXERCISE } from '../words/vocabulary';
-import { inSentence, stemsOf } from '../words/words';
+import { stemsOf } from '../words/words';
 import { untimedSteps } from './untimed-steps';
 
 const TENDING = pattern`${anyOf('check stir baste flip turn rotate shake')}.* ${anyOf('every halfway occasionally')}`;
@@ -22,6 +22,8 @@ const TENDING = pattern`${anyOf('check stir baste flip turn rotate shake')}.* ${
 const DETAIL = pattern`^(?:${anyOf(`at in on until covered uncovered
   \\w+ing-(?:once|often|every|halfway|occasionally)`)}|${TENDING}|\d+ ?°?[cf]\b)[^<]*$`;
 
+/** What recurs, and found no step to interrupt, would be wrong if it were done once. */
+const RECURS = /(?<!ing) every \d+ ?(?:min|h)\w*$/i;
 const STARTING = anyOf('starts? begins? booked');
 const ABOUT_THE_TIME = pattern`${DEADLINE}|${ARRIVAL}|${anyOf('(?:wake|get|curtain)-up')}`;
 
@@ -44,9 +46,11 @@ export class TaskReader {
       const length = lengthIn(clause.text);
       const previous = this.tasks.at(-1);
       const isDetail = DETAIL.test(clause.text) && /^[,(]$/.test(clause.lead);
-      if (length) this.readTimed(clause, name, length);
-      else if (previous?.length && isDetail) previous.name += `, ${inSentence(name)}`;
-      else this.readUntimed(clause, inSentence(name));
+      const words = asQuoted(name, clause);
+      if (previous?.length && isDetail && !length) previous.name += `, ${words}`;
+      else if (previous && RECURS.test(name)) this.remarks.unrecognised.push(words);
+      else if (length && !this.namesWorkout(name)) this.readTimed(clause, name, length);
+      else this.readUntimed(clause, words);
     }
     // One guess and nothing else is no schedule.
     const hasFigures = this.lengthCount > 0 || this.clauses.some(({ text }) => COUNT.test(text));
@@ -92,12 +96,24 @@ export class TaskReader {
 
     const steps = untimedSteps(clause, { clauses, earlier: tasks, category: choosing.category });
     const namesOccasion = this.lengthCount > 0 && !/\d/.test(words) && !isAction(words);
+    const isListedElsewhere = clauses.some(
+      (other) => other !== clause && stepName(other.text) === stepName(words)
+    );
     const explainsTime =
       CLOCK.test(clause.text) &&
-      (namesOccasion || STARTING.test(clause.text) || ABOUT_THE_TIME.test(words));
+      (namesOccasion ||
+        isListedElsewhere ||
+        STARTING.test(clause.text) ||
+        ABOUT_THE_TIME.test(words));
     tasks.push(...steps);
     if (steps.length === 0 && !explainsTime && addsTo(this.entries, words))
       remarks.unrecognised.push(words);
+  }
+
+  /** "A 15 minute core workout" asks for its exercises, where "a 15 minute run" is one step. */
+  private namesWorkout(name: string): boolean {
+    const [phrase] = /\bworkout$/i.test(name) ? this.choosing.finder.phrasesIn(name) : [];
+    return this.lengthCount === 1 && phrase?.entry?.section === 'workouts';
   }
 
   private choreIn(words: string): Entry | undefined {

@@ -13,6 +13,11 @@ test.each([
   ['Webinar at noon: rehearsal 30 min, talk 45 min, Q&A 15 min', 'start', '11:30'],
   ['block 1 h, primary overnight, leave by 6pm', 'start', '17:00'],
   ['reception 45 min, speeches 1 h. Speeches must start at 7pm', 'start', '18:15'],
+  ['warm up 25 min, match 90 min, kick off at 3pm', 'start', '14:35'],
+  ['Practice 5:30-6:30. warm up 10, drills 50', 'start', '17:30'],
+  ['make the bed 5 min, groceries at 11:30 for 40 min', 'start', '11:25'],
+  ['Show: cast arrive 5pm, costumes 30 min, curtain 6:30, act 1 45 min', 'start', '17:00'],
+  ['Church service at 10:30. rehearsal 45 min, service 70 min', 'start', '09:45'],
   ['baby shower at 2pm', 'start', '13:00'],
   ['hair 1 h, make-up 45 min, the ceremony is at 2', 'finish', '14:00'],
 ])('"%s" has its %s at %s', async (prompt, kind, time) => {

@@ -6,11 +6,10 @@ import { CLOCK, LENGTH } from '../marks/marks';
 import type { StatedTime, Task } from '../request';
 import { minutesUntil } from '../time-of-day';
 import { anyOf, pattern } from '../words/pattern';
-import { ARRIVAL, CREW, DEADLINE, EVENT_SLOT, SETTING_UP } from '../words/vocabulary';
+import { ARRIVAL, CREW, DEADLINE, EVENT_SLOT, KICK_OFF, SETTING_UP } from '../words/vocabulary';
 import { stemsOf } from '../words/words';
 
 const STARTS = pattern`<from|(?<!school |work |class )${anyOf('start(?:s|ing)? begin(?:s|ning)?')}(?![^<]*${DEADLINE}[^<]*<)`;
-const KICK_OFF = anyOf('kick-off curtain wake');
 const FINISHES = pattern`<(?:by|before|until|til)|${DEADLINE}`;
 const STEP_IS_DUE = /<(?:by|before)|\b(?:ready|done) </i;
 
@@ -36,7 +35,7 @@ export function readTimes(clauses: Clause[], tasks: Task[], category: Category):
       .slice(0, clauses.indexOf(clause))
       .filter(({ text }) => LENGTH.test(text));
     const isDue =
-      clauses[clauses.indexOf(clause) + 1]?.relation?.kind === 'before' ||
+      (!task && clauses[clauses.indexOf(clause) + 1]?.relation?.kind === 'before') ||
       STEP_IS_DUE.test(clause.text);
     const isPreparedFor = category === 'event' && words !== '' && !task && onlyPrepares(tasks);
     if (isPreparedFor || (isDue && !STARTS.test(clause.text)))
@@ -54,8 +53,10 @@ function endsWithOnlyTime(clauses: Clause[]): boolean {
 
 /** "… Dinner must start at 7" gives the time of a slot that is listed elsewhere. */
 function slotCalled(words: string, tasks: Task[]): Task | undefined {
-  const called = stemsOf(words).join(' ');
-  return tasks.find(({ name, length }) => called && length && stemsOf(name).join(' ') === called);
+  const called = ` ${stemsOf(words).join(' ')}`;
+  return tasks.find(
+    ({ name, length }) => length && called.trimEnd().endsWith(` ${stemsOf(name).join(' ')}`)
+  );
 }
 
 /** "Party at 6: decorate, bake, tidy" lists what comes before the party. */

@@ -13,9 +13,9 @@ type Context = { clauses: Clause[]; earlier: Task[]; category: Category };
 
 const BETWEEN_ACTIVITIES = pattern` and (?!water$)(?=(?:do |the |\d+ )*${ACTIVITY})`;
 const ONLY_A_NUMBER_OF = /^\d+ [a-z]+s$/i;
-/** "They can happen at the same time", "we will split it". */
+/** "They can happen at the same time", "we will split it", "the plate is already coated". */
 const REMARK = pattern`^${anyOf('they it these those both all')} ${anyOf('can should must is are come')}
-  |^we(?:'ll| will| can)? ${anyOf('split share divide')}`;
+  |^we(?:'ll| will| can)? ${anyOf('split share divide')}|\balready\b`;
 const LIST_LEAD = /^[,\n]$/;
 
 /** The steps, with guessed lengths, of a clause that gives no length. None if it is a remark. */
@@ -38,17 +38,16 @@ function isStep(clause: Clause, hasLengths: boolean, context: Context): boolean 
 
   const followsEntries = earlier.length > 0 && earlier.every(({ entry }) => entry);
   if (followsEntries && category !== 'other') return isAction(name) && movesOn(clause);
-  if (hasLengths) {
-    return (
-      isActivity(name) || movesOn(clause) || COUNT.test(clause.text) || isInList(clause, clauses)
-    );
-  }
+  const continuesList = earlier.length > 0 && LIST_LEAD.test(clause.lead);
+  if (category === 'event' && continuesList) return true;
+  if (hasLengths) return isActivity(name) || isInList(clause, clauses);
   // "Make moussaka" names a dish that we lack, and five guessed minutes would pass for a recipe.
   if (category === 'cooking' || category === 'lab') return isAction(name);
-  return isActivity(name) || (earlier.length > 0 && LIST_LEAD.test(clause.lead));
+  return isActivity(name) || continuesList;
 }
 
 function isInList(clause: Clause, clauses: Clause[]): boolean {
+  if (movesOn(clause) || COUNT.test(clause.text)) return true;
   const { before, after } = timedAround(clause, clauses);
   if (after.length > 1 && after.every(({ lead }) => lead.includes('\n'))) return true;
   return after.length > 0 ? before.length > 0 : before.length > 1 && LIST_LEAD.test(clause.lead);
@@ -56,9 +55,9 @@ function isInList(clause: Clause, clauses: Clause[]): boolean {
 
 function isInAgenda(clause: Clause, { clauses, category }: Context): boolean {
   const { before, after } = timedAround(clause, clauses);
-  const slots = before.filter(({ text }) => CLOCK.test(text));
+  const slots = clauses.slice(0, clauses.indexOf(clause)).filter(({ text }) => CLOCK.test(text));
   const isEventSlot = category === 'event' && !DEADLINE.test(clause.text);
-  return after.length > 0 ? before.length > 0 : slots.length > (isEventSlot ? 0 : 1);
+  return before.length > 0 && (after.length > 0 || slots.length > (isEventSlot ? 0 : 1));
 }
 
 function timedAround(clause: Clause, clauses: Clause[]): { before: Clause[]; after: Clause[] } {

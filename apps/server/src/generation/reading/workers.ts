@@ -10,12 +10,16 @@ const WORKERS = anyOf(`cooks? chefs? bakers? techs? technicians? cleaners? pairs
 
 const TEAM = pattern`${HAVE}{0,6}(?:for )?(?:the )?(?<team>\d+) ${WORKERS}`;
 const PEOPLE = pattern`${HAVE}{0,6}(?:for )?(?:the )?(?<team>\d+) ${anyOf('people person of-us adults')}
-  (?![^]*[,.:] each\b)`;
+  (?! at a time|[^]*[,.:] each\b)`;
 const PAIR = pattern`${HAVE}{0,6}(?<help>me and my ${COMPANION}|my ${COMPANION} and (?:i|me)\b)`;
 const HELPED = pattern`${HAVE}{0,6}
   (?<help>(?<helpers>\d+) helpers?|a helper|my \w+ (?:is |can |will )?help(?:s|ing)?\b)`;
-const ALONE = pattern`${anyOf(`(?:it's-)?(?:just|only)-me(?:-cooking)?
-  (?:i'm-)?(?:cooking-|working-)?(?:by-myself|on-my-own|alone|solo)`)}${CLAUSE_END}`;
+const ALONE = pattern`(?:${anyOf("it'?s i'?m i am cooking working")} )*
+  ${anyOf('just-me only-me by-myself on-my-own alone solo single-handed')}
+  (?: ${anyOf('cooking working here today (?:at|in|on)-the-\\w+')})*(?:${CLAUSE_END}|(?= so ))`;
+/** Samples can only be staggered, or timed exactly, around whoever handles them. */
+const IN_TURN = pattern`(?:\bso )?\bstagger\w*(?: them| the \w+)?${CLAUSE_END}`;
+const EXACT = anyOf('exactly');
 
 /** Takes "two cooks", "my wife is helping" or "just me" out of a tidied prompt. */
 export function takeWorkers(
@@ -26,13 +30,17 @@ export function takeWorkers(
   const peopleWork = category === 'lab' || category === 'other';
   const forms = [TEAM, HELPED, ALONE, ...(peopleWork ? [PEOPLE, PAIR] : [])];
   const found = forms.map((form) => form.exec(prompt)).find(Boolean);
-  if (!found) return { hands: [], rest: prompt };
+  const rest = prompt.replace(IN_TURN, '');
+  if (!found) {
+    const takesTurns = category === 'lab' && (IN_TURN.test(prompt) || EXACT.test(prompt));
+    return { hands: takesTurns ? [{ name: HANDS, units: 1 }] : [], rest };
+  }
 
   const { team = 1, help, helpers = 1 } = found.groups ?? {};
   const units = Math.max(help ? Number(helpers) + 1 : Number(team), 1);
   return {
     hands: [{ name: HANDS, units }],
-    rest: prompt.replace(found[0], PAIR.test(found[0]) ? 'we' : ''),
+    rest: rest.replace(found[0], PAIR.test(found[0]) ? 'we' : ''),
   };
 }
 

@@ -2,7 +2,16 @@ import { type Category, MINUTE_SEC, PREHEAT_SEC, startsWithAction } from '@meanw
 import type { StepLength } from '../request';
 import { SEPARATE_CHORE, WASHER } from './housework';
 import { anyOf, pattern } from './pattern';
-import { ACTIVITY, EXERCISE, FILLER, LOOSE_VERB, MEAL, WARM_UP, WIND_DOWN } from './vocabulary';
+import {
+  ACTIVITY,
+  EXERCISE,
+  FILLER,
+  LOOSE_VERB,
+  MEAL,
+  PREHEAT,
+  WARM_UP,
+  WIND_DOWN,
+} from './vocabulary';
 
 const DISTANCE = /([\d.]+) ?(metres|meters|km|k|miles?)\b/i;
 const OPENS_WITH_ACTIVITY = pattern`^(?:\d+ )?${ACTIVITY}|^${SEPARATE_CHORE}|${EXERCISE}|${DISTANCE}`;
@@ -45,7 +54,7 @@ export function guessLength(name: string, category: Category): StepLength {
 }
 
 function likelySecOf(name: string, category: Category): number | undefined {
-  if (/^preheat/i.test(name)) return PREHEAT_SEC;
+  if (PREHEAT.test(name)) return PREHEAT_SEC;
   if (category === 'workout') return guessEffortSec(name);
   const [, minutes] = CHORE_MINUTES.find(([chore]) => chore.test(name)) ?? [];
   return minutes && category === 'other' ? minutes * MINUTE_SEC : undefined;

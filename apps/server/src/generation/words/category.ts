@@ -14,18 +14,18 @@ const LAB = anyOf(
   LAB_VERBS,
   `samples? cells? antibody primary secondary pbs tbst q?pcr dna rna gels? buffer enzyme pellet tubes?
   supernatant ethanol incubation denaturation annealing extension thermocycler rpm slides? stain
-  substrate assay elisa culture reagents? membrane protocol microscope lab ethanol tlc xylene staining od\\d* plate-reader wells?`
+  substrate assay elisa culture reagents? membrane protocol microscope lab tlc xylene staining od\\d* plate-reader wells?`
 );
 
 const WORKOUT =
   anyOf(`workout warm-up cool-down rounds? sets(?!-up) fartlek laps x-\\d+00-m rower shoulders biceps stations pilates drills reps intervals? circuit tabata hiit emom
   amrap jog run running swim freestyle bike rowing treadmill yoga stretch(?:es|ing)? cardio gym tempo
-  exercises? training boxing sparring pace pose bench hard`);
+  exercises? training boxing sparring climbing hangboard pace pose bench hard`);
 
 const EVENT =
   anyOf(`meetup meeting conference wedding party birthday gig concert show agenda webinar
   housewarming anniversary bride groom fair open-house interviews? sleepover lesson lecture shoot tournament festival sale offsite caterers? movie
-  guests speakers? stand-up retro band dj florist gala rehearsal hackathon quiz set-up teardown drinks venue act-\\d curtain baby-shower gifts arrivals decorat(?:e|ions)`);
+  guests speakers? stand-up retro band dj florist gala rehears(?:al|es?) church hackathon quiz set-up teardown drinks venue act-\\d curtain baby-shower gifts arrivals decorat(?:e|ions)`);
 
 /** On a tie, the earlier wins. */
 const SIGNS: [Category, RegExp][] = [
@@ -33,7 +33,7 @@ const SIGNS: [Category, RegExp][] = [
   ['lab', LAB],
   [
     'cooking',
-    pattern`${FOOD}|${CUISINE}|${anyOf(KITCHEN_VERBS, 'ovens? dinner(?!-\\d+-[hm]) brunch supper meal recipe vegan vegetarian dessert thanksgiving \\d-course')}`,
+    pattern`${FOOD}|${CUISINE}|${anyOf(KITCHEN_VERBS, 'ovens? dinner(?!-\\d+-[hm]) brunch supper meal recipe vegan vegetarian dessert thanksgiving \\d-courses?')}`,
   ],
   ['event', pattern`${EVENT}|${EVENT_SLOT}`],
   ['workout', pattern`${WORKOUT}|${EXERCISE}`],

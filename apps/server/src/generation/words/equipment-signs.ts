@@ -24,6 +24,7 @@ const SIGNS = new Map(
     Rower: 'row',
     'Squat rack': 'squat',
     Printer: 'print',
+    Sprinkler: 'water',
     Grill: '',
   }).map(([name, words]) => [name, stemsOf(words)])
 );

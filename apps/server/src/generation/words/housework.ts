@@ -28,6 +28,7 @@ export const MACHINES: Machine[] = [
   },
   { track: 'Oven', runs: anyOf('self-clean(?:ing)?'), isServedBy: anyOf('oven') },
   { track: 'Sprinkler', runs: anyOf('sprinklers?'), isServedBy: anyOf('hose') },
+  { track: 'Charger', runs: anyOf('charge charging'), isServedBy: anyOf('unplug') },
   { track: 'Robot vacuum', runs: anyOf('roomba robot'), isServedBy: anyOf('mop pick-up') },
 ];
 

@@ -60,13 +60,15 @@ export const EVENT_SLOT = anyOf(`doors registration welcome intros? introduction
 export const CREW = anyOf('caterers? catering dj band florist photographer crew volunteers movers');
 
 /** What is done before an event opens. */
-export const SETTING_UP = anyOf(`sets?-up setting-up decorat(?:e|ing|ions) load-in rehearsal buffer
+export const SETTING_UP =
+  anyOf(`sets?-(?:up|out) put-up setting-up decorat(?:e|ing|ions) load-in rehearsal buffer
   (?:sound|tech|mic|av)-check prep
   food-arrives costumes? hair make-up dress(?:ed)? first-look clean tidy make buy bake cook pick-up balloons shower`);
 
 export const COMPANION = anyOf(`wife husband partner boyfriend girlfriend room-mate flat-mate friend
   mum mom mother dad father sister brother son daughter in-laws parents colleague lab-mate`);
 
+export const PREHEAT = /^preheat/i;
 export const WARM_UP = anyOf('warm-ups? initial');
 export const WIND_DOWN = anyOf(
   'cool-down warm-down stretch(?:es|ing)? final finish(?:er|ing)? long(?:er)?-break'
@@ -98,6 +100,8 @@ export const DEADLINE =
   anyOf(`ready done finish(?:es|ed|ing)? end(?:s|ing)? leave leaving out-the-door
   out-of lights-out bed asleep be-at school bus train flight curfew`);
 
+/** The moment at which the thing itself begins. */
+export const KICK_OFF = anyOf('kick-off tip-off face-off curtain wake');
 export const ARRIVAL = anyOf('arrives? arriving coming comes? gets?-(?:here|home)');
 
 /** Begins a step that needs all that went before it. */

@@ -1,7 +1,8 @@
 import { anyOf, pattern } from './pattern';
 import { FILLER } from './vocabulary';
 
-const PROPER = pattern`^${anyOf('yorkshire greek irish french thai victoria gibson gram bradford coomassie')}`;
+const PROPER = pattern`^${anyOf(`aperol bradford brussels caesar coomassie french gibson gram greek irish
+  moscow thai victoria yorkshire`)}`;
 
 /** Lower-case words without accents: "Jalapeño push-ups" is jalapeno, push, ups. */
 export function wordsOf(text: string): string[] {
