@@ -6,7 +6,7 @@ export type Filter = { query: string; category?: Category; ownership?: Ownership
 
 export const NO_FILTER: Filter = { query: '' };
 
-export function ownershipOf({ role }: Entry): Ownership {
+function ownershipOf({ role }: Entry): Ownership {
   return role === 'owner' ? 'mine' : 'shared';
 }
 

@@ -62,12 +62,19 @@ test('the clocks show the time, and how much of the run has passed and remains',
   }
 });
 
-test('a variable step past its estimate counts up, and puts the run behind', async () => {
+test('a variable step past its estimate counts up', async () => {
   await launchRun(dinner);
 
   await passMinutes(12);
 
   expect(topCard()).toHaveTextContent(/^Check nowPrep.*\+2:00/);
+});
+
+test('an overdue step puts the run behind', async () => {
+  await launchRun(dinner);
+
+  await passMinutes(12);
+
   expectText('2 min behind');
 });
 

@@ -72,9 +72,14 @@ test('a run that is called off leaves nothing behind', async () => {
   expect(runtime.local.runs.all()).toEqual([]);
 });
 
-test("a time that can't be met says so, and offers the earliest", async () => {
+test("a time that can't be met says so", async () => {
   await openSheet(roast({ kind: 'finish', time: '18:00' }));
+
   expect(screen.getByText("It takes 1 h 45, so it can't be ready by 18:00.")).toBeVisible();
+});
+
+test('a run that starts too late is behind from the outset', async () => {
+  await openSheet(roast({ kind: 'finish', time: '18:00' }));
 
   await press('Start now, ready at 18:45');
 

@@ -9,11 +9,12 @@ export type Phase =
   | 'overdue'
   | 'done'
   | 'skipped'
-  | 'unfinished';
+  | 'unfinished'
+  | 'notStarted';
 
 export function phaseOf({ state, overdue, mayStart }: StepStatus, run: RunStatus): Phase {
   if (state === 'done' || state === 'skipped') return state;
-  if (hasEnded(run)) return 'unfinished';
+  if (hasEnded(run)) return state === 'running' ? 'unfinished' : 'notStarted';
   if (state !== 'running') return mayStart ? 'ready' : 'waiting';
   if (run.state === 'paused') return 'paused';
   return overdue ? 'overdue' : 'running';

@@ -24,6 +24,7 @@ export const PHASE_MARKS: Record<Phase, Mark> = {
   done: { icon: Check, tone: 'done' },
   skipped: { icon: SkipForward, tone: 'muted' },
   unfinished: { icon: X, tone: 'muted' },
+  notStarted: { icon: X, tone: 'muted' },
 };
 
 /** The icon for where a step stands or, until its turn comes, for its manual start. */

@@ -15,7 +15,7 @@ test.each([
   ['past an estimate', run, 11, ['overdue', 'waiting']],
   ['waiting for a Start', afterTaps(run, [6, 'done', 'Prep']), 7, ['done', 'ready']],
   ['paused', afterTaps(run, [4, 'pause']), 5, ['paused', 'waiting']],
-  ['ended early', afterTaps(run, [4, 'end']), 5, ['unfinished', 'unfinished']],
+  ['ended early', afterTaps(run, [4, 'end']), 5, ['unfinished', 'notStarted']],
 ])('the steps of a run that is %s say so', (_, tapped, minute, phases) => {
   expect(phasesAt(tapped, minute)).toEqual(phases);
 });

@@ -104,7 +104,9 @@ export function isCurrent(slot: Slot): boolean {
 }
 
 export function isOver({ phase }: Slot): boolean {
-  return phase === 'done' || phase === 'skipped' || phase === 'unfinished';
+  return (
+    phase === 'done' || phase === 'skipped' || phase === 'unfinished' || phase === 'notStarted'
+  );
 }
 
 function lengthOf(current: StepStatus, run: RunStatus): number {

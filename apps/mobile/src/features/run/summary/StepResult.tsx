@@ -14,7 +14,7 @@ export function StepResult({ run, result }: { run: Run; result: StepSummary }): 
   const verdict =
     outcome === 'done'
       ? describeDifference(differenceSec)
-      : ({ value: t(`run.summary.outcome.${outcome}`), tone: 'muted' } as const);
+      : ({ value: t(`views.phase.${outcome}`), tone: 'muted' } as const);
   return (
     <View
       accessible

@@ -176,9 +176,11 @@ describe('with 300 past runs', () => {
     })
   );
 
-  test('the Editor lists the latest few, and more on request', async () => {
+  test('the Editor lists the latest few', () => {
     expect(screen.getAllByText('Took 7 min, planned 7 min')).toHaveLength(3);
+  });
 
+  test('earlier ones are listed on request', async () => {
     await press('Show earlier runs');
 
     expect(screen.getAllByText('Took 7 min, planned 7 min')).toHaveLength(23);
