@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useTheme } from '../theme/use-theme';
 
@@ -9,7 +9,7 @@ type Props = {
   color?: string;
 };
 
-export function ProgressBar({ label, share, color }: Props): ReactNode {
+export const ProgressBar = memo(function ProgressBar({ label, share, color }: Props): ReactNode {
   const { colors } = useTheme();
   const percent = 100 * Math.min(1, Math.max(0, share));
   return (
@@ -28,4 +28,4 @@ export function ProgressBar({ label, share, color }: Props): ReactNode {
       />
     </View>
   );
-}
+});

@@ -1,6 +1,6 @@
 import { spacing } from '@meanwhile/design-tokens';
 import { FlashList } from '@shopify/flash-list';
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useCallback } from 'react';
 import { View } from 'react-native';
 import { useColumns } from '../../theme/use-columns';
 import { useRefreshControl } from '../sync/use-refresh-control';
@@ -16,12 +16,16 @@ type Props = {
 export function EntryList({ entries, header, empty, renderEntry }: Props): ReactNode {
   const refreshControl = useRefreshControl();
   const columns = useColumns();
+  const renderItem = useCallback(
+    ({ item }: { item: Entry }) => <View className="grow p-xs">{renderEntry(item)}</View>,
+    [renderEntry]
+  );
   return (
     <FlashList
       data={entries}
       numColumns={columns}
       keyExtractor={({ schedule }) => schedule.id}
-      renderItem={({ item }) => <View className="grow p-xs">{renderEntry(item)}</View>}
+      renderItem={renderItem}
       ListHeaderComponent={<View className="gap-sm p-xs">{header}</View>}
       ListEmptyComponent={empty}
       refreshControl={refreshControl}

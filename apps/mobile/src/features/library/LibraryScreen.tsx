@@ -1,5 +1,5 @@
 import SearchX from 'lucide-react-native/icons/search-x';
-import { type ReactNode, useMemo, useState } from 'react';
+import { type ReactNode, useCallback, useMemo, useState } from 'react';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { Screen } from '../../components/Screen';
@@ -31,9 +31,12 @@ export function LibraryScreen(): ReactNode {
   const offered = combine.chosen ? combinable : entries;
   const shown = useMemo(() => applyFilter(offered, filter), [offered, filter]);
 
-  function renderEntry(entry: Entry): ReactNode {
-    if (!combine.chosen) return <EntryRow entry={entry} onMore={setMenuEntry} />;
-    const chosen = combine.chosen.includes(entry.schedule);
+  const renderRow = useCallback(
+    (entry: Entry) => <EntryRow entry={entry} onMore={setMenuEntry} />,
+    []
+  );
+  function renderChoice(entry: Entry): ReactNode {
+    const chosen = combine.chosen?.includes(entry.schedule) ?? false;
     return <ChoiceRow entry={entry} chosen={chosen} onToggle={combine.toggle} />;
   }
 
@@ -64,7 +67,12 @@ export function LibraryScreen(): ReactNode {
   return (
     <Screen sheets={sheets}>
       <LibraryHeader />
-      <EntryList entries={shown} header={header} empty={empty} renderEntry={renderEntry} />
+      <EntryList
+        entries={shown}
+        header={header}
+        empty={empty}
+        renderEntry={combine.chosen ? renderChoice : renderRow}
+      />
       <LibraryActions combine={combine} onCreate={() => setCreating(true)} />
     </Screen>
   );

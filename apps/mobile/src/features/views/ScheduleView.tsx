@@ -1,7 +1,7 @@
 import type { Run, Schedule } from '@meanwhile/core';
 import ChartGantt from 'lucide-react-native/icons/chart-no-axes-gantt';
 import Unlink from 'lucide-react-native/icons/unlink';
-import { type ComponentType, memo, type ReactNode } from 'react';
+import { type ComponentType, memo, type ReactNode, useDeferredValue } from 'react';
 import { EmptyState } from '../../components/EmptyState';
 import { t } from '../../i18n';
 import { GraphView } from './graph/GraphView';
@@ -23,7 +23,13 @@ const VIEWS: Record<ViewName, ComponentType<ViewProps>> = {
 
 type Props = { view: ViewName; schedule: Schedule; run?: Run; onOpenStep: ViewProps['onOpenStep'] };
 
-export const ScheduleView = memo(function ScheduleView(props: Props): ReactNode {
+/** A tap or a keystroke is answered in the screen's own pane first, and then the view catches up. */
+export function ScheduleView({ schedule, run, ...props }: Props): ReactNode {
+  const shown = { schedule: useDeferredValue(schedule), run: useDeferredValue(run) };
+  return <ViewOrReason {...props} {...shown} />;
+}
+
+const ViewOrReason = memo(function ViewOrReason(props: Props): ReactNode {
   const { view, schedule, run, onOpenStep } = props;
   const timetable = useTimetable(schedule, run);
   if (!timetable) {

@@ -2,7 +2,7 @@ import type { Run, Schedule } from '@meanwhile/core';
 import { cx } from 'class-variance-authority';
 import Maximize from 'lucide-react-native/icons/maximize-2';
 import Minimize from 'lucide-react-native/icons/minimize-2';
-import { type ReactNode, useDeferredValue, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { Keyboard, useWindowDimensions, View } from 'react-native';
 import { Coverable } from '../../components/Coverable';
 import { IconButton } from '../../components/IconButton';
@@ -37,9 +37,6 @@ export function ViewPanes({ label, schedule, run, onOpenStep, children }: Props)
   const { width } = useWindowDimensions();
   const [chosen, setChosen] = useState<ViewName | 'own'>('own');
   const [isExpanded, setIsExpanded] = useState(false);
-
-  // A tap or a keystroke is answered in the screen's own pane first, and then the view catches up.
-  const shown = { schedule: useDeferredValue(schedule), run: useDeferredValue(run) };
 
   const view = chosen === 'own' ? 'timeline' : chosen;
   const coversOwn = isTablet ? isExpanded : chosen !== 'own';
@@ -84,7 +81,7 @@ export function ViewPanes({ label, schedule, run, onOpenStep, children }: Props)
                 />
               </View>
             )}
-            <ScheduleView view={view} {...shown} onOpenStep={onOpenStep} />
+            <ScheduleView view={view} schedule={schedule} run={run} onOpenStep={onOpenStep} />
           </View>
         )}
       </View>

@@ -10,6 +10,9 @@ import { useTheme } from '../../../theme/use-theme';
 import type { StepProps } from './card-props';
 import { stateBadge } from './state-badge';
 
+/** About a point each, so that a long step's bar isn't redrawn on seconds when it wouldn't move. */
+const BAR_NOTCHES = 300;
+
 type TimerProps = StepProps & { variant: 'countdown' | 'title' };
 
 /** Counts down to the step's end, and then up for as long as it is overdue. */
@@ -30,10 +33,11 @@ export function StepTimer({ run, stepStatus, variant }: TimerProps): ReactNode {
 export function StepProgress({ run, stepStatus }: StepProps): ReactNode {
   const { trackColor } = useTheme();
   const { step } = stepStatus;
+  const { progress } = stepClock(statusOf(run), stepStatus, useSecond());
   return (
     <ProgressBar
       label={t('run.step.progress', { step: step.name })}
-      share={stepClock(statusOf(run), stepStatus, useSecond()).progress}
+      share={Math.round(progress * BAR_NOTCHES) / BAR_NOTCHES}
       color={trackColor(trackOf(run.schedule, step).color)}
     />
   );

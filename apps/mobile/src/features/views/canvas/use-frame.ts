@@ -1,5 +1,6 @@
 import { type RefObject, useCallback, useLayoutEffect, useMemo, useRef, useState } from 'react';
 import { useWindowDimensions, type View } from 'react-native';
+import { shallow } from 'zustand/shallow';
 import type { Size } from './camera';
 
 export type Frame = {
@@ -15,8 +16,9 @@ export function useFrame(): Frame {
   const [measured, setMeasured] = useState<Size>();
   const measure = useCallback(() => {
     ref.current?.measure((_x, _y, width, height) => {
+      const size = { width, height };
       // A screen that another one covers may be given no size at all.
-      if (width > 0) setMeasured({ width, height });
+      if (width > 0) setMeasured((known) => (shallow(known, size) ? known : size));
     });
   }, []);
   useLayoutEffect(measure, [measure]);

@@ -7,14 +7,12 @@ import { t } from '../../../i18n';
 import { useIsTablet } from '../../../theme/use-is-tablet';
 import { byStepId, type ViewProps } from '../timetable';
 import { ViewCard } from '../ViewCard';
-import { DependencyList } from './DependencyList';
+import { type DependenciesProps, DependencyList } from './DependencyList';
 import { canDrawGraph } from './graph-layout';
 import { GraphCanvas } from './GraphCanvas';
 
 export function GraphView({ timetable, onOpenStep }: ViewProps): ReactNode {
   const isTablet = useIsTablet();
-  // A large graph is slow to lay out, so the tap that opens it first gets a spinner.
-  const hasOpened = useDeferredValue(true, false);
   const { isDrawable, ...graph } = useMemo(() => {
     const { schedule, slots } = timetable;
     return {
@@ -36,6 +34,12 @@ export function GraphView({ timetable, onOpenStep }: ViewProps): ReactNode {
       </>
     );
   }
+  return <GraphAfterSpinner {...props} />;
+}
+
+/** A large graph is slow to lay out, so the tap that opens it is answered first. */
+function GraphAfterSpinner(props: DependenciesProps): ReactNode {
+  const hasOpened = useDeferredValue(true, false);
   if (hasOpened) return <GraphCanvas {...props} />;
   return (
     <ViewCard>
