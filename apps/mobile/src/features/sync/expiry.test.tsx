@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { submit } from '../../../test/editor';
 import { refusal } from '../../../test/fake-server';
 import { launchApp, press, settle } from '../../../test/launch-app';
@@ -26,13 +26,14 @@ test('a 401 in the Editor says where the schedule has gone', async () => {
   expect(screen.getByText(/^Sign in as cook@example.com/)).toBeVisible();
 });
 
-test("an Undo tapped just after a 401 puts nothing among the guest's drafts", async () => {
+test("an Undo tapped as a 401 arrives puts nothing among the guest's drafts", async () => {
   const { expire, runtime } = await startNewSchedule();
   await press('Roast');
   await press('Delete step');
+  const undo = runtime.overlays.getState().toast!.action!;
   await expire();
 
-  await press('Undo');
+  await act(async () => undo.onPress());
 
   expect(runtime.local.drafts.all()).toEqual([]);
 });

@@ -87,7 +87,7 @@ export function createEditor({ local, overlays }: Runtime, id: string, blank?: S
 
   function undo(): void {
     const { history } = store.getState();
-    // A toast's Undo can outlast a sign-out, and mustn't hand the draft to whoever comes next.
+    // An Undo tapped during a sign-out mustn't hand the draft to whoever comes next.
     if (history.length === 0 || !content()) return;
     store.setState({ history: history.slice(0, -1) });
     setDraft(history.at(-1));
