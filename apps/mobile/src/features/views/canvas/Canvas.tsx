@@ -74,7 +74,8 @@ export function Canvas({ summary, frame, viewport, header, footer, children }: P
           isCramped && 'absolute bottom-0 right-0 rounded-tl-card border-l'
         )}
       >
-        <View className="shrink grow">{footer}</View>
+        {/* On a phone, a growing child would stretch the floating footer across the drawing. */}
+        <View className={cx('shrink', !isCramped && 'grow')}>{footer}</View>
         <IconButton
           variant="plain"
           icon={ZoomOut}
