@@ -7,7 +7,7 @@ const MOST_DRAWN_DEPENDENCIES = 600;
 
 const LARGE_GRAPH_STEPS = 80;
 
-export const NODE: Size = { width: 148, height: 72 };
+const NODE: Size = { width: 148, height: 72 };
 
 const ROW_GAP = 40;
 
