@@ -30,6 +30,8 @@ const config: ExpoConfig = {
     usesAppleSignIn: true,
     associatedDomains: linkHosts.map((host) => `applinks:${host}`),
     entitlements: { 'com.apple.developer.usernotifications.time-sensitive': true },
+    // A guest's schedules reach a new phone only through its backup.
+    infoPlist: { RCTAsyncStorageExcludeFromBackup: false },
     config: { usesNonExemptEncryption: false },
     privacyManifests: {
       NSPrivacyTracking: false,
@@ -75,7 +77,8 @@ const config: ExpoConfig = {
     ['expo-localization', { supportsRTL: false }],
     'expo-apple-authentication',
     ['react-native-nitro-google-signin', { iosUrlScheme: googleUrlScheme }],
-    ['expo-secure-store', { faceIDPermission: false }],
+    // Its own backup rules would leave schedules out. A restored token has no key, and is dropped.
+    ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
     ['expo-notifications', { icon: './assets/notification-icon.png', color: '#60a5fa' }],
     ['expo-widgets', { bundleIdentifier: `${APP_ID}.widgets`, groupIdentifier: `group.${APP_ID}` }],
     [
