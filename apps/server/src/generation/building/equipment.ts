@@ -1,8 +1,9 @@
 import { HANDS, type OutlineStep, type OutlineUse, OVEN, usualCapacity } from '@meanwhile/core';
-import type { Equipment, Request } from '../request';
+import type { Equipment, Request, Task } from '../request';
 import { isAction } from '../words/actions';
 import { usesEquipment } from '../words/equipment-signs';
 import { anyOf } from '../words/pattern';
+import { EXACTLY } from '../words/vocabulary';
 import { countShared, stemsOf } from '../words/words';
 
 const UNATTENDED =
@@ -18,9 +19,10 @@ const TEMPERATURE =
   /(?<=\bat |\bto )(\d{3})\b(?![,.]\d| ?(?:x|g|rpm|°?[cf]))|\b(\d{1,3}) ?°? ?([cf])\b/i;
 
 /** What one of the user's own steps uses, out of the equipment that they named. */
-export function usesOf(stepName: string, equipment: Equipment[]): OutlineUse[] {
+export function usesOf({ name: stepName, clause }: Task, equipment: Equipment[]): OutlineUse[] {
   const machines = equipment.filter(({ name }) => name !== HANDS && needs(stepName, name));
-  const isHandsOn = machines.length === 0 && countShared(stemsOf(stepName), UNATTENDED) === 0;
+  const isWait = EXACTLY.test(clause.text) || countShared(stemsOf(stepName), UNATTENDED) > 0;
+  const isHandsOn = machines.length === 0 && !isWait;
   const hands = equipment.filter(({ name }) => name === HANDS && isHandsOn);
   return [...machines, ...hands].map(({ name }) => ({
     resource: name,

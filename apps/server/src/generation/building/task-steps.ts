@@ -12,6 +12,7 @@ import type { Entry } from '../../catalog/entry';
 import { entrySteps } from '../../catalog/entry-outline';
 import type { Request, StepLength, Task } from '../request';
 import { anyOf } from '../words/pattern';
+import { EXACTLY } from '../words/vocabulary';
 import { usesOf } from './equipment';
 
 const URGENTLY = anyOf('immediately straight-away right-away');
@@ -68,7 +69,7 @@ function spelledOutStep(length: StepLength, task: Task, request: Request): Outli
     // A dish that is held back needs its Ready alert to say when to begin.
     manualStart: request.together && task.after.length === 0,
     after: [],
-    uses: usesOf(task.name, request.equipment),
+    uses: usesOf(task, request.equipment),
   };
 }
 
@@ -86,6 +87,6 @@ function waitOf(
 ): Pick<OutlineLink, 'maxWaitSec'> {
   const sharesHands = category === 'lab' && equipment.some(({ name }) => name === HANDS);
   const isUrgent =
-    URGENTLY.test(clause.text) || after.some((timed) => /exactly/i.test(timed.clause.text));
+    URGENTLY.test(clause.text) || after.some((timed) => EXACTLY.test(timed.clause.text));
   return after.length === 1 && (isUrgent || sharesHands) ? { maxWaitSec: 0 } : {};
 }

@@ -14,7 +14,7 @@ import {
 export const DONE_FIRST = pattern`(?<!the) ${anyOf('first before beforehand in-advance ahead-of-time at-the-start')}$(?<=${LENGTH}.*)`;
 
 const BEFORE_THAT = pattern`^${anyOf('before-(?:that|then|this) beforehand')} ?`;
-const NEED_TO = pattern`^(?:i |we )?(?:still )?${anyOf('need-to have-to')}`;
+const NEED_TO = pattern`^(?:i |we )?(?:still )?${anyOf('need have-to')}`;
 const MIXING = pattern`^(?:the )?${anyOf('dough batter prep')} ${STATES_A_NEED}`;
 const LASTS = pattern`${LENGTH}|<[^>]*_to_`;
 
@@ -77,7 +77,8 @@ function preparesFor(previous: Clause[], sentence: Clause[]): boolean {
   const [said = '', words = ''] = [previous, sentence].map((list) =>
     list.map(({ text }) => text).join(', ')
   );
-  if (!LASTS.test(said) || THEN.test(sentence[0]?.lead ?? '')) return false;
+  if (!LASTS.test(said) || DONE_FIRST.test(words) || THEN.test(sentence[0]?.lead ?? ''))
+    return false;
   const setsUp = CLOCK.test(said) && NEED_TO.test(words) && SETTING_UP.test(words);
   return BEFORE_THAT.test(words) || setsUp || (/\bbake\b/i.test(said) && MIXING.test(words));
 }

@@ -13,7 +13,7 @@ const ENDS_WITH_REST = pattern`^${LENGTH} ${REST}[^{]*$`;
 const LINKS = [
   / (?=(?:while|whilst|after|before) )(?!.* and )()/i,
   / ?(\/) /,
-  pattern` (and|plus) (?=${ACTIVITY})`,
+  pattern` (and|plus) (?=${ACTIVITY})(?!.* and $)`,
   /^() (?=while )/i,
   / (and|plus) /i,
   pattern` (with) (?=(?:an? )?$|(?:an? )?${REST})`,

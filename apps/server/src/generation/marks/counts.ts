@@ -35,7 +35,7 @@ const FORMS = [
   pattern`${WORD_START}(?:for )?${NO_MEASURE}${TIMES}(?: through| total| each(?! \w))?(?: of\b)?`,
 ];
 
-const NOUNS = /(?:[a-z]+ )?(?:[a-z]+[^s\W]s|people)\b/;
+const NOUNS = /(?:[a-z]+ )?(?:[a-z]+[^s\W]s|people|mice)\b/;
 
 /** "3 talks of 20 min", "3 talks, 20 min each", "three 20-minute talks". */
 const COUNTED_NOUNS = [

@@ -5,9 +5,10 @@ import { CLAUSE_END, LENGTH, mark, markAll, unmark } from './marks';
 const FOR_LENGTH = /\{for_[^}]*\}/;
 
 const EVERY_FOR = pattern`\bevery (${LENGTH})([^,.{\n]*),? (${FOR_LENGTH})`;
-/** "Study 2 h with a 10 min break every 30 min". "Stirring every 5 min" is only a detail. */
-const INTERRUPTED = pattern`(${LENGTH})([^,.{\n]*?)(?:,? and|,? with|,) (?!\w+ing )
-  ((?:(?:take )?(?:an? )?${LENGTH})?[^,.{\n]+) every (${LENGTH})${CLAUSE_END}`;
+/** "Study 2 h with a 10 min break every 30 min". Stirring is only a detail. */
+const INTERRUPTED = pattern`(${LENGTH})([^,.{\n]*?)(?:,? and|,? with|,) (?!stir|\w+ing )
+  ((?:(?:take )?(?:an? )?${LENGTH})?[^,.{\n]+) every (${LENGTH})(?: \( (${LENGTH}) \))?${CLAUSE_END}`;
+const NO_TIME = mark('length', '0 sec');
 const ASIDES = pattern`(?<=\b(?:every|(?:the|at) (?:last|first)) )${LENGTH}`;
 
 const SPANS = [
@@ -33,10 +34,17 @@ export function markSpans(text: string): string {
 function withInterruptions(text: string): string {
   return text.replace(
     everywhere(INTERRUPTED),
-    (words, whole: string, detail: string, interruption: string, spell: string) => {
+    (
+      words,
+      whole: string,
+      detail: string,
+      interruption: string,
+      spell: string,
+      takes: string = NO_TIME
+    ) => {
       const times = secondsIn(whole) / secondsIn(spell);
       if (!Number.isInteger(times) || times < 2) return words;
-      const length = LENGTH.test(interruption) ? '' : ` ${mark('length', '0 sec')}`;
+      const length = LENGTH.test(interruption) ? '' : ` ${takes}`;
       return `${spell}${detail} ${mark('count', `${times} x each`)}, ${interruption}${length} between`;
     }
   );

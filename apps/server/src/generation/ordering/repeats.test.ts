@@ -23,6 +23,16 @@ test.each([
     'boxing rest boxing',
   ],
   [
+    'a lift with no rest of its own keeps the last one said',
+    'bench 2x8 rest 2 min, curls 2x10',
+    'bench 8 reps rest bench 8 reps rest curls 10 reps rest curls 10 reps rest',
+  ],
+  [
+    'an unknown exercise in a list is a step',
+    '2 rounds: 10 squats, 15 wall balls, rest 2 min',
+    '10 squats 15 wall balls rest 10 squats 15 wall balls rest',
+  ],
+  [
     'a break between steps parts each from the next',
     'maths 30 min, art 20 min, music 20 min, 5 min breaks in between',
     'maths break art break music',

@@ -13,7 +13,7 @@ import type { Wording } from './wording';
 
 const BREAK = pattern`${FULL_STOP}|\n \n`;
 const CLOSES_ROUNDS = pattern`${WIND_DOWN}|^hold(?: at|$)|\bhold$(?<=\d.*)`;
-const CLOSES_COPIES = anyOf('all pool combine together everything');
+const CLOSES_COPIES = anyOf('all pool combine together everything preheat');
 const ONLY_BETWEEN = anyOf('half-time changeovers? intermissions?');
 const PREPARES = pattern`${WARM_UP}|${anyOf('preheat')}`;
 

@@ -35,3 +35,9 @@ test('"the dryer takes 60" is a length', async () => {
 
   expect(timeline).toBe('Washer 0-45, Dryer 45-105');
 });
+
+test('"only one" makes equipment of anything', async () => {
+  const { minutes } = await draftOf('3 mice, each: inject 2 min, scanner 8 min. only one scanner');
+
+  expect(minutes).toBe(26);
+});

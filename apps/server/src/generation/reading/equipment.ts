@@ -10,7 +10,8 @@ const NAME = anyOf(
     .map((name) => `${name.replaceAll(' ', '-')}s?`)
     .join(' '),
   `hobs? (?:hob-)?rings? stoves? pans? pots? washers? dryers? (?<=1-)bathroom showers? treadmills? rowers?
-  barbells? tanks? \\w+(?:ator|ometer|izer)s? projectors? printers? sprinklers?`
+  barbells? tanks? \\w+(?:ator|ometer|izer)s? projectors? printers?
+  (?<=only-1-)(?!hour|min|day|person|cook|pair)\\w+(?=[,.]|$)`
 );
 
 const OTHER_NAMES: [RegExp, string][] = [

@@ -11,6 +11,8 @@ import { stemsOf } from '../words/words';
 
 const STARTS = pattern`<from|(?<!school |work |class )${anyOf('start(?:s|ing)? begin(?:s|ning)?')}(?![^<]*${DEADLINE}[^<]*<)`;
 const FINISHES = pattern`<(?:by|before|until|til)|${DEADLINE}`;
+/** An instrument is booked for the measurement, which all the other steps lead up to. */
+const BOOKING = anyOf('booked booking reserved slot');
 const STEP_IS_DUE = /<(?:by|before)|\b(?:ready|done) </i;
 
 /** The times of day in a prompt, in its order. A meal's is its finish, and an event's its start. */
@@ -30,7 +32,12 @@ export function readTimes(clauses: Clause[], tasks: Task[], category: Category):
       }));
 
     const listedStep = endsWithOnlyTime(clauses) ? undefined : ownStep;
-    const task = category === 'event' ? (ownStep ?? slotCalled(words, tasks)) : listedStep;
+    const bookedStep =
+      category === 'lab' && BOOKING.test(words)
+        ? tasks.findLast(({ length }) => length)
+        : undefined;
+    const task =
+      category === 'event' ? (ownStep ?? slotCalled(words, tasks)) : (listedStep ?? bookedStep);
     const earlier = clauses
       .slice(0, clauses.indexOf(clause))
       .filter(({ text }) => LENGTH.test(text));
@@ -76,7 +83,7 @@ function kindOf({ text }: Clause, earlierSteps: Clause[], category: Category): S
     earlierSteps.length > 0 && !earlierSteps.some((step) => EVENT_SLOT.test(step.text));
   const namesOccasion =
     ['event', 'other'].includes(category) &&
-    stemsOf(stepName(text).replace(KICK_OFF, '')).length > 0;
+    stemsOf(stepName(text).replace(pattern`${KICK_OFF}|wake`, '')).length > 0;
   if (leadsUp && namesOccasion && !LENGTH.test(text)) return 'finish';
   if (STARTS.test(text) || (CREW.test(text) && ARRIVAL.test(text))) return 'start';
   if (category === 'event' && !leadsUp) {

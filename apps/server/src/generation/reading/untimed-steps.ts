@@ -15,7 +15,7 @@ const BETWEEN_ACTIVITIES = pattern` and (?!water$)(?=(?:do |the |\d+ )*${ACTIVIT
 const ONLY_A_NUMBER_OF = /^\d+ [a-z]+s$/i;
 /** "They can happen at the same time", "we will split it", "the plate is already coated". */
 const REMARK = pattern`^${anyOf('they it these those both all')} ${anyOf('can should must is are come')}
-  |^we(?:'ll| will| can)? ${anyOf('split share divide')}|\balready\b`;
+  |^we(?:'ll| will| can)? ${anyOf('split share divide')}|^should |\balready\b`;
 const LIST_LEAD = /^[,\n]$/;
 
 /** The steps, with guessed lengths, of a clause that gives no length. None if it is a remark. */
@@ -39,7 +39,7 @@ function isStep(clause: Clause, hasLengths: boolean, context: Context): boolean 
   const followsEntries = earlier.length > 0 && earlier.every(({ entry }) => entry);
   if (followsEntries && category !== 'other') return isAction(name) && movesOn(clause);
   const continuesList = earlier.length > 0 && LIST_LEAD.test(clause.lead);
-  if (category === 'event' && continuesList) return true;
+  if (['event', 'workout'].includes(category) && continuesList) return true;
   if (hasLengths) return isActivity(name) || isInList(clause, clauses);
   // "Make moussaka" names a dish that we lack, and five guessed minutes would pass for a recipe.
   if (category === 'cooking' || category === 'lab') return isAction(name);

@@ -3,7 +3,7 @@ import { draftOf } from '../../../test/drafts';
 test.each([
   '3 samples: add 1 min, incubate 20 min, lyse 3 min. just me at the bench',
   '3 samples: add 1 min, incubate 20 min, lyse 3 min. stagger them',
-  '3 samples: add 1 min, incubate exactly 20 min, lyse 3 min',
+  '3 samples: add 1 min, react for exactly 20 min, lyse 3 min',
 ])('"%s" leaves one pair of hands time for each sample', async (prompt) => {
   expect((await draftOf(prompt)).step('Add (sample 3)').start).toBe(6);
 });

@@ -2,7 +2,7 @@ import { type Category, HANDS } from '@meanwhile/core';
 import { CLAUSE_END } from '../marks/marks';
 import type { Equipment, Task } from '../request';
 import { anyOf, pattern } from '../words/pattern';
-import { COMPANION } from '../words/vocabulary';
+import { COMPANION, EXACTLY } from '../words/vocabulary';
 import { HAVE } from './equipment';
 
 const WORKERS = anyOf(`cooks? chefs? bakers? techs? technicians? cleaners? pairs?-of-hands
@@ -19,7 +19,6 @@ const ALONE = pattern`(?:${anyOf("it'?s i'?m i am cooking working")} )*
   (?: ${anyOf('cooking working here today (?:at|in|on)-the-\\w+')})*(?:${CLAUSE_END}|(?= so ))`;
 /** Samples can only be staggered, or timed exactly, around whoever handles them. */
 const IN_TURN = pattern`(?:\bso )?\bstagger\w*(?: them| the \w+)?${CLAUSE_END}`;
-const EXACT = anyOf('exactly');
 
 /** Takes "two cooks", "my wife is helping" or "just me" out of a tidied prompt. */
 export function takeWorkers(
@@ -32,7 +31,7 @@ export function takeWorkers(
   const found = forms.map((form) => form.exec(prompt)).find(Boolean);
   const rest = prompt.replace(IN_TURN, '');
   if (!found) {
-    const takesTurns = category === 'lab' && (IN_TURN.test(prompt) || EXACT.test(prompt));
+    const takesTurns = category === 'lab' && (IN_TURN.test(prompt) || EXACTLY.test(prompt));
     return { hands: takesTurns ? [{ name: HANDS, units: 1 }] : [], rest };
   }
 

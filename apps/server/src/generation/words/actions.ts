@@ -6,6 +6,7 @@ import {
   ACTIVITY,
   EXERCISE,
   FILLER,
+  KICK_OFF,
   LOOSE_VERB,
   MEAL,
   PREHEAT,
@@ -16,7 +17,7 @@ import {
 const DISTANCE = /([\d.]+) ?(metres|meters|km|k|miles?)\b/i;
 const OPENS_WITH_ACTIVITY = pattern`^(?:\d+ )?${ACTIVITY}|^${SEPARATE_CHORE}|${EXERCISE}|${DISTANCE}`;
 const SAYS_NO_MORE = pattern`^(?:${LOOSE_VERB}|${MEAL})`;
-const MOMENT = pattern`^${anyOf('serve eat enjoy leave go bed lights-out adjourn')}$|${anyOf('arrives? arriving')}`;
+const MOMENT = pattern`^${anyOf('serve eat enjoy leave go bed lights-out adjourn')}$|${anyOf('arrives? arriving')}|${KICK_OFF}$`;
 const BRIEF = pattern`^${anyOf('add drain rinse aspirate discard decant vortex flip season')}`;
 
 /** Only a verb comes straight before these: "degrease the hob", "drop off the keys". */

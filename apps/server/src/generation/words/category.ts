@@ -12,7 +12,7 @@ const HOUSE = anyOf(
 
 const LAB = anyOf(
   LAB_VERBS,
-  `samples? cells? antibody primary secondary pbs tbst q?pcr dna rna gels? buffer enzyme pellet tubes?
+  `samples? mice inject cells? antibody primary secondary pbs tbst q?pcr dna rna gels? buffer enzyme pellet tubes?
   supernatant ethanol incubation denaturation annealing extension thermocycler rpm slides? stain
   substrate assay elisa culture reagents? membrane protocol microscope lab tlc xylene staining od\\d* plate-reader wells?`
 );
@@ -20,7 +20,7 @@ const LAB = anyOf(
 const WORKOUT =
   anyOf(`workout warm-up cool-down rounds? sets(?!-up) fartlek laps x-\\d+00-m rower shoulders biceps stations pilates drills reps intervals? circuit tabata hiit emom
   amrap jog run running swim freestyle bike rowing treadmill yoga stretch(?:es|ing)? cardio gym tempo
-  exercises? training boxing sparring climbing hangboard pace pose bench hard`);
+  exercises? training boxing sparring climbing hangboard soccer (?:foot|basket|volley|net)ball pace pose bench hard`);
 
 const EVENT =
   anyOf(`meetup meeting conference wedding party birthday gig concert show agenda webinar

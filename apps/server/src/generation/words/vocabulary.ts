@@ -101,7 +101,8 @@ export const DEADLINE =
   out-of lights-out bed asleep be-at school bus train flight curfew`);
 
 /** The moment at which the thing itself begins. */
-export const KICK_OFF = anyOf('kick-off tip-off face-off curtain wake');
+export const KICK_OFF = anyOf('kick-off tip-off face-off curtain');
+export const EXACTLY = anyOf('exactly');
 export const ARRIVAL = anyOf('arrives? arriving coming comes? gets?-(?:here|home)');
 
 /** Begins a step that needs all that went before it. */

@@ -38,6 +38,7 @@ export function countShared(a: string[], b: string[]): number {
 export function singular(noun: string): string {
   return noun
     .replace(/people$/i, 'person')
+    .replace(/\bmice$/i, 'mouse')
     .replace(/(?<=hal|loa|shel)ves$/i, 'f')
     .replace(/(?<=t|r)ies$/i, 'y')
     .replace(/(?<=sh|ch|ss|x)es$|(?<!s)s$/i, '');
