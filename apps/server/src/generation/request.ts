@@ -1,6 +1,7 @@
 import type { Category, Length } from '@meanwhile/core';
 import type { Entry } from '../catalog/entry';
 import type { Clause } from './clauses/clause';
+import { SETTING_UP } from './words/vocabulary';
 
 export type StepLength = Omit<Length, 'guessed'>;
 
@@ -68,4 +69,9 @@ export function entryTask(entry: Entry, clause: Clause): Task {
 /** How long the user's own steps among these take, end to end. */
 export function totalSec(tasks: Task[]): number {
   return tasks.reduce((sum, { length }) => sum + (length?.durationSec ?? 0), 0);
+}
+
+/** Whether a task is done before an event opens. */
+export function setsUp({ name, clause }: Task): boolean {
+  return clause.isBeforehand === true || SETTING_UP.test(name);
 }

@@ -1,9 +1,9 @@
 import { HOUR_SEC, type OutlineStep, type Schedule } from '@meanwhile/core';
 import type { Entry } from '../../catalog/entry';
 import { stepsNamed } from '../choosing/adjust-entry';
-import type { Request, StatedTime, Task } from '../request';
-import { timeOfDay } from '../time-of-day';
-import { ARRIVAL, KICK_OFF, SETTING_UP, WARM_UP } from '../words/vocabulary';
+import { type Request, setsUp, type StatedTime, type Task } from '../request';
+import { minutesAfter, timeOfDay } from '../time-of-day';
+import { ARRIVAL, KICK_OFF, WARM_UP } from '../words/vocabulary';
 import { countShared, stemsOf, wordsOf } from '../words/words';
 import type { Appointment } from './appointments';
 import { keyOf } from './task-steps';
@@ -56,14 +56,15 @@ function keyAt(time: StatedTime, request: Request): string | undefined {
     const stepId = entryStepAt(time, first.entry);
     return stepId && keyOf(first, request, stepId);
   }
-  const leadsUp = ({ name }: Task): boolean =>
-    (category === 'event' && SETTING_UP.test(name)) ||
-    (KICK_OFF.test(time.words) && WARM_UP.test(name));
+  const leadsUp = (task: Task): boolean =>
+    (category === 'event' && setsUp(task)) ||
+    (KICK_OFF.test(time.words) && WARM_UP.test(task.name));
   const opening = tasks.find((task) => !leadsUp(task)) ?? first;
-  const ownTime = times.find(({ task, kind }) => task === opening && kind === 'start');
-  if (time !== times[0] || (ownTime && (opening === first || ownTime.minutes <= time.minutes)))
-    return undefined;
-  return keyOf(ownTime ? first : opening, request);
+  const slots = times.filter(({ task, kind }) => task && kind === 'start');
+  const opensAll =
+    time === times[0] && slots.every(({ minutes }) => minutesAfter(time.minutes, minutes) > 0);
+  const untimed = [opening, first].find((step) => !slots.some(({ task }) => task === step));
+  return opensAll && untimed ? keyOf(untimed, request) : undefined;
 }
 
 function entryStepAt({ words }: StatedTime, entry: Entry): string | undefined {

@@ -20,7 +20,10 @@ const LASTS = pattern`${LENGTH}|<[^>]*_to_`;
 
 /** "The reader needs 20 min to warm up first": before the step that uses it, or else before all. */
 export function readAfterthought(clause: Clause, read: Clause[]): void {
-  const step = { ...clause, text: clause.text.replace(DONE_FIRST, '') };
+  const isBeforehand = !/(?:first|start)$/i.test(clause.text);
+  const step = { ...clause, isBeforehand, text: clause.text.replace(DONE_FIRST, '') };
+  const partner = step.lead === 'and' ? read.at(-1) : undefined;
+  if (partner) partner.isBeforehand = isBeforehand;
   const [subject = ''] = stemsOf(withoutMarks(step.text));
   const timed = read.filter(({ text }) => LENGTH.test(text));
   const firstStep = timed[0] ?? read.find(({ lead }) => lead === ':');
@@ -59,7 +62,7 @@ export function withPreparationsAhead(clauses: Clause[]): Clause[] {
     preparesFor(sentences[index - 1] ?? [], sentence)
   );
   const [opening, ...preparations] = sentences[place] ?? [];
-  const occasion = sentences[place - 1]?.find(({ text }) => LASTS.test(text));
+  const occasion = sentences[place - 1]?.find(({ lead, text }) => lead === ':' || LASTS.test(text));
   if (!opening || !occasion) return clauses;
   const moved = [
     { lead: occasion.lead, text: opening.text.replace(BEFORE_THAT, '') },

@@ -19,6 +19,8 @@ export type Clause = {
   relation?: Relation;
   /** The person, dish or place under whose heading it stands. */
   owner?: string;
+  /** It is said to come before the occasion itself. */
+  isBeforehand?: boolean;
 };
 
 export const THEN = anyOf(

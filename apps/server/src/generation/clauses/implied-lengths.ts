@@ -33,7 +33,7 @@ function fromEach(clauses: Clause[]): Clause[] {
     const length = before ?? after;
     if (!length || COUNT.test(clause.text)) continue;
     const listed = listAround(clauses, index);
-    if (listed.length > 1 || /^(?!.*\} to ).* and /.test(clause.text))
+    if (listed.length > 1 || / and /.test(clause.text))
       listed.forEach((one) => lengths.set(one, length));
   }
   return clauses.flatMap((clause) => {

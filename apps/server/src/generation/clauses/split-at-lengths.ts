@@ -13,7 +13,7 @@ const ENDS_WITH_REST = pattern`^${LENGTH} ${REST}[^{]*$`;
 const LINKS = [
   / (?=(?:while|whilst|after|before) )(?!.* and )()/i,
   / ?(\/) /,
-  pattern` (and|plus) (?=${ACTIVITY})(?!.* and $)`,
+  pattern` (and|plus) (?=${ACTIVITY})`,
   /^() (?=while )/i,
   / (and|plus) /i,
   pattern` (with) (?=(?:an? )?$|(?:an? )?${REST})`,
@@ -25,8 +25,7 @@ const ONE_LENGTH_CUTS = [
   pattern` (with) (?=(?:an? )?\d+ metres ${EASY_SPELL})`,
   / (and) (?=run an? [^{]*$)/i,
   pattern`(?<=${LENGTH}(?: (?:in|on) the \w+)?) (and) (?!starts|begins)`,
-  pattern`(?<=\d|metres|km|miles?|reps)() (?=${LENGTH} ${EASY_SPELL}|${REST} ${LENGTH})`,
-  pattern`(?<=\d [a-z -]+)() (?=${LENGTH} ${REST}|${REST} ${LENGTH})`,
+  pattern`(?<=\d[a-z -]*)() (?=${LENGTH} ${EASY_SPELL}|${REST} ${LENGTH})`,
 ];
 
 /** Cuts a run of words with no punctuation, so that each length has a clause of its own. */

@@ -46,5 +46,5 @@ export function stepName(text: string): string {
 export function asQuoted(name: string, { lead, text, owner }: Clause): string {
   const [word = ''] = name.split(' ');
   const opensSentence = text.startsWith(word) && !/[a-z,]$/i.test(lead);
-  return word === owner || (text.includes(word) && !opensSentence) ? name : inSentence(name);
+  return text.includes(word) && (word === owner || !opensSentence) ? name : inSentence(name);
 }

@@ -35,7 +35,7 @@ const FORMS = [
   pattern`${WORD_START}(?:${NO_SETTING}at|by|before|around|${UNTIL}|(?<=ready )for) (?:about |around )?${LOOSE}`,
   pattern`(?<=\b(?:starts?|starting) )${LOOSE}${CLAUSE_END}`,
   // Once one time has been given, an agenda's others need less to go on.
-  pattern`(?<=${anyOf('doors curfew ends? finish close')} )${LOOSE}${AMONG_TIMES}`,
+  pattern`(?<=${anyOf('arrives? doors curfew ends? finish close')} )${LOOSE}${AMONG_TIMES}`,
   pattern`(?<=>[^]*[,\n] ?)${LOOSE}${TO}${LOOSE}`,
   pattern`${WORD_START}${HOUR}-${HOUR}${CLAUSE_END}${AMONG_TIMES}`,
   pattern`${HOUR}${NO_UNIT}(?<=>[^,\n]+[,\n] ?\d+)(?= [^,\n\d]+[,\n] ?<)`,

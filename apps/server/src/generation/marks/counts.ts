@@ -18,9 +18,10 @@ export type Count = {
 
 const ROUNDS = anyOf(`times rounds? sets? cycles? intervals circuits repeats pomodoros exercises
   stations moves`);
+/** A few wells are handled one by one, but a plate's 96 all at once. */
 const COPIES =
   anyOf(`samples plates tubes gels slides coverslips flasks cultures blots membranes reactions
-  batches loads trays`);
+  batches loads trays (?<=^1?\\d-)wells`);
 
 const TIMES = pattern`(?:\d+(?: more)? ${ROUNDS}|\d+ ?x(?![\w-])|x ?\d+\b)`;
 const REPEAT = pattern`${anyOf('repeat(?:ed|ing)? do(?=-(?:that|this|it|all|the))')}

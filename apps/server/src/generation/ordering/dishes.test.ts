@@ -60,3 +60,9 @@ test('a dish that is cooked after one that is only named is cooked beside it', a
 
   expect(tracks).toEqual(['Eggs', 'Noodles', 'Pork']);
 });
+
+test('a preheat that is said last ends as the baking begins', async () => {
+  const { step } = await draftOf('rise 1 h, bake 20 min. oven takes 15 min to heat');
+
+  expect(step('Preheat').end).toBe(step('Bake').start);
+});

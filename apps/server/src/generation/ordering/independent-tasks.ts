@@ -12,6 +12,9 @@ import type { Setting, Wording } from './wording';
 
 const SOMEONE_ELSE = pattern`^${COMPANION} (?:can|will|\w+s|${VERB})\b`;
 
+/** With these, "at the same time" is not said of the whole list: "3 breakouts at the same time". */
+const SPEAKS_FOR_ITSELF = pattern` and |^\d+ \w+s\b|${SOMEONE_ELSE}`;
+
 /** The tasks that needn't wait for the one listed before them, though no "meanwhile" says so. */
 export function independentTasks(wording: Wording, setting: Setting): Set<Task> {
   const { tasks } = wording;
@@ -84,7 +87,7 @@ export function listedAtOnce(wording: Wording): Task[] {
     lists.at(-1)?.push(task);
   }
   const saysSo = (task: Task): boolean =>
-    (AT_ONCE.test(task.clause.text) && !/ and |^\d+ \w+s\b/.test(task.name)) ||
+    (AT_ONCE.test(task.clause.text) && !SPEAKS_FOR_ITSELF.test(task.name)) ||
     pattern`${AT_ONCE}.*:`.test(wording.leadOf(task));
   const ofEverything = wording.clauses.some(
     (clause) => AT_ONCE.test(clause.text) && !wording.tasks.some((task) => task.clause === clause)

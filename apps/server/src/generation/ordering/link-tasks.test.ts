@@ -86,3 +86,9 @@ test.each([
 ])('%s', async (_behaviour, prompt, timeline) => {
   expect((await draftOf(prompt)).timeline).toBe(timeline);
 });
+
+test('what someone else does "at the same time" leaves your own list in order', async () => {
+  const { timeline } = await draftOf('mow 40, edge 15, my son rakes 30 min at the same time');
+
+  expect(timeline).toBe('Mow 0-40, Edge 40-55, Son rakes 0-30');
+});

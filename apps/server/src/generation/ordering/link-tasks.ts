@@ -1,9 +1,11 @@
+import { OVEN } from '@meanwhile/core';
 import { MEANWHILE, NEW_SENTENCE, THEN } from '../clauses/clause';
 import type { Task } from '../request';
+import { usesEquipment } from '../words/equipment-signs';
 import { dishOf } from '../words/food';
 import { WASHER } from '../words/housework';
 import { anyOf, pattern } from '../words/pattern';
-import { CREW, GATHERING, WARM_UP, WIND_DOWN } from '../words/vocabulary';
+import { CREW, GATHERING, PREHEAT, WARM_UP, WIND_DOWN } from '../words/vocabulary';
 import { independentTasks, listedAtOnce } from './independent-tasks';
 import { inJob, jobsOf } from './machines';
 import { namedTasks, waitsFor } from './named-tasks';
@@ -49,11 +51,16 @@ export function linkTasks(wording: Wording, setting: Setting): void {
     task.track = track;
   }
   for (const task of tasks) {
-    if (task.clause.relation?.kind !== 'before') continue;
-    namedTasks(task.clause.relation.words, task, tasks).forEach((later) =>
-      putBefore(task, later, tasks)
-    );
+    heldUpBy(task, tasks).forEach((later) => putBefore(task, later, tasks));
   }
+}
+
+/** What a task is said to come before. A preheat that is said last still comes before the baking. */
+function heldUpBy(task: Task, tasks: Task[]): Task[] {
+  const { relation } = task.clause;
+  if (relation?.kind === 'before') return namedTasks(relation.words, task, tasks);
+  if (task !== tasks.at(-1) || !PREHEAT.test(task.name)) return [];
+  return tasks.filter((other) => other !== task && usesEquipment(other.name, OVEN)).slice(0, 1);
 }
 
 /** "Once the dough has risen", "while it bakes", "after both". */

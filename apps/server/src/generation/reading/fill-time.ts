@@ -1,7 +1,7 @@
 import { MINUTE_SEC } from '@meanwhile/core';
 import { LENGTH } from '../marks/marks';
-import { type Remarks, type Request, type Task, totalSec } from '../request';
-import { EXERCISE, SETTING_UP, WARM_UP, WIND_DOWN } from '../words/vocabulary';
+import { type Remarks, type Request, setsUp, type Task, totalSec } from '../request';
+import { EXERCISE, WARM_UP, WIND_DOWN } from '../words/vocabulary';
 import { inWords } from '../words/words';
 
 const USUAL_SETS = 3;
@@ -12,9 +12,7 @@ export function fillTime({ tasks, repeats, category, times, wantedSec }: Request
   if (!wantedSec || repeats.length > 0 || tasks.some(({ entry }) => entry)) return;
   const goesInRounds = category === 'workout' || tasks[0]?.name === 'Work';
   const open = tasks.filter(goesInRounds ? isMainSet : isGuessed);
-  const setUp = tasks.filter(
-    (task) => category === 'event' && SETTING_UP.test(task.name) && !isGuessed(task)
-  );
+  const setUp = tasks.filter((task) => category === 'event' && setsUp(task) && !isGuessed(task));
   const spareSec = wantedSec - totalSec(tasks) + totalSec([...open, ...setUp]);
 
   const isCircuit = open.some((task) => !isGuessed(task) || EXERCISE.test(task.name));

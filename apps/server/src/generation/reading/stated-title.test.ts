@@ -39,3 +39,15 @@ test.each([
 ])('%s', async (_behaviour, prompt, timeline) => {
   expect((await draftOf(prompt)).timeline).toBe(timeline);
 });
+
+test('a counted exercise ahead of "on" and "off" names those rounds', async () => {
+  const { minutes } = await draftOf('jump rope 10 rounds, 1 min on 30 sec off');
+
+  expect(minutes).toBe(15);
+});
+
+test('an event in the title outweighs the food that is served at it', async () => {
+  const { schedule } = await draftOf('Sleepover: pizza 45 min, movie 2 hours');
+
+  expect(schedule.category).toBe('event');
+});

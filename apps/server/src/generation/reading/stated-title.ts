@@ -35,6 +35,7 @@ export function isTitle(
   // In "Sam: mow. Alex: dust", the first heading is only one of several.
   if (hasColon) return !nextHeading || nextHeading === rest[0] || CLOCK.test(first.text);
   if (LENGTH.test(first.text)) return givesTotal(first, timed);
+  if (COUNT.test(first.text) && isBareEffort(rest[0])) return true;
   if (choosing.category === 'other' && (isCountedOut(rest) || isSpelledOut(first, timed, choosing)))
     return true;
   return countsCopies(first.text) || standsApart(first, rest[0]?.lead ?? '', choosing);
@@ -84,11 +85,14 @@ function headsList(first: Clause, rest: Clause[], choosing: Choosing): boolean {
 function givesTotal(first: Clause, timed: Clause[]): boolean {
   if (WARM_UP.test(first.text) || EASY_SPELL.test(first.text)) return false;
   const stepsSec = timed.reduce((sum, { text }) => sum + secondsIn(text), 0);
-  const [{ lead, text } = first] = timed;
-  const holdsSteps =
-    (OCCASION.test(first.text) && lead.includes('.')) ||
-    /^(?:Work|Fast|Hard)$/.test(stepName(text));
+  const [{ lead } = first] = timed;
+  const holdsSteps = (OCCASION.test(first.text) && lead.includes('.')) || isBareEffort(timed[0]);
   return holdsSteps && !THEN.test(lead) && secondsIn(first.text) >= stepsSec;
+}
+
+/** "1 min on" doesn't say of what, so the clause before it does. */
+function isBareEffort(clause?: Clause): boolean {
+  return /^(?:Work|Fast|Hard)$/.test(stepName(clause?.text ?? ''));
 }
 
 /** "Clean the flat. Kitchen 30 min, bathroom 20": the steps are that chore's own. */

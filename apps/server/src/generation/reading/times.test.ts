@@ -19,6 +19,8 @@ test.each([
   ['Show: cast arrive 5pm, costumes 30 min, curtain 6:30, act 1 45 min', 'start', '17:00'],
   ['Church service at 10:30. rehearsal 45 min, service 70 min', 'start', '09:45'],
   ['stain cells 30 min, acquire 45 min. The cytometer is booked at 3pm', 'start', '14:30'],
+  ['Garage sale at 8am, signs 30 min and price things 1 hour before', 'finish', '08:00'],
+  ['Gala at 7pm. rehearsal 5:30pm for 45 min, drive 15 min, toasts 20 min', 'start', '17:30'],
   ['baby shower at 2pm', 'start', '13:00'],
   ['hair 1 h, make-up 45 min, the ceremony is at 2', 'finish', '14:00'],
 ])('"%s" has its %s at %s', async (prompt, kind, time) => {

@@ -3,15 +3,14 @@ import type { Clause } from '../clauses/clause';
 import { stepName } from '../clauses/step-name';
 import { readClockMark } from '../marks/clocks';
 import { CLOCK, LENGTH } from '../marks/marks';
-import type { StatedTime, Task } from '../request';
+import { setsUp, type StatedTime, type Task } from '../request';
 import { minutesUntil } from '../time-of-day';
 import { anyOf, pattern } from '../words/pattern';
-import { ARRIVAL, CREW, DEADLINE, EVENT_SLOT, KICK_OFF, SETTING_UP } from '../words/vocabulary';
+import { ARRIVAL, CREW, DEADLINE, EVENT_SLOT, KICK_OFF } from '../words/vocabulary';
 import { stemsOf } from '../words/words';
 
 const STARTS = pattern`<from|(?<!school |work |class )${anyOf('start(?:s|ing)? begin(?:s|ning)?')}(?![^<]*${DEADLINE}[^<]*<)`;
 const FINISHES = pattern`<(?:by|before|until|til)|${DEADLINE}`;
-/** An instrument is booked for the measurement, which all the other steps lead up to. */
 const BOOKING = anyOf('booked booking reserved slot');
 const STEP_IS_DUE = /<(?:by|before)|\b(?:ready|done) </i;
 
@@ -32,12 +31,8 @@ export function readTimes(clauses: Clause[], tasks: Task[], category: Category):
       }));
 
     const listedStep = endsWithOnlyTime(clauses) ? undefined : ownStep;
-    const bookedStep =
-      category === 'lab' && BOOKING.test(words)
-        ? tasks.findLast(({ length }) => length)
-        : undefined;
-    const task =
-      category === 'event' ? (ownStep ?? slotCalled(words, tasks)) : (listedStep ?? bookedStep);
+
+    const task = (category === 'event' ? ownStep : listedStep) ?? stepMeant(words, tasks, category);
     const earlier = clauses
       .slice(0, clauses.indexOf(clause))
       .filter(({ text }) => LENGTH.test(text));
@@ -59,7 +54,10 @@ function endsWithOnlyTime(clauses: Clause[]): boolean {
 }
 
 /** "… Dinner must start at 7" gives the time of a slot that is listed elsewhere. */
-function slotCalled(words: string, tasks: Task[]): Task | undefined {
+function stepMeant(words: string, tasks: Task[], category: Category): Task | undefined {
+  // An instrument is booked for the measurement, which all the other steps lead up to.
+  if (category === 'lab' && BOOKING.test(words)) return tasks.findLast(({ length }) => length);
+  if (category !== 'event') return undefined;
   const called = ` ${stemsOf(words).join(' ')}`;
   return tasks.find(
     ({ name, length }) => length && called.trimEnd().endsWith(` ${stemsOf(name).join(' ')}`)
@@ -68,7 +66,7 @@ function slotCalled(words: string, tasks: Task[]): Task | undefined {
 
 /** "Party at 6: decorate, bake, tidy" lists what comes before the party. */
 function onlyPrepares(tasks: Task[]): boolean {
-  const others = tasks.filter(({ name, entry }) => entry ?? !SETTING_UP.test(name));
+  const others = tasks.filter((task) => task.entry ?? !setsUp(task));
   return others.length < tasks.length / 2 && !others.some(({ name }) => EVENT_SLOT.test(name));
 }
 

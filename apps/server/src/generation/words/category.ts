@@ -41,9 +41,12 @@ const SIGNS: [Category, RegExp][] = [
 
 /** The field that most of the prompt's words belong to. `named` has one for each entry named. */
 export function guessCategory(text: string, named: Category[]): Category {
+  // An event is made of other fields' things, such as pizza, so its name in a title counts twice.
+  const [title = ''] = /^[^,.:]*(?=[.:] )/.exec(text) ?? [];
+  const fields = EVENT.test(title) ? [...named, 'event'] : named;
   const votes = SIGNS.map(([category, signs]) => ({
     category,
-    count: countMatches(text, signs) + named.filter((other) => other === category).length,
+    count: countMatches(text, signs) + fields.filter((other) => other === category).length,
   }));
   return votes.reduce((best, vote) => (vote.count > best.count ? vote : best)).category;
 }

@@ -61,7 +61,7 @@ export const CREW = anyOf('caterers? catering dj band florist photographer crew 
 
 /** What is done before an event opens. */
 export const SETTING_UP =
-  anyOf(`sets?-(?:up|out) put-up setting-up decorat(?:e|ing|ions) load-in rehearsal buffer
+  anyOf(`(?:sets?|put)-(?:up|out) setting-up decorat(?:e|ing|ions) load-in rehearsal buffer
   (?:sound|tech|mic|av)-check prep
   food-arrives costumes? hair make-up dress(?:ed)? first-look clean tidy make buy bake cook pick-up balloons shower`);
 
@@ -102,7 +102,7 @@ export const DEADLINE =
 
 /** The moment at which the thing itself begins. */
 export const KICK_OFF = anyOf('kick-off tip-off face-off curtain');
-export const EXACTLY = anyOf('exactly');
+export const EXACTLY = /exactly/i;
 export const ARRIVAL = anyOf('arrives? arriving coming comes? gets?-(?:here|home)');
 
 /** Begins a step that needs all that went before it. */
