@@ -1,8 +1,8 @@
 import { CLAUSE_END, CLOCK, COUNT, LENGTH } from '../marks/marks';
 import { FOOD } from '../words/food';
 import { anyOf, countMatches, pattern } from '../words/pattern';
-import { withPreparationsAhead } from './afterthoughts';
 import { AT_ONCE, type Clause, STATES_A_NEED, THEN, withoutClauses } from './clause';
+import { withPreparationsAhead } from './preparations';
 import { withRelations } from './relations';
 import { splitAtLengths } from './split-at-lengths';
 import { stepName } from './step-name';
