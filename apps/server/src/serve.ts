@@ -1,9 +1,10 @@
 import { once } from 'node:events';
 import { createServer, type RequestListener, type Server } from 'node:http';
+import { HOUR_SEC, SECOND_MS } from '@meanwhile/core';
 import { deleteExpiredRows } from './database/delete-expired-rows';
 import type { Services } from './services';
 
-const CLEAN_UP_EVERY_MS = 60 * 60 * 1000;
+const CLEAN_UP_EVERY_MS = HOUR_SEC * SECOND_MS;
 const SHUTDOWN_GRACE_MS = 10_000;
 
 /** Resolves once it listens. On SIGINT or SIGTERM it lets requests finish, then lets go of all. */

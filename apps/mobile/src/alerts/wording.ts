@@ -1,6 +1,6 @@
 import { type RunAlert, STEP_EVENT_KINDS, type StepEvent } from '@meanwhile/core';
 import { t } from '../i18n';
-import { formatList } from '../i18n/list';
+import { formatShortList } from '../i18n/list';
 
 const MAX_NAMES = 3;
 
@@ -18,14 +18,9 @@ export function describeAlert(alert: RunAlert): { title: string; body: string } 
 export function describeEvents(events: NamedEvent[], medium: 'alert' | 'cue'): string[] {
   return STEP_EVENT_KINDS.flatMap((kind) => {
     const names = events.filter((event) => event.kind === kind).map((event) => event.stepName);
-    return names.length === 0 ? [] : t(`handsFree.${medium}.${kind}`, { steps: nameAFew(names) });
+    if (names.length === 0) return [];
+    return t(`handsFree.${medium}.${kind}`, { steps: formatShortList(names, MAX_NAMES) });
   });
-}
-
-function nameAFew(names: string[]): string {
-  const count = names.length - MAX_NAMES;
-  if (count <= 0) return formatList(names);
-  return formatList([...names.slice(0, MAX_NAMES), t('handsFree.alert.others', { count })]);
 }
 
 function describeRun({ title, startsRun, finishesRun }: RunAlert): string {

@@ -1,6 +1,7 @@
-import { DAY_SEC, type NamedItem, type Problem } from '@meanwhile/core';
+import { DAY_SEC, type Problem } from '@meanwhile/core';
 import { t } from '.';
 import { formatList } from './list';
+import { nameOf, quoted } from './names';
 
 /** For beside the field at fault: "Name can't be empty". */
 export function describeProblem({ code, field: key, items, limit = 0 }: Problem): string {
@@ -9,7 +10,7 @@ export function describeProblem({ code, field: key, items, limit = 0 }: Problem)
   if (code === 'tooLarge' && key.endsWith('Sec')) {
     return t('problem.code.tooLengthy', { field, days: limit / DAY_SEC });
   }
-  const names = items.map(nameOf);
+  const names = items.map(nameOf).map(quoted);
   return t(`problem.code.${code}`, {
     field,
     limit,
@@ -24,13 +25,5 @@ export function describeProblem({ code, field: key, items, limit = 0 }: Problem)
 export function locateProblem(problem: Problem): string {
   const [item] = problem.items;
   if (!item || problem.code === 'cycle') return describeProblem(problem);
-  return t('problem.within', { name: nameOf(item), problem: describeProblem(problem) });
-}
-
-function nameOf({ name }: NamedItem): string {
-  return quoted(name.trim() || t('common.untitled'));
-}
-
-function quoted(text: string): string {
-  return t('common.quoted', { text });
+  return t('problem.within', { name: quoted(nameOf(item)), problem: describeProblem(problem) });
 }

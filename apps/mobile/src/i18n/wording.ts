@@ -11,29 +11,13 @@ import {
   type Step,
 } from '@meanwhile/core';
 import { t } from '.';
+import { nameById } from './names';
 import { describeProblem } from './problems';
 
 const MOST_LINES = 3;
 const REPEATED_UNIT = /^(\d+) (\w+)(–\d+ \2)$/;
 
 type StepLength = Pick<Step, 'durationSec' | 'variable' | 'minSec' | 'maxSec'>;
-
-/** A draft's step, track or resource may have no name for the moment. */
-export function nameOf(item: { name: string } | undefined): string {
-  return item?.name.trim() || t('common.untitled');
-}
-
-export function titleOf({ title }: Schedule): string {
-  return nameOf({ name: title });
-}
-
-export function nameById(items: { id: string; name: string }[], id: string): string {
-  return nameOf(items.find((item) => item.id === id));
-}
-
-export function quoted(text: string): string {
-  return t('common.quoted', { text });
-}
 
 /** Short facts in a line, without those that don't apply. */
 export function joinFacts(facts: (string | false | undefined)[]): string {

@@ -86,10 +86,10 @@ function detailsOf(step: Step, resources: Map<string, Resource>): string {
     const counted = amount > 1 ? `${name} × ${amount}` : name;
     return setting ? `${counted} at ${setting}` : counted;
   });
-  return [lengthOf(step), ...uses].join(' · ');
+  return [lengthInWords(step), ...uses].join(' · ');
 }
 
-function lengthOf({ durationSec, variable, minSec, maxSec }: Step): string {
+function lengthInWords({ durationSec, variable, minSec, maxSec }: Step): string {
   if (!variable) return durationSec === 0 ? 'Milestone' : formatLength(durationSec);
   if (minSec && maxSec) return `${formatLength(minSec)} to ${formatLength(maxSec)}`;
   const estimate = `About ${formatLength(durationSec)}`;

@@ -1,4 +1,4 @@
-import { byId, dependencyOn, inOrder, type Schedule, type Step } from '../schedule';
+import { byId, dependencyOn, inOrder, reachable, type Schedule, type Step } from '../schedule';
 import { withoutRepeats } from './copy-steps';
 
 /** Chosen steps, seen as one round of several. */
@@ -33,11 +33,7 @@ function idsBackTo(
   step: Step,
   stepsById: Map<string, Step>
 ): string[] {
-  const reached = new Set(step.dependencies.map((link) => link.fromStepId));
-  // The loop also visits the ids that it adds.
-  for (const id of reached) {
-    if (chosenIds.has(id)) continue;
-    stepsById.get(id)?.dependencies.forEach((link) => reached.add(link.fromStepId));
-  }
-  return [...reached];
+  const awaitedBy = (id: string): string[] =>
+    stepsById.get(id)?.dependencies.map((link) => link.fromStepId) ?? [];
+  return [...reachable(awaitedBy(step.id), (id) => (chosenIds.has(id) ? [] : awaitedBy(id)))];
 }

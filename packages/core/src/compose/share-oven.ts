@@ -24,7 +24,7 @@ export function shareOven(dishes: Schedule[]): Schedule[] {
     for (const { preheat } of batch) preheats.set(preheat.id, shared);
     earlierSteps = batch.flatMap(({ preheat, steps }) => steps.filter((step) => step !== preheat));
   }
-  return dishes.map((dish) => withPreheats(dish, preheats));
+  return dishes.map((dish) => withSharedPreheats(dish, preheats));
 }
 
 function bakingOf(dish: Schedule): Baking | undefined {
@@ -61,7 +61,7 @@ function canSharePreheat(a: Baking, b: Baking): boolean {
 }
 
 /** A preheat that another dish stands in for goes, and so does a track that held nothing else. */
-function withPreheats(dish: Schedule, preheats: Map<string, Step>): Schedule {
+function withSharedPreheats(dish: Schedule, preheats: Map<string, Step>): Schedule {
   const steps = dish.steps.flatMap((step) => {
     const shared = preheats.get(step.id);
     if (shared) return shared.id === step.id ? shared : [];

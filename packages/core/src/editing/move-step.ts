@@ -1,4 +1,4 @@
-import { type Dependency, findCycle, type Schedule, type Step } from '../schedule';
+import { type Dependency, dependsOn, findCycle, type Schedule, type Step } from '../schedule';
 import { type Direction, pairToSwap, withSwapped } from './lists';
 import { stepsOfTrack } from './steps';
 
@@ -17,8 +17,7 @@ export function moveStep(schedule: Schedule, step: Step, direction: Direction): 
 
   const [earlier, later] = pair;
   const swapped = { ...schedule, steps: withSwapped(schedule.steps, pair) };
-  const areChained = later.dependencies.some((link) => link.fromStepId === earlier.id);
-  if (!areChained) return { ok: true, schedule: swapped };
+  if (!dependsOn(later, earlier.id)) return { ok: true, schedule: swapped };
 
   const relinked = tradeLinks(swapped, earlier, later);
   const makesCycle = findCycle(relinked.steps).length > 0 && findCycle(schedule.steps).length === 0;

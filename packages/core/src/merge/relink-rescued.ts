@@ -1,4 +1,4 @@
-import { byId, type NamedItem, type Schedule, type Step } from '../schedule';
+import { byId, dependsOn, type NamedItem, type Schedule, type Step } from '../schedule';
 import type { Conflict } from './conflict';
 
 type Sides = { keptBy: Schedule; deletedBy: Schedule };
@@ -22,7 +22,7 @@ export function relinkRescued(
 function withLinksTo(ids: Set<string>, step: Step, kept: Step): Step {
   const dependencies = kept.dependencies
     .filter(({ fromStepId }) => ids.has(fromStepId))
-    .filter(({ fromStepId }) => !step.dependencies.some((own) => own.fromStepId === fromStepId));
+    .filter(({ fromStepId }) => !dependsOn(step, fromStepId));
   const uses = kept.resources
     .filter(({ resourceId }) => ids.has(resourceId))
     .filter(({ resourceId }) => !step.resources.some((own) => own.resourceId === resourceId));

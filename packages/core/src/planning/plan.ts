@@ -16,6 +16,8 @@ export type Plan = {
   missedWaits: MissedWait[];
 };
 
-export function timesByStepId(timedSteps: readonly TimedStep[]): Map<string, TimedStep> {
+export function timesByStepId<Timed extends TimedStep>(
+  timedSteps: readonly Timed[]
+): Map<string, Timed> {
   return new Map(timedSteps.map((timed) => [timed.stepId, timed]));
 }

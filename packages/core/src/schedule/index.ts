@@ -4,6 +4,7 @@ export * from './cycle';
 export * from './file';
 export * from './format-length';
 export * from './limits';
+export * from './links';
 export * from './lookup';
 export * from './plain-letters';
 export * from './problem';

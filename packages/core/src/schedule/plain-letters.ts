@@ -5,3 +5,13 @@ export function plainLetters(text: string): string {
     .replace(/[\u0300-\u036f'’]/g, '')
     .toLowerCase();
 }
+
+/** A test of whether a text holds every word of the query, whatever their case and accents. */
+export function matcherFor(query: string): (text: string) => boolean {
+  const words = plainLetters(query).match(/\S+/g);
+  if (!words) return () => true;
+  return (text) => {
+    const letters = plainLetters(text);
+    return words.every((word) => letters.includes(word));
+  };
+}

@@ -1,22 +1,20 @@
 import { withoutNumber } from '../compose/names';
 import type { StepStatus } from '../run';
 import { lookUp, type Track } from '../schedule';
+import { wordList } from '../text/word-list';
 import { spokenWords } from './spoken-words';
 
 /** Words that deny, ask or put off. Step names hold them too: "Mix well until smooth". */
-const DOUBTING = new Set(
-  `no not never nothing dont doesnt didnt isnt arent wasnt werent hasnt havent aint cant cannot wont
+const DOUBTING =
+  wordList(`no not never nothing dont doesnt didnt isnt arent wasnt werent hasnt havent aint cant cannot wont
   is are was were am has have do does did what whats when which who why how if whether
   will would should shall can could may might must be get gets getting need needs look looks
   almost nearly about half halfway partly mostly barely hardly well nicely over under
   maybe probably yet soon later tomorrow until till once before after
-  second seconds minute minutes hour hours`.split(/\s+/)
-);
+  second seconds minute minutes hour hours`);
 
-const NAMELESS = new Set(
-  'the a an my our your you i we they it its them this that all of in on at to for with and or up'.split(
-    ' '
-  )
+const NAMELESS = wordList(
+  'the a an my our your you i we they it its them this that all of in on at to for with and or up'
 );
 
 /**

@@ -1,3 +1,5 @@
+import { plainLetters } from '../schedule';
+
 const NUMBER_WORDS =
   'zero one two three four five six seven eight nine ten eleven twelve thirteen fourteen fifteen sixteen seventeen eighteen nineteen twenty'.split(
     ' '
@@ -7,9 +9,6 @@ const FIGURES = new Map(NUMBER_WORDS.map((word, value) => [word, String(value)])
 
 /** Words as they sound: no case, accents or punctuation, and "two" the same as "2". */
 export function spokenWords(text: string): string[] {
-  const plain = text
-    .normalize('NFKD')
-    .replace(/[\u0300-\u036f'’]/g, '')
-    .toLowerCase();
-  return (plain.match(/\p{L}+|\d+/gu) ?? []).map((word) => FIGURES.get(word) ?? word);
+  const words = plainLetters(text).match(/\p{L}+|\d+/gu) ?? [];
+  return words.map((word) => FIGURES.get(word) ?? word);
 }

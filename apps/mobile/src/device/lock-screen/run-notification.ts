@@ -7,6 +7,7 @@ import {
   type NotificationAndroid,
 } from 'react-native-notify-kit';
 import { t } from '../../i18n';
+import { joinFacts } from '../../i18n/wording';
 import type { LockScreenFace } from '../../services/lock-screen';
 import { targetOf } from '../tap-target';
 
@@ -15,7 +16,9 @@ export const PROGRESS_CHANNEL_ID = 'run-progress';
 /** Collapsed, Android shows little more than the title and the bar, so the top step is the title. */
 export function runNotification(runId: string, face: LockScreenFace): Notification {
   const { title, summary, progress, lines, footer } = face;
-  const [top = title, ...others] = lines.map(({ stepName, status }) => `${stepName} · ${status}`);
+  const [top = title, ...others] = lines.map(({ stepName, status }) =>
+    joinFacts([stepName, status])
+  );
   const details = [...others, ...(footer ? [footer] : []), summary].map(asHtml);
   return {
     id: runId,

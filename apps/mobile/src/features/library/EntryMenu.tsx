@@ -5,7 +5,7 @@ import Trash2 from 'lucide-react-native/icons/trash-2';
 import type { ReactNode } from 'react';
 import { type MenuItem, MenuSheet } from '../../components/MenuSheet';
 import { t } from '../../i18n';
-import { titleOf } from '../../i18n/wording';
+import { titleOf } from '../../i18n/names';
 import { useExportSchedule } from '../files/use-export-schedule';
 import { type Entry, isValid } from './entries';
 import { useDeleteSchedule } from './use-delete-schedule';

@@ -10,7 +10,7 @@ import { Card } from '../../components/Card';
 import { Icon } from '../../components/Icon';
 import { IconButton } from '../../components/IconButton';
 import { t } from '../../i18n';
-import { titleOf } from '../../i18n/wording';
+import { titleOf } from '../../i18n/names';
 import type { Entry } from './entries';
 import { EntrySummary } from './EntrySummary';
 import { useDeleteSchedule } from './use-delete-schedule';

@@ -1,4 +1,4 @@
-import { type Category, plainLetters } from '@meanwhile/core';
+import { type Category, matcherFor } from '@meanwhile/core';
 import type { Entry } from './entries';
 
 export type Ownership = 'mine' | 'shared';
@@ -10,17 +10,12 @@ function ownershipOf({ role }: Entry): Ownership {
   return role === 'owner' ? 'mine' : 'shared';
 }
 
-/** A title matches if it holds every word of the query, whatever their case and accents. */
 export function applyFilter(entries: Entry[], { query, category, ownership }: Filter): Entry[] {
-  const words = plainLetters(query).split(/\s+/).filter(Boolean);
-  function holdsEveryWord(title: string): boolean {
-    const letters = plainLetters(title);
-    return words.every((word) => letters.includes(word));
-  }
+  const matches = matcherFor(query);
   return entries.filter(
     (entry) =>
       (!category || entry.schedule.category === category) &&
       (!ownership || ownershipOf(entry) === ownership) &&
-      (words.length === 0 || holdsEveryWord(entry.schedule.title))
+      matches(entry.schedule.title)
   );
 }

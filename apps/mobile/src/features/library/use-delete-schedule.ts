@@ -1,6 +1,6 @@
 import type { Schedule } from '@meanwhile/core';
 import { t } from '../../i18n';
-import { titleOf } from '../../i18n/wording';
+import { titleOf } from '../../i18n/names';
 import { useRuntime } from '../../runtime/use-runtime';
 
 /** Asks, then deletes the schedule, or leaves it if it is another's. Resolves to whether it went. */

@@ -1,8 +1,9 @@
-import { type ErrorBoundaryProps, router } from 'expo-router';
+import type { ErrorBoundaryProps } from 'expo-router';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
+import { LibraryButton } from '../../components/LibraryButton';
 import { Screen } from '../../components/Screen';
 import { t } from '../../i18n';
 
@@ -15,11 +16,7 @@ export function CrashedScreen({ retry }: ErrorBoundaryProps): ReactNode {
         message={t('common.crashed.message')}
       >
         <Button label={t('common.retry')} onPress={() => void retry()} />
-        <Button
-          variant="secondary"
-          label={t('common.toLibrary')}
-          onPress={() => router.dismissTo('/')}
-        />
+        <LibraryButton variant="secondary" />
       </EmptyState>
     </Screen>
   );

@@ -1,8 +1,7 @@
-import { router } from 'expo-router';
 import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactNode } from 'react';
-import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
+import { LibraryButton } from '../../components/LibraryButton';
 import { Screen } from '../../components/Screen';
 import { t } from '../../i18n';
 
@@ -14,7 +13,7 @@ export function NotFoundScreen(): ReactNode {
         title={t('common.notFound.title')}
         message={t('common.notFound.message')}
       >
-        <Button label={t('common.toLibrary')} onPress={() => router.dismissTo('/')} />
+        <LibraryButton />
       </EmptyState>
     </Screen>
   );

@@ -1,9 +1,10 @@
-import { router, usePathname } from 'expo-router';
+import { usePathname } from 'expo-router';
 import LogIn from 'lucide-react-native/icons/log-in';
 import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
+import { LibraryButton } from '../../components/LibraryButton';
 import { Screen } from '../../components/Screen';
 import { t } from '../../i18n';
 import { useRuntime } from '../../runtime/use-runtime';
@@ -24,11 +25,7 @@ export function MissingScheduleScreen(): ReactNode {
         message={t('sync.expired.message', { email })}
       >
         <Button label={t('account.signIn')} onPress={() => openSignIn(pathname)} />
-        <Button
-          variant="secondary"
-          label={t('common.toLibrary')}
-          onPress={() => router.dismissTo('/')}
-        />
+        <LibraryButton variant="secondary" />
       </EmptyState>
     </Screen>
   );

@@ -1,13 +1,7 @@
 import { type Conflict, formatLength, type Schedule, type Step } from '@meanwhile/core';
 import { t } from '../../i18n';
-import {
-  describeLength,
-  describeUse,
-  describeWaits,
-  joinFacts,
-  nameById,
-  quoted,
-} from '../../i18n/wording';
+import { nameById, quoted } from '../../i18n/names';
+import { describeLength, describeUse, describeWaits, joinFacts } from '../../i18n/wording';
 import { describeTiming } from '../editor/timing/wording';
 
 /** What sets the two sides of a conflict apart, a line for each fact. */

@@ -1,7 +1,8 @@
 import { formatLength, SECOND_MS } from '@meanwhile/core';
 import { t } from '../../i18n';
+import { nameOf } from '../../i18n/names';
 import { formatMoment, formatPeriod } from '../../i18n/time';
-import { describeLength, nameOf } from '../../i18n/wording';
+import { describeLength } from '../../i18n/wording';
 import { isOver, type Slot } from './timetable';
 
 type Span = { startSec: number; endSec: number };

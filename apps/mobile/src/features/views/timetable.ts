@@ -14,6 +14,7 @@ import {
   type TimedStep,
   type Track,
 } from '@meanwhile/core';
+import { clamp } from './canvas/camera';
 import { type Phase, phaseOf } from './phase';
 
 /** A step at its time. In a plan it has no phase. */
@@ -86,12 +87,8 @@ export function runTimetable(schedule: Schedule, status: RunStatus): Timetable {
 
 /** Where the cursor stands. It waits at the start through a countdown. */
 export function cursorSec({ state, at, startedAt, endAt }: RunStatus, now: number): number {
-  const cursorAt = state === 'running' ? Math.min(Math.max(at, now), endAt) : at;
+  const cursorAt = state === 'running' ? clamp(now, at, endAt) : at;
   return Math.max(0, cursorAt - startedAt) / SECOND_MS;
-}
-
-export function byStepId(slots: Slot[]): Map<string, Slot> {
-  return new Map(slots.map((slot) => [slot.stepId, slot]));
 }
 
 export function isUnderWay({ phase }: Slot): boolean {

@@ -8,6 +8,7 @@ import { Button } from '../../components/Button';
 import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
 import { t } from '../../i18n';
+import { quoted } from '../../i18n/names';
 import { statusOf } from '../../runtime/runs';
 import { useRuntime } from '../../runtime/use-runtime';
 
@@ -40,7 +41,7 @@ export function HeardBanner({ run }: { run: Run }): ReactNode {
         {heard ? (
           <View className="flex-1 py-xs">
             <Text variant="strong" numberOfLines={1}>
-              {t('common.quoted', { text: heard.words })}
+              {quoted(heard.words)}
             </Text>
             <Text variant="detail" tone="muted" numberOfLines={1}>
               {heard.effect ?? t('handsFree.voice.nothingDone')}

@@ -19,12 +19,12 @@ const SAYS_PURPOSE =
 export function separateMaterials(lines: Line[]): { materials: string[]; method: Line[] } {
   const listed = new Set([...untitledList(lines), ...titledLists(lines)]);
   return {
-    materials: lines.filter((line) => listed.has(line)).map(asNote),
+    materials: lines.filter((line) => listed.has(line)).map(withBullet),
     method: lines.filter((line) => !listed.has(line)),
   };
 }
 
-function asNote({ kind, text }: Line): string {
+function withBullet({ kind, text }: Line): string {
   return kind !== 'heading' && (kind !== 'plain' || AMOUNT.test(text)) ? `• ${text}` : text;
 }
 

@@ -37,12 +37,12 @@ function mayBeTitle({ kind, text }: Line): boolean {
 /** "# Focaccia", "Title: Focaccia", or the line above "Ingredients" or "Serves 4". */
 function isMarked(first: Line, next: Line): boolean {
   if (first.kind === 'heading' || LABEL.test(first.text)) return true;
-  return opensSection(next.text) && !isDirection(first.text);
+  return opensSection(next.text) && !readsAsStep(first.text);
 }
 
 /** A name above lines of another sort, and not the first of a list: "Shower", "Breakfast". */
 function standsApart({ text }: Line, next: Line, hasGap: boolean): boolean {
-  if (isDirection(text) || isStatement(text) || isAmount(text) || readDuration(text)) return false;
+  if (readsAsStep(text) || isStatement(text) || isAmount(text) || readDuration(text)) return false;
   if (hasGap || next.kind !== 'plain') return true;
   // Only their layout tells "Roast chicken" from "Boil water".
   if (startsWithAction(text)) return false;
@@ -55,7 +55,7 @@ function opensSection(text: string): boolean {
 }
 
 /** "Roast the chicken" and "Heat oven to 200", but not "Roast chicken". */
-function isDirection(text: string): boolean {
+function readsAsStep(text: string): boolean {
   const opensLikeOne = startsWithAction(text) || startsSentence(text);
   return opensLikeOne && / (?:the|a|an|to|into|until|your|all|together)\b|\d/.test(text);
 }

@@ -8,7 +8,7 @@ import { SearchField } from '../../../components/SearchField';
 import { Text } from '../../../components/Text';
 import { TrackDot } from '../../../components/TrackDot';
 import { t } from '../../../i18n';
-import { nameOf } from '../../../i18n/wording';
+import { nameOf } from '../../../i18n/names';
 import { searchSteps } from './search-steps';
 import { type ChooseStep, StepChoice } from './StepChoice';
 

@@ -3,7 +3,8 @@ import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Checkbox } from '../../../components/Checkbox';
 import { Text } from '../../../components/Text';
-import { describeLengthOrRange, nameOf } from '../../../i18n/wording';
+import { nameOf } from '../../../i18n/names';
+import { describeLengthOrRange } from '../../../i18n/wording';
 
 export type ChooseStep = (stepId: string, isChosen: boolean) => void;
 

@@ -1,6 +1,6 @@
 import {
   inOrder,
-  plainLetters,
+  matcherFor,
   type Schedule,
   type Step,
   stepsOfTrack,
@@ -9,12 +9,11 @@ import {
 
 /** The steps whose name or track holds every word of the query, each group after its track. */
 export function searchSteps(schedule: Schedule, query: string): (Track | Step)[] {
-  const words = plainLetters(query).split(/\s+/);
+  const matches = matcherFor(query);
   return inOrder(schedule.tracks).flatMap((track) => {
-    const found = stepsOfTrack(schedule, track.id).filter((step) => {
-      const text = plainLetters(`${step.name} ${track.name}`);
-      return words.every((word) => text.includes(word));
-    });
+    const found = stepsOfTrack(schedule, track.id).filter((step) =>
+      matches(`${step.name} ${track.name}`)
+    );
     return found.length > 0 ? [track, ...found] : [];
   });
 }

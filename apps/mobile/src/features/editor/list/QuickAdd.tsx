@@ -8,7 +8,8 @@ import { Icon } from '../../../components/Icon';
 import { Input } from '../../../components/Input';
 import { Text } from '../../../components/Text';
 import { t } from '../../../i18n';
-import { describeLengthOrRange, describeLimit, nameOf } from '../../../i18n/wording';
+import { nameOf } from '../../../i18n/names';
+import { describeLengthOrRange, describeLimit } from '../../../i18n/wording';
 import { addTypedStep, typeStep } from '../state/typed-steps';
 import { useEditor, useEditorState } from '../state/use-editor';
 

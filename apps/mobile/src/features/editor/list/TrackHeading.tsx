@@ -6,7 +6,7 @@ import { IconButton } from '../../../components/IconButton';
 import { Text } from '../../../components/Text';
 import { TrackDot } from '../../../components/TrackDot';
 import { t } from '../../../i18n';
-import { nameOf } from '../../../i18n/wording';
+import { nameOf } from '../../../i18n/names';
 import { useEditor } from '../state/use-editor';
 import { MoveButtons } from './MoveButtons';
 import type { TrackRow } from './rows';

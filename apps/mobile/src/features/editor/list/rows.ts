@@ -1,4 +1,11 @@
-import { inOrder, type Schedule, type Step, stepsOfTrack, type Track } from '@meanwhile/core';
+import {
+  dependsOn,
+  inOrder,
+  type Schedule,
+  type Step,
+  stepsOfTrack,
+  type Track,
+} from '@meanwhile/core';
 
 export type Place = { isFirst: boolean; isLast: boolean };
 
@@ -39,12 +46,8 @@ function stepRows(track: Track, steps: Step[]): StepRow[] {
       step,
       isFirst: !above,
       isLast: !below,
-      chainedTo: above && waitsFor(step, above) ? above : undefined,
-      chainsOn: below !== undefined && waitsFor(below, step),
+      chainedTo: above && dependsOn(step, above.id) ? above : undefined,
+      chainsOn: below !== undefined && dependsOn(below, step.id),
     };
   });
-}
-
-function waitsFor(step: Step, earlier: Step): boolean {
-  return step.dependencies.some((link) => link.fromStepId === earlier.id);
 }

@@ -1,6 +1,7 @@
 import type { Schedule } from '@meanwhile/core';
 import { t } from '../../../i18n';
-import { describeUse, joinFacts, nameById, quoted } from '../../../i18n/wording';
+import { nameById, quoted } from '../../../i18n/names';
+import { describeUse, joinFacts } from '../../../i18n/wording';
 import type { StepRow } from './rows';
 
 /** The line under a step's name. It leaves out the link to the step above, which the rail shows. */

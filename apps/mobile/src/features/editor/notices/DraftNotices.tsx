@@ -7,7 +7,7 @@ import { Button } from '../../../components/Button';
 import { Notice } from '../../../components/Notice';
 import { t } from '../../../i18n';
 import { formatList } from '../../../i18n/list';
-import { quoted } from '../../../i18n/wording';
+import { quoted } from '../../../i18n/names';
 import { isGone } from '../state/content';
 import { splitTracks } from '../state/split-tracks';
 import { useContent, useEditor } from '../state/use-editor';

@@ -6,7 +6,7 @@ import { Field } from '../../../components/Field';
 import { IconButton } from '../../../components/IconButton';
 import { Input } from '../../../components/Input';
 import { t } from '../../../i18n';
-import { nameOf } from '../../../i18n/wording';
+import { nameOf } from '../../../i18n/names';
 import { Stepper } from '../fields/Stepper';
 import { useEditor } from '../state/use-editor';
 

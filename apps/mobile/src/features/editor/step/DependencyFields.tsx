@@ -5,7 +5,7 @@ import { Field } from '../../../components/Field';
 import { Group } from '../../../components/Group';
 import { Row } from '../../../components/Row';
 import { t } from '../../../i18n';
-import { nameById } from '../../../i18n/wording';
+import { nameById } from '../../../i18n/names';
 import { DependencyRow } from './DependencyRow';
 
 const SHOWN_AT_FIRST = 8;

@@ -12,7 +12,7 @@ import { Checkbox } from '../../../components/Checkbox';
 import { IconButton } from '../../../components/IconButton';
 import { TextField } from '../../../components/TextField';
 import { t } from '../../../i18n';
-import { nameOf } from '../../../i18n/wording';
+import { nameOf } from '../../../i18n/names';
 import { Stepper } from '../fields/Stepper';
 import { useEditor } from '../state/use-editor';
 

@@ -5,7 +5,8 @@ import { Row } from '../../../components/Row';
 import { Sheet } from '../../../components/Sheet';
 import { Text } from '../../../components/Text';
 import { t } from '../../../i18n';
-import { describeUse, describeWaits, nameById, nameOf } from '../../../i18n/wording';
+import { nameById, nameOf } from '../../../i18n/names';
+import { describeUse, describeWaits } from '../../../i18n/wording';
 import { useEditor } from '../state/use-editor';
 import { WhyHere } from '../timing/WhyHere';
 

@@ -2,7 +2,7 @@ import { inOrder, type Track } from '@meanwhile/core';
 import { memo, type ReactNode } from 'react';
 import { Dropdown } from '../../../components/Dropdown';
 import { t } from '../../../i18n';
-import { nameOf } from '../../../i18n/wording';
+import { nameOf } from '../../../i18n/names';
 import { useChangeStep } from './use-change-step';
 
 type Props = { stepId: string; trackId: string; tracks: Track[] };

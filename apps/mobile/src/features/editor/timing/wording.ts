@@ -8,8 +8,8 @@ import {
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { t } from '../../../i18n';
 import { formatList } from '../../../i18n/list';
+import { nameById, quoted } from '../../../i18n/names';
 import { formatClock } from '../../../i18n/time';
-import { nameById, quoted } from '../../../i18n/wording';
 
 /** "Ready by 19:00" and "Finish together", a line each, or else "Any time". */
 export function describeTiming({ anchor, timing }: Schedule): string {

@@ -16,7 +16,7 @@ import { ViewPanes } from '../../views/ViewPanes';
 import { HeardBanner } from '../../voice/HeardBanner';
 import { useMicOnlyInView } from '../../voice/use-mic-only-in-view';
 import { CardList } from '../cards/CardList';
-import { StepSheet } from '../cards/StepSheet';
+import { useStepSheet } from '../cards/use-step-sheet';
 import type { RunControls } from '../use-run-controls';
 import { RunBar } from './RunBar';
 import { RunClocks } from './RunClocks';
@@ -25,7 +25,7 @@ import { RunClocks } from './RunClocks';
 const HEIGHT_TO_PIN_CLOCKS = 600;
 
 export function LiveRun({ run, controls }: { run: Run; controls: RunControls }): ReactNode {
-  const [openStepId, setOpenStepId] = useState<string>();
+  const { stepSheet, openStep } = useStepSheet(run, controls);
   const [showsNotes, setShowsNotes] = useState(false);
   const { width, height, fontScale } = useWindowDimensions();
   const isSideways = !useIsTablet() && width > height;
@@ -34,7 +34,6 @@ export function LiveRun({ run, controls }: { run: Run; controls: RunControls }):
 
   const status = statusOf(run);
   const hasBegun = status.state !== 'scheduled';
-  const openStep = status.steps.find(({ stepId }) => stepId === openStepId);
   const pinsClocks = isSideways || height / fontScale >= HEIGHT_TO_PIN_CLOCKS;
   const clocks = <RunClocks status={status} />;
   const bar = (
@@ -46,14 +45,7 @@ export function LiveRun({ run, controls }: { run: Run; controls: RunControls }):
 
   const sheets = (
     <>
-      {openStep && (
-        <StepSheet
-          run={run}
-          stepStatus={openStep}
-          controls={controls}
-          onClose={() => setOpenStepId(undefined)}
-        />
-      )}
+      {stepSheet}
       {showsNotes && (
         <Sheet title={t('run.notes')} onClose={() => setShowsNotes(false)}>
           <Text>{run.schedule.notes}</Text>
@@ -75,13 +67,8 @@ export function LiveRun({ run, controls }: { run: Run; controls: RunControls }):
           {pinsClocks && <View className="px-md">{clocks}</View>}
           {isSideways && bar}
         </View>
-        <ViewPanes
-          label={t('run.tab')}
-          schedule={run.schedule}
-          run={run}
-          onOpenStep={setOpenStepId}
-        >
-          <CardList run={run} controls={controls} onOpenStep={setOpenStepId}>
+        <ViewPanes label={t('run.tab')} schedule={run.schedule} run={run} onOpenStep={openStep}>
+          <CardList run={run} controls={controls} onOpenStep={openStep}>
             {!pinsClocks && clocks}
             <AlertsNotice />
           </CardList>

@@ -12,7 +12,7 @@ import { SectionTitle } from '../../../components/SectionTitle';
 import { t } from '../../../i18n';
 import { statusOf } from '../../../runtime/runs';
 import { ViewPanes } from '../../views/ViewPanes';
-import { StepSheet } from '../cards/StepSheet';
+import { useStepSheet } from '../cards/use-step-sheet';
 import type { RunControls } from '../use-run-controls';
 import { StepResult } from './StepResult';
 import { Totals } from './Totals';
@@ -22,11 +22,10 @@ import { UseTimesSheet } from './UseTimesSheet';
 
 export function Summary({ run, controls }: { run: Run; controls: RunControls }): ReactNode {
   const [choosesTimes, setChoosesTimes] = useState(false);
-  const [openStepId, setOpenStepId] = useState<string>();
+  const { stepSheet, openStep } = useStepSheet(run, controls);
   const newLengths = useNewLengths(run);
   const status = statusOf(run);
   const summary = runSummary(status);
-  const openStep = status.steps.find(({ stepId }) => stepId === openStepId);
 
   const heading = (
     <View className="gap-md">
@@ -40,14 +39,7 @@ export function Summary({ run, controls }: { run: Run; controls: RunControls }):
       {choosesTimes && newLengths && (
         <UseTimesSheet {...newLengths} onClose={() => setChoosesTimes(false)} />
       )}
-      {openStep && (
-        <StepSheet
-          run={run}
-          stepStatus={openStep}
-          controls={controls}
-          onClose={() => setOpenStepId(undefined)}
-        />
-      )}
+      {stepSheet}
     </>
   );
 
@@ -58,7 +50,7 @@ export function Summary({ run, controls }: { run: Run; controls: RunControls }):
         label={t('run.summary.tab')}
         schedule={run.schedule}
         run={run}
-        onOpenStep={setOpenStepId}
+        onOpenStep={openStep}
       >
         <FlashList
           data={summary.steps}

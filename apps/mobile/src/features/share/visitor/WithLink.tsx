@@ -1,12 +1,12 @@
 import type { LinkPreviewReply } from '@meanwhile/contracts';
 import { useQuery } from '@tanstack/react-query';
-import { router, useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
 import Unlink from 'lucide-react-native/icons/unlink';
 import type { ReactNode } from 'react';
 import { errorCodeOf } from '../../../api/api-error';
-import { Button } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';
 import { Header } from '../../../components/Header';
+import { LibraryButton } from '../../../components/LibraryButton';
 import { Loading } from '../../../components/Loading';
 import { Screen } from '../../../components/Screen';
 import { t } from '../../../i18n';
@@ -41,7 +41,7 @@ export function WithLink({ children }: { children: (link: ActiveLink) => ReactNo
           title={t('failure.linkInactive')}
           message={t('share.landing.inactive')}
         >
-          <Button label={t('common.toLibrary')} onPress={() => router.dismissTo('/')} />
+          <LibraryButton />
         </EmptyState>
       )}
     </Screen>

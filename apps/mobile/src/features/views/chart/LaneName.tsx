@@ -2,8 +2,9 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { TrackDot } from '../../../components/TrackDot';
-import { nameOf } from '../../../i18n/wording';
+import { nameOf } from '../../../i18n/names';
 import { useTheme } from '../../../theme/use-theme';
+import { clamp } from '../canvas/camera';
 import { CanvasText, useTextScale } from '../canvas/CanvasText';
 import type { Viewport } from '../canvas/use-viewport';
 import { type Lane, LANE_NAME_HEIGHT } from './lane';
@@ -19,7 +20,7 @@ export function LaneName({ lane, camera }: { lane: Lane; camera: Viewport['camer
   const pinned = useAnimatedStyle(() => {
     const top = y - camera.get().y;
     return {
-      transform: [{ translateY: Math.min(Math.max(top, 0), top + laneHeight - height) }],
+      transform: [{ translateY: clamp(top, 0, top + laneHeight - height) }],
       backgroundColor: top < 0 ? panel : 'transparent',
     };
   });

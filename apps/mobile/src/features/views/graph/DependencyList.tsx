@@ -6,7 +6,7 @@ import { Icon } from '../../../components/Icon';
 import { Text } from '../../../components/Text';
 import { TrackDot } from '../../../components/TrackDot';
 import { t } from '../../../i18n';
-import { nameOf } from '../../../i18n/wording';
+import { nameOf } from '../../../i18n/names';
 import { SlotBadge } from '../SlotBadge';
 import { isOver, type Slot, type ViewProps } from '../timetable';
 import { ViewCard } from '../ViewCard';

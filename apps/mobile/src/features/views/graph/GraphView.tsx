@@ -1,11 +1,11 @@
-import { longestChain } from '@meanwhile/core';
+import { longestChain, timesByStepId } from '@meanwhile/core';
 import { type ReactNode, useDeferredValue, useMemo } from 'react';
 import { View } from 'react-native';
 import { Loading } from '../../../components/Loading';
 import { Notice } from '../../../components/Notice';
 import { t } from '../../../i18n';
 import { useIsTablet } from '../../../theme/use-is-tablet';
-import { byStepId, type ViewProps } from '../timetable';
+import type { ViewProps } from '../timetable';
 import { ViewCard } from '../ViewCard';
 import { type DependenciesProps, DependencyList } from './DependencyList';
 import { canDrawGraph } from './graph-layout';
@@ -16,7 +16,7 @@ export function GraphView({ timetable, onOpenStep }: ViewProps): ReactNode {
   const { isDrawable, ...graph } = useMemo(() => {
     const { schedule, slots } = timetable;
     return {
-      slots: byStepId(slots),
+      slots: timesByStepId(slots),
       chain: longestChain(schedule, slots),
       isDrawable: canDrawGraph(schedule.steps),
     };

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { Icon } from '../../../components/Icon';
 import { TrackDot } from '../../../components/TrackDot';
 import { t } from '../../../i18n';
-import { nameOf } from '../../../i18n/wording';
+import { nameOf } from '../../../i18n/names';
 import { useTheme } from '../../../theme/use-theme';
 import { CanvasButton } from '../canvas/CanvasButton';
 import { CanvasText } from '../canvas/CanvasText';

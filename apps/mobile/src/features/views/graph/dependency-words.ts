@@ -1,7 +1,7 @@
 import { formatLength, lookUp, type Step } from '@meanwhile/core';
 import { t } from '../../../i18n';
 import { formatList } from '../../../i18n/list';
-import { nameOf } from '../../../i18n/wording';
+import { nameOf } from '../../../i18n/names';
 import type { Slot } from '../timetable';
 
 /** A step may wait for hundreds of others, and opening it lists them all. */
@@ -19,7 +19,7 @@ export function awaitedBy(step: Step, slots: Map<string, Slot>): Awaited[] {
     return { key: fromStepId, label, color: from.track.color };
   });
   const count = step.dependencies.length - named.length;
-  return count > 0 ? [...named, { key: 'more', label: t('views.graph.more', { count }) }] : named;
+  return count > 0 ? [...named, { key: 'more', label: t('common.others', { count }) }] : named;
 }
 
 /** A step's place in the graph, for screen readers. */

@@ -1,4 +1,4 @@
-import { lookUp, type Step } from '@meanwhile/core';
+import { lookUp, reachable, type Step } from '@meanwhile/core';
 
 /** A step, with all that it waits for and all that waits for it, however indirectly. */
 export type Trace = { stepId: string; before: Set<string>; after: Set<string> };
@@ -15,15 +15,11 @@ export function traceStep(steps: Step[], stepId: string): Trace {
       lookUp(later, fromStepId).push(step.id);
     }
   }
-  return { stepId, before: reachable(earlier, stepId), after: reachable(later, stepId) };
+  return { stepId, before: idsBeyond(earlier, stepId), after: idsBeyond(later, stepId) };
 }
 
-function reachable(neighbours: Map<string, string[]>, fromId: string): Set<string> {
-  const found = new Set(lookUp(neighbours, fromId));
-  for (const id of found) {
-    for (const next of lookUp(neighbours, id)) found.add(next);
-  }
-  return found;
+function idsBeyond(neighbours: Map<string, string[]>, stepId: string): Set<string> {
+  return reachable(lookUp(neighbours, stepId), (id) => lookUp(neighbours, id));
 }
 
 /** A trace takes over from the longest chain for as long as a step is selected. */

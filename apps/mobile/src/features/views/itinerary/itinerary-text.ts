@@ -1,7 +1,8 @@
 import { formatLength, type Schedule } from '@meanwhile/core';
 import { t } from '../../../i18n';
+import { nameOf, titleOf } from '../../../i18n/names';
 import { formatClock, formatDate } from '../../../i18n/time';
-import { describeTrackAndUses, joinFacts, nameOf, titleOf } from '../../../i18n/wording';
+import { describeTrackAndUses, joinFacts } from '../../../i18n/wording';
 import { formatSlotLength } from '../slot-words';
 import { isOver, type Slot, type Timetable } from '../timetable';
 import { itineraryRows } from './itinerary-rows';

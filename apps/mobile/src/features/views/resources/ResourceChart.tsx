@@ -1,3 +1,4 @@
+import { timesByStepId } from '@meanwhile/core';
 import { type ReactNode, useMemo, useState } from 'react';
 import { t } from '../../../i18n';
 import { AreaSvg } from '../canvas/AreaSvg';
@@ -6,7 +7,7 @@ import type { Viewport } from '../canvas/use-viewport';
 import { lanesIn } from '../chart/lane';
 import { TimeChart } from '../chart/TimeChart';
 import { useTimeScale } from '../chart/use-time-scale';
-import { byStepId, type Timetable } from '../timetable';
+import type { Timetable } from '../timetable';
 import { ResourceKey } from './ResourceKey';
 import { describeBar, describeUsage } from './usage-figures';
 import { layOutUsageLanes, type Usage, usageBars } from './usage-layout';
@@ -21,7 +22,7 @@ type Props = { timetable: Timetable; usages: Usage[] };
 export function ResourceChart({ timetable, usages }: Props): ReactNode {
   const scale = useTimeScale(timetable);
   const lanes = layOutUsageLanes(usages, scale.frame.size.height, useTextScale());
-  const slots = useMemo(() => byStepId(timetable.slots), [timetable]);
+  const slots = useMemo(() => timesByStepId(timetable.slots), [timetable]);
 
   // A tapped bar's description holds only until the times change.
   const [tapped, setTapped] = useState<{ timetable: Timetable; description: string }>();

@@ -4,7 +4,7 @@ import { ScrollView, View } from 'react-native';
 import { ProgressBar } from '../../../components/ProgressBar';
 import { Text } from '../../../components/Text';
 import { t } from '../../../i18n';
-import { nameOf } from '../../../i18n/wording';
+import { nameOf } from '../../../i18n/names';
 import { ViewCard } from '../ViewCard';
 import { describeUsage, usageFigures } from './usage-figures';
 import type { Usage } from './usage-layout';

@@ -1,7 +1,7 @@
 import { formatLength, type Resource } from '@meanwhile/core';
 import { t } from '../../../i18n';
 import { formatList } from '../../../i18n/list';
-import { nameOf } from '../../../i18n/wording';
+import { nameOf } from '../../../i18n/names';
 import { formatSpan } from '../slot-words';
 import type { Usage, UsageBar } from './usage-layout';
 

@@ -1,5 +1,6 @@
+import { timesByStepId } from '@meanwhile/core';
 import { buildSchedule } from '@meanwhile/core/test';
-import { byStepId, planTimetable } from '../timetable';
+import { planTimetable } from '../timetable';
 import { layOutUsageLanes, usageBars, usageBlocks, usagesOf } from './usage-layout';
 
 const timetable = planTimetable(
@@ -16,7 +17,7 @@ const [oven] = layOutUsageLanes(usagesOf(timetable), 600, 1);
 
 /** At one point a minute. */
 const barsFrom = (x: number) =>
-  usageBars(oven, byStepId(timetable.slots), {
+  usageBars(oven, timesByStepId(timetable.slots), {
     area: { x, y: 0, width: 100, height: 600 },
     pointsPerSec: 1 / 60,
   });

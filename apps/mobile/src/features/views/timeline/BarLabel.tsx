@@ -3,7 +3,7 @@ import { cx } from 'class-variance-authority';
 import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
-import { nameOf } from '../../../i18n/wording';
+import { nameOf } from '../../../i18n/names';
 import { useTheme } from '../../../theme/use-theme';
 import { clamp } from '../canvas/camera';
 import { CanvasText } from '../canvas/CanvasText';
