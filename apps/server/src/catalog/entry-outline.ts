@@ -1,4 +1,5 @@
 import {
+  capitalised,
   FIRST_TRACK,
   HANDS,
   lookUp,
@@ -54,6 +55,6 @@ function usesOf({ handsOn, uses }: EntryStep): OutlineUse[] {
 
 function readUse(use: string): OutlineUse {
   const [name = use, setting] = use.split(' at ');
-  const resource = name.charAt(0).toUpperCase() + name.slice(1);
+  const resource = capitalised(name);
   return setting ? { resource, amount: 1, setting } : { resource, amount: 1 };
 }

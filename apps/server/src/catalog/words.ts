@@ -8,11 +8,11 @@ export function keywords(text: string): string[] {
     .split(/[^\p{L}\p{N}]+/u)
     .filter(Boolean);
   const telling = words.filter((word) => !FILLERS.has(word));
-  return (telling.length > 0 ? telling : words).map(stem);
+  return (telling.length > 0 ? telling : words).map(withoutPlural);
 }
 
 /** Rough ("curry" and "curries" become "currie"), but names and queries go through it alike. */
-function stem(word: string): string {
+function withoutPlural(word: string): string {
   return word
     .replace(/(?<=o|ch|sh)es$/, '')
     .replace(/(?<=..[^su])s$/, '')

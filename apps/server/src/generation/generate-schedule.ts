@@ -5,6 +5,7 @@ import {
   formatLength,
   lookUp,
   MINUTE_SEC,
+  minutesSinceMidnight,
   optimizeSchedule,
   parseSchedule,
   planSchedule,
@@ -12,7 +13,7 @@ import {
 } from '@meanwhile/core';
 import { Refusal } from '../http/refusal';
 import { type Attempt, type Draft, invalidAttempt, type ScheduleGenerator } from './generator';
-import { minutesOf, timeOfDay } from './time-of-day';
+import { timeOfDay } from './time-of-day';
 
 /** For both attempts together. It leaves time to fall back within the app's 15 seconds. */
 const MODEL_WAIT_MS = 12_000;
@@ -67,7 +68,7 @@ function replyFor(
 
   if (anchor && setUpSec > 0) {
     const opening = reply.schedule.steps.find(({ id }) => id === anchoredStepId);
-    const time = timeOfDay(minutesOf(anchor.time) - setUpSec / MINUTE_SEC);
+    const time = timeOfDay(minutesSinceMidnight(anchor.time) - setUpSec / MINUTE_SEC);
     assumptions.push(`Starts at ${time}, so that "${opening?.name}" is at ${anchor.time}.`);
     anchor = { kind: 'start', time };
   }

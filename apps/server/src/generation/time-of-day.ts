@@ -7,10 +7,6 @@ export function timeOfDay(minutes: number): string {
   return [Math.floor(inDay / 60), inDay % 60].map((part) => `${part}`.padStart(2, '0')).join(':');
 }
 
-export function minutesOf(time: string): number {
-  return Number(time.slice(0, 2)) * 60 + Number(time.slice(3));
-}
-
 /** How long it is from one time of day until the next time that the clock shows another. */
 export function minutesUntil(from: number, to: number): number {
   return (((to - from) % DAY_MINUTES) + DAY_MINUTES) % DAY_MINUTES;

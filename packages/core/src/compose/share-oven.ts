@@ -1,5 +1,5 @@
 import { OVEN } from '../outline';
-import { planSchedule, timesByStepId } from '../planning';
+import { planSchedule, settingKey, timesByStepId } from '../planning';
 import { dependencyOn, inOrder, lookUp, type Schedule, type Step } from '../schedule';
 import { onlyPreheats } from '../text';
 import { nameKey } from './names';
@@ -54,7 +54,7 @@ function inBatches(bakings: Baking[]): [Baking, ...Baking[]][] {
 
 function canSharePreheat(a: Baking, b: Baking): boolean {
   const uses = [...a.steps, ...b.steps].flatMap((step) => step.resources);
-  const settings = new Set(uses.flatMap(({ setting }) => (setting ? nameKey(setting) : [])));
+  const settings = new Set(uses.flatMap(({ setting }) => settingKey(setting) ?? []));
   const waitsForNothing = [a, b].every(({ preheat }) => preheat.dependencies.length === 0);
   const isSameStep = nameKey(a.preheat.name) === nameKey(b.preheat.name);
   return settings.size <= 1 && waitsForNothing && isSameStep;

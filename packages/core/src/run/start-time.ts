@@ -19,14 +19,20 @@ const STILL_TODAY_SEC = HOUR_SEC;
 /** Someone who opens a 16-hour brisket an hour before dinner means tomorrow's dinner. */
 const LATEST_FINISH_SEC = 6 * HOUR_SEC;
 
+/** Reads an anchor's "HH:MM". */
+export function minutesSinceMidnight(time: string): number {
+  const [hours = 0, minutes = 0] = time.split(':').map(Number);
+  return hours * 60 + minutes;
+}
+
 /** The coming instant that an anchor means, in the device's time zone. */
 export function anchorTarget({ kind, time }: Anchor, totalSec: number, now: number): TargetTime {
-  const [hours = 0, minutes = 0] = time.split(':').map(Number);
+  const minutes = minutesSinceMidnight(time);
   const leadSec = kind === 'finish' ? totalSec : 0;
   const earliestSec = Math.max(-STILL_TODAY_SEC, leadSec - LATEST_FINISH_SEC);
   const earliest = new Date(now + earliestSec * SECOND_MS);
   const onDay = (day: number): number =>
-    new Date(earliest.getFullYear(), earliest.getMonth(), day, hours, minutes).getTime();
+    new Date(earliest.getFullYear(), earliest.getMonth(), day, 0, minutes).getTime();
 
   const sameDayAt = onDay(earliest.getDate());
   return { kind, at: sameDayAt >= earliest.getTime() ? sameDayAt : onDay(earliest.getDate() + 1) };

@@ -1,6 +1,7 @@
 import { withoutNumber } from '../compose/names';
 import type { StepStatus } from '../run';
 import { lookUp, type Track } from '../schedule';
+import { stem } from '../text/word-forms';
 import { wordList } from '../text/word-list';
 import { spokenWords } from './spoken-words';
 
@@ -63,14 +64,6 @@ function keywords(text: string): string[] {
   const isLabel = (word: string, place: number): boolean =>
     word === 'a' && place === words.length - 1;
   return words.filter((word, place) => !NAMELESS.has(word) || isLabel(word, place)).map(stem);
-}
-
-/** Makes "potato" match "potatoes", and "chopping" match "chop". */
-function stem(word: string): string {
-  return word
-    .replace(/^(.{3,}?)(ing|ed|es|s|e)$/, '$1')
-    .replace(/([a-z])\1$/, '$1')
-    .replace(/y$/, 'i');
 }
 
 function only<Item>(items: Item[]): Item | undefined {

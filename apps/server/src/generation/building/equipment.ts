@@ -1,4 +1,12 @@
-import { HANDS, type OutlineStep, type OutlineUse, OVEN, usualCapacity } from '@meanwhile/core';
+import {
+  HANDS,
+  type OutlineStep,
+  type OutlineUse,
+  OVEN,
+  ovenTemperatureIn,
+  temperatureIn,
+  usualCapacity,
+} from '@meanwhile/core';
 import type { Equipment, Request, Task } from '../request';
 import { isAction } from '../words/actions';
 import { usesEquipment } from '../words/equipment-signs';
@@ -15,9 +23,6 @@ const OVEN_FOOD =
   anyOf(`turkey chicken ham beef lamb pork salmon stuffing casserole lasagn[ae] pies?
   cakes? cookies brownies muffins rolls bread pizzas? (?<!mashed-)potatoes`);
 
-const TEMPERATURE =
-  /(?<=\bat |\bto )(\d{3})\b(?![,.]\d| ?(?:x|g|rpm|°?[cf]))|\b(\d{1,3}) ?°? ?([cf])\b/i;
-
 /** What one of the user's own steps uses, out of the equipment that they named. */
 export function usesOf({ name: stepName, clause }: Task, equipment: Equipment[]): OutlineUse[] {
   const machines = equipment.filter(({ name }) => name !== HANDS && needs(stepName, name));
@@ -27,7 +32,7 @@ export function usesOf({ name: stepName, clause }: Task, equipment: Equipment[])
   return [...machines, ...hands].map(({ name }) => ({
     resource: name,
     amount: 1,
-    setting: name === HANDS ? undefined : temperatureIn(stepName),
+    setting: settingOf(name, stepName.toLowerCase()),
   }));
 }
 
@@ -43,9 +48,12 @@ function needs(stepName: string, name: string): boolean {
   return isBareOvenDish || usesEquipment(stepName, name);
 }
 
-function temperatureIn(text: string): string | undefined {
-  const [, bare, degrees = bare, scale] = TEMPERATURE.exec(text) ?? [];
-  return degrees && `${degrees} °${scale?.toUpperCase() ?? (Number(degrees) > 260 ? 'F' : 'C')}`;
+/** Only an oven's is rounded, unless a bare figure such as "air fry at 400" is all there is. */
+function settingOf(resource: string, text: string): string | undefined {
+  if (resource === HANDS) return undefined;
+  const exact = temperatureIn(text);
+  const rounded = ovenTemperatureIn(text);
+  return resource === OVEN ? (rounded ?? exact) : (exact ?? rounded);
 }
 
 /**

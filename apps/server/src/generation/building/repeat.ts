@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import {
   createStep,
   deleteStep,
+  dependencyOn,
   HANDS,
   LIMITS,
   lookUp,
@@ -93,7 +94,7 @@ function takeTurns(earlier: Step[], later: Step[], { resources }: Schedule): voi
     const used = step.resources.map(({ resourceId }) => resourceId);
     const isUpToEquipment = used.length > 0 && used.every((id) => id !== handsId);
     const mayOverlap = isUpToEquipment || NEEDS_NO_TURN.test(step.name);
-    if (fromStepId && !mayOverlap) step.dependencies.push({ fromStepId, lagSec: 0 });
+    if (fromStepId && !mayOverlap) step.dependencies.push(dependencyOn(fromStepId));
   }
 }
 

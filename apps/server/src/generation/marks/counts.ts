@@ -1,7 +1,6 @@
-import { readDuration } from '@meanwhile/core';
+import { readDuration, singular } from '@meanwhile/core';
 import { anyOf, everywhere, pattern } from '../words/pattern';
 import { EXERCISE, VERB } from '../words/vocabulary';
-import { singular } from '../words/words';
 import { COUNT, LENGTH, mark, markAll, unmark, WORD_START } from './marks';
 
 export type Count = {

@@ -1,4 +1,4 @@
-import { cleanText } from '@meanwhile/core';
+import { BELOW_TWENTY, cleanText, NUMBER_WORDS, TENS } from '@meanwhile/core';
 import { anyOf, everywhere, pattern, type Rewrite, rewrite } from '../words/pattern';
 
 const GREETING: Rewrite = [/^(?:hi|hello|hey)(?: there)?[!,.]+/i, ''];
@@ -60,13 +60,9 @@ const SPACING: Rewrite[] = [
   [/^ | $| (?=[,;:])/m, ''],
 ];
 
-const ONES = `one two three four five six seven eight nine ten eleven twelve thirteen fourteen fifteen
-  sixteen seventeen eighteen nineteen`;
-const TENS = 'twenty thirty forty fifty sixty seventy eighty ninety';
-
 const NUMBER_IN_WORDS = pattern`
-  (${anyOf(TENS)})(?:[- ](${anyOf(ONES)}))?
-  |(?!(?<=(?:each|every|that|this|next|last) )one\b)(${anyOf(ONES)})`;
+  (${anyOf(TENS)})(?:[- ](${anyOf(BELOW_TWENTY)}))?
+  |(?!(?<=(?:each|every|that|this|next|last) )one\b)(${anyOf(BELOW_TWENTY)})`;
 
 /** One spelling for each thing that people type in several ways. Lines are kept. */
 export function tidy(prompt: string): string {
@@ -83,10 +79,10 @@ function inFigures(text: string): string {
   return text.replace(
     everywhere(NUMBER_IN_WORDS),
     (_words, tens?: string, ones?: string, alone?: string) =>
-      String((tens ? 10 * (placeIn(TENS, tens) + 1) : 0) + placeIn(ONES, ones ?? alone ?? ''))
+      String(worthOf(tens) + worthOf(ones ?? alone))
   );
 }
 
-function placeIn(list: string, word: string): number {
-  return list.split(/\s+/).indexOf(word.toLowerCase()) + 1;
+function worthOf(word = ''): number {
+  return NUMBER_WORDS.get(word.toLowerCase()) ?? 0;
 }

@@ -1,3 +1,4 @@
+import { stem } from '@meanwhile/core';
 import { FULL_STOP, STATES_A_NEED } from '../clauses/clause';
 import { LENGTH } from '../marks/marks';
 import type { Task } from '../request';
@@ -5,7 +6,6 @@ import { isAction } from '../words/actions';
 import { dishOf, FOOD } from '../words/food';
 import { anyOf, pattern } from '../words/pattern';
 import { HEATING_VERB, PREHEAT } from '../words/vocabulary';
-import { stem } from '../words/words';
 import type { Setting, Wording } from './wording';
 
 type Context = Setting & { earlier: Task[]; dishes: string[]; lead: string };

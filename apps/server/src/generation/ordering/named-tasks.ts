@@ -1,3 +1,4 @@
+import { reachable } from '@meanwhile/core';
 import type { Task } from '../request';
 import { countShared, stemsOf } from '../words/words';
 
@@ -23,8 +24,5 @@ function termsOf(words: string): string[] {
 }
 
 export function waitsFor(task: Task, other: Task): boolean {
-  const awaited = new Set(task.after);
-  // The loop also visits the tasks that it adds.
-  for (const { after } of awaited) after.forEach((earlier) => awaited.add(earlier));
-  return awaited.has(other);
+  return reachable(task.after, ({ after }) => after).has(other);
 }

@@ -1,9 +1,9 @@
+import { singular } from '@meanwhile/core';
 import { readCountMark } from '../marks/counts';
 import { COUNT } from '../marks/marks';
 import { type Repeat, type Task, totalSec } from '../request';
 import { SEPARATE_CHORE } from '../words/housework';
 import { anyOf } from '../words/pattern';
-import { singular } from '../words/words';
 import { isInside } from './nesting';
 
 /** A rest is taken after `step`, in each of these repeats. */

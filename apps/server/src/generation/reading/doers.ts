@@ -1,10 +1,9 @@
-import { capitalised } from '@meanwhile/core';
+import { capitalised, singular } from '@meanwhile/core';
 import { type Clause, NEW_SENTENCE, STATES_A_NEED } from '../clauses/clause';
 import { CLOCK, LENGTH } from '../marks/marks';
 import { FOOD } from '../words/food';
 import { anyOf, pattern } from '../words/pattern';
 import { ACTIVITY, COMPANION, CREW, EVENT_SLOT, FILLER, VERB } from '../words/vocabulary';
-import { singular } from '../words/words';
 
 const KNOWN = pattern`^(?:and )?(?:my |the )?(?<doer>
   ${anyOf('i he she kids')}|${COMPANION}|${CREW}|${anyOf('room stage track court group team')} [a-z\d]\b)

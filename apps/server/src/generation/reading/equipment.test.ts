@@ -22,6 +22,17 @@ test.each([
   expect(draft.minutes).toBe(minutes);
 });
 
+test.each([
+  ['bake 30 min at 350F, one oven', '180 °C'],
+  ['bake 30 min at 350, one oven', '180 °C'],
+  ['incubate 30 min at 37C, one incubator', '37 °C'],
+  ['spin 5 min at 300 g, one centrifuge', undefined],
+])('"%s" sets the equipment as an imported text would', async (prompt, setting) => {
+  const { schedule } = await draftOf(prompt);
+
+  expect(schedule.steps[0]?.resources.map((use) => use.setting)).toEqual([setting]);
+});
+
 test('one person starts samples far enough apart that none is treated for longer', async () => {
   const { step } = await draftOf('3 samples: add 1 min, treat 10 min, lyse 3 min. Just me.');
 

@@ -1,7 +1,7 @@
 import type { Category } from '@meanwhile/core';
 import { SECTION_TRAITS } from '../../catalog/sections';
 import type { EntryFinder } from '../choosing/entry-finder';
-import { guessCategory } from '../words/category';
+import { categoryOfPrompt } from '../words/category';
 import { MEAL } from '../words/vocabulary';
 
 export type Subject = { category: Category; isBreakfast: boolean };
@@ -22,7 +22,7 @@ export function readSubject(prompt: string, finder: EntryFinder): Subject {
     first?.kind === 'party' && !MEAL.test(first.title) && !/\b(?:bake|make|cook)/i.test(text);
   const named = entries.map(({ section }) => SECTION_TRAITS[section].category);
   return {
-    category: isParty ? 'event' : guessCategory(text, named),
+    category: isParty ? 'event' : categoryOfPrompt(text, named),
     isBreakfast: first?.role === 'breakfast',
   };
 }

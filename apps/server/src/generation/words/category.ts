@@ -40,7 +40,7 @@ const SIGNS: [Category, RegExp][] = [
 ];
 
 /** The field that most of the prompt's words belong to. `named` has one for each entry named. */
-export function guessCategory(text: string, named: Category[]): Category {
+export function categoryOfPrompt(text: string, named: Category[]): Category {
   // An event is made of other fields' things, such as pizza, so its name in a title counts twice.
   const [title = ''] = /^[^,.:]*(?=[.:] )/.exec(text) ?? [];
   const fields = EVENT.test(title) ? [...named, 'event'] : named;

@@ -1,3 +1,4 @@
+import { plainLetters, stem } from '@meanwhile/core';
 import { anyOf, pattern } from './pattern';
 import { FILLER } from './vocabulary';
 
@@ -6,18 +7,7 @@ const PROPER = pattern`^${anyOf(`aperol bradford brussels caesar coomassie frenc
 
 /** Lower-case words without accents: "Jalapeño push-ups" is jalapeno, push, ups. */
 export function wordsOf(text: string): string[] {
-  const unaccented = text.normalize('NFD').replace(/\p{M}/gu, '').toLowerCase();
-  return unaccented.replaceAll("'", '').match(/[\p{L}\d]+/gu) ?? [];
-}
-
-/** Enough of a word to match its other forms: bake, bakes, baked and baking are all "bak". */
-export function stem(word: string): string {
-  return word
-    .replace(/(?<=..)ie[sd]?$/, 'y')
-    .replace(/(?<=.[^s])s$/, '')
-    .replace(/(?<=...)(ing|ed|(?<=ris)en)$/, '')
-    .replace(/(?<=...)e$|(?<=....[st])ion$/, '')
-    .replace(/(?<=..)([a-z])\1$/, '$1');
+  return plainLetters(text).match(/[\p{L}\d]+/gu) ?? [];
 }
 
 export function isFiller(word: string): boolean {
@@ -33,15 +23,6 @@ export function stemsOf(text: string): string[] {
 
 export function countShared(a: string[], b: string[]): number {
   return a.filter((word) => b.includes(word)).length;
-}
-
-export function singular(noun: string): string {
-  return noun
-    .replace(/people$/i, 'person')
-    .replace(/\bmice$/i, 'mouse')
-    .replace(/(?<=hal|loa|shel)ves$/i, 'f')
-    .replace(/(?<=t|r)ies$/i, 'y')
-    .replace(/(?<=sh|ch|ss|x)es$|(?<!s)s$/i, '');
 }
 
 export function inWords(items: string[]): string {

@@ -1,16 +1,7 @@
-import { wordList } from '../word-list';
+import { NUMBER_WORDS } from '../number-words';
 import { placeOf, type Read, skipWords, textAt, type Token, tokenize } from './tokens';
 
 export type FoundNumber = { value: number; start: number; end: number };
-
-const BELOW_TWENTY = wordList(`one two three four five six seven eight nine ten eleven twelve
-  thirteen fourteen fifteen sixteen seventeen eighteen nineteen`);
-const TENS = wordList('twenty thirty forty fifty sixty seventy eighty ninety');
-
-const NUMBER_WORDS = new Map([
-  ...[...BELOW_TWENTY].map((word, index) => [word, index + 1] as const),
-  ...[...TENS].map((word, index) => [word, (index + 2) * 10] as const),
-]);
 
 const FRACTIONS = new Map(
   Object.entries({ '½': 1 / 2, '¼': 1 / 4, '¾': 3 / 4, '⅓': 1 / 3, '⅔': 2 / 3 })

@@ -1,6 +1,6 @@
 const DEGREE_MARK = / ?(?:[°º˚⁰]|deg(?:rees?)?\b\.?)/g;
 const WITH_SCALE = /(?<![\d.])(\d{1,3})(?:° ?| ?)(c|f)(?:elsius|entigrade|ahrenheit)?\b/g;
-const WITHOUT_SCALE = /\d{3}(?=°)|(?<=\b(?:to|at) )\d{3}\b/;
+const WITHOUT_SCALE = /\d{3}(?=°)|(?<=\b(?:to|at) )\d{3}\b(?![,.]\d| ?(?:[x×]|g\b|rpm|nm))/;
 const FOR_A_FAN = /\d{3}°? ?[cf]? fan\b(?! \d)|\bfan \d{3}°? ?[cf]?\b/;
 
 const GAS_MARK = /\bgas (?:mark )?([1-9])\b/;

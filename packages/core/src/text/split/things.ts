@@ -1,4 +1,5 @@
 import { isVerb, wordsOf } from '../steps/actions';
+import { singular } from '../word-forms';
 import { wordList } from '../word-list';
 
 const SMALL_WORDS = wordList(`
@@ -39,8 +40,4 @@ function isAction(word: string): boolean {
 
 function isCommonplace(word: string): boolean {
   return SMALL_WORDS.has(word) || DESCRIPTIONS.has(word) || STAPLES.has(word);
-}
-
-function singular(word: string): string {
-  return word.replace(/ies$/, 'y').replace(/(?<=o|ch|sh)es$|(?<!s)s$/, '');
 }
