@@ -1,6 +1,6 @@
 import type { Category, Length } from '@meanwhile/core';
 import type { Entry } from '../catalog/entry';
-import type { Clause } from './clauses/clause';
+import { type Clause, ENDS_WITH } from './clauses/clause';
 import { SETTING_UP } from './words/vocabulary';
 
 export type StepLength = Omit<Length, 'guessed'>;
@@ -74,4 +74,9 @@ export function totalSec(tasks: Task[]): number {
 /** Whether a task is done before an event opens. */
 export function setsUp({ name, clause }: Task): boolean {
   return clause.isBeforehand === true || SETTING_UP.test(name);
+}
+
+/** Whether a task is to be "ready when" another is. */
+export function endsWithAnother({ clause }: Task): boolean {
+  return ENDS_WITH.test(clause.relation?.keyword ?? '');
 }

@@ -3,7 +3,8 @@ import { anyOf, pattern } from '../words/pattern';
 import { stemsOf } from '../words/words';
 import { type Clause, NEW_SENTENCE } from './clause';
 
-export const DONE_FIRST = pattern`(?<!the) ${anyOf('first before beforehand in-advance ahead-of-time at-the-start')}$(?<=${LENGTH}.*)`;
+export const DONE_FIRST = pattern`(?<!the) ${anyOf('first before beforehand in-advance ahead-of-time at-the-start')}$(?<=${LENGTH}.*)
+  |(?<!the) first(?= ${LENGTH}$)`;
 
 /** "The reader needs 20 min to warm up first": before the step that uses it, or else before all. */
 export function readAfterthought(clause: Clause, read: Clause[]): void {
@@ -16,7 +17,11 @@ export function readAfterthought(clause: Clause, read: Clause[]): void {
   const firstStep = timed[0] ?? read.find(({ lead }) => lead === ':');
   const user = timed.find(({ text }) => stemsOf(text).includes(subject));
 
-  if (user) read.push({ ...step, relation: { kind: 'before', words: withoutMarks(user.text) } });
+  if (user)
+    read.push({
+      ...step,
+      relation: { kind: 'before', keyword: 'before', words: withoutMarks(user.text) },
+    });
   else if (step.lead === ':') read.push(step);
   else if (!NEW_SENTENCE.test(step.lead) && !clause.text.endsWith('start')) putAhead(step, read);
   else if (firstStep) putAt(read.indexOf(firstStep), step, read);

@@ -4,6 +4,8 @@ import { anyOf, pattern } from '../words/pattern';
 /** How a clause is timed against something that is named elsewhere: "once the dough has risen". */
 export type Relation = {
   kind: 'after' | 'before' | 'during';
+  /** The word that says so: "once". */
+  keyword: string;
   words: string;
   lagSec?: number;
   /** It comes before its clause, and so may govern those that follow too. */
@@ -35,6 +37,14 @@ export const MEANWHILE = pattern`${anyOf('meanwhile in-the-meantime separately w
 
 /** "The rice takes 20 min" says how long, and nothing about when. */
 export const STATES_A_NEED = pattern`${anyOf('takes? needs?')} ${LENGTH}`;
+
+/** What leads up to "ready" or "done": "so that it's", "and needs to be". */
+export const MUST_BE = pattern`(?:${anyOf(`and so that which it it's its they they're them is are be to must
+  should needs? has have want i we timed`)} )*`;
+
+/** "Ready when the roast is": it runs beside what it names, and ends with it. */
+export const ENDS_WITH = pattern`${anyOf('ready done finish(?:es|ed|ing)?')} (?:just |right )?
+  ${anyOf('when as(?!-soon) by-the-time at-the-same-time-as')}`;
 
 export const FULL_STOP = /[.!?]/;
 export const NEW_SENTENCE = /[.!?;\n]/;

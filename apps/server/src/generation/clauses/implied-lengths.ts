@@ -9,7 +9,7 @@ import { eachThing, isBare, listAround } from './lists';
 import { withSharedSets } from './shared-sets';
 import { stepName } from './step-name';
 
-const FOR_EACH = pattern`(${LENGTH}) (?:(?:for |on )?each|apiece|per)(?: of| exercise| move| station| room)?\b(?! side| leg| arm)|(?:^\w+ )?\beach (?:\w+ )?(?:takes? )?(${LENGTH})`;
+const FOR_EACH = pattern`(${LENGTH}) (?:(?:for |on )?each|apiece|per)(?: of| exercise| move| station| room)?\b(?! side| leg| arm)|(?:^\w+ )?\beach (?:\w+ )?(?:takes? )?(${LENGTH})(?! to )`;
 const EACH_SIDE = /(\{[^}]*_side\})/i;
 const PAUSE = pattern`${REST}|${anyOf('switch change')}`;
 /** Slots whose names are made only of what is filler elsewhere. */

@@ -4,13 +4,14 @@ import { anyOf, everywhere, pattern } from '../words/pattern';
 import { COMPANION, VERB } from '../words/vocabulary';
 import { countShared, stemsOf } from '../words/words';
 import { DONE_FIRST, putAhead, readAfterthought } from './afterthoughts';
-import { type Clause, NEW_SENTENCE, type Relation, THEN } from './clause';
+import { type Clause, ENDS_WITH, MUST_BE, NEW_SENTENCE, type Relation, THEN } from './clause';
 
 const DURING = anyOf('while whilst during alongside at-the-same-time-as in-parallel-with');
 const AFTER = anyOf('after once when as-soon-as depends-on requires waits-for');
-const KEYWORD = pattern`(?<!at )(?:${DURING}|${AFTER}|\bbefore\b)(?! each| every| (?:do|should|to) )`;
+const KEYWORD = pattern`(?<!at )(?:${ENDS_WITH}|${DURING}|${AFTER}|\bbefore\b)(?! each| every| (?:do|should|to) )`;
 
-const RELATED = pattern`^(?<main>.*?)(?:^| )(?:and |only |right |just |starts? )*(?<keyword>${KEYWORD}) (?<other>.+)$`;
+const RELATED = pattern`^(?<main>.*?)(?:^| )
+  (?:${MUST_BE}(?=${ENDS_WITH})|(?:and |only |right |just |starts? )*)(?<keyword>${KEYWORD}) (?<other>.+)$`;
 
 const OPENING = pattern`^(?:and )?${KEYWORD} (?:.* )?`;
 const STATE = pattern`\w+ing|${LENGTH}|${anyOf('done ready over oven hot cool risen')}`;
@@ -47,7 +48,7 @@ function readRelation(clause: Clause, read: Clause[], waiting: Clause[]): void {
     read.push(clause);
     return;
   }
-  const relation: Relation = { kind: kindOf(keyword), words: withoutMarks(other) };
+  const relation: Relation = { kind: kindOf(keyword), keyword, words: withoutMarks(other) };
   const figures = (other.match(everywhere(ANY_MARK)) ?? []).join(' ');
   const opensSentence = read.length === 0 || looksAhead(clause, waiting[0]);
   const pair =
@@ -82,11 +83,12 @@ function withMissingComma(clause: Clause): Clause[] {
 }
 
 function kindOf(keyword: string): Relation['kind'] {
-  if (DURING.test(keyword)) return 'during';
+  if (DURING.test(keyword) || ENDS_WITH.test(keyword)) return 'during';
   return AFTER.test(keyword) ? 'after' : 'before';
 }
 
-function looksAhead({ lead }: Clause, next?: Clause): boolean {
+function looksAhead({ lead, text }: Clause, next?: Clause): boolean {
+  if (ENDS_WITH.test(text)) return false;
   return NEW_SENTENCE.test(lead) || THEN.test(lead) || (lead !== '' && next?.lead === ',');
 }
 

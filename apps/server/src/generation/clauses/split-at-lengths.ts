@@ -13,6 +13,7 @@ const ENDS_WITH_REST = pattern`^${LENGTH} ${REST}[^{]*$`;
 const LINKS = [
   / (?=(?:while|whilst|after|before) )(?!.* and )()/i,
   / ?(\/) /,
+  / (and|plus) $/i,
   pattern` (and|plus) (?=${ACTIVITY})`,
   /^() (?=while )/i,
   / (and|plus) /i,

@@ -6,6 +6,7 @@ import { withPreparationsAhead } from './preparations';
 import { withRelations } from './relations';
 import { splitAtLengths } from './split-at-lengths';
 import { stepName } from './step-name';
+import { withTimeInHand } from './time-in-hand';
 
 const LINKING_WORD = pattern`(?:\band )?(?:
   (?!next)${THEN}
@@ -24,7 +25,8 @@ export function splitClauses(text: string): Clause[] {
     index % 2 === 0 ? { lead, text: parts[index + 1]?.trim() ?? '' } : []
   );
   const clauses = withoutClauses(pieces, (piece) => piece.text === '');
-  return withRelations(withPreparationsAhead(rejoinFigures(clauses.flatMap(splitAtLengths))));
+  const whole = rejoinFigures(clauses.flatMap(splitAtLengths));
+  return withRelations(withTimeInHand(withPreparationsAhead(whole)));
 }
 
 /** Brackets part clauses only when they hold a list or a step: "shape (5 min)" is one clause. */

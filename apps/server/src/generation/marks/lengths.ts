@@ -2,7 +2,7 @@ import { findLengths, readLength } from '@meanwhile/core';
 import type { StepLength } from '../request';
 import { isAction } from '../words/actions';
 import { anyOf, countMatches, everywhere, pattern } from '../words/pattern';
-import { MEAL } from '../words/vocabulary';
+import { MEAL, VERB } from '../words/vocabulary';
 import { CLAUSE_END, LENGTH, mark, markAll, unmark } from './marks';
 
 const QUALIFIER =
@@ -21,7 +21,7 @@ const NO_LENGTH_AFTER =
   step part act round set stage phase speaker chapter sample ph age aged turning all than`);
 
 const BARE_NUMBER = pattern`(?<=[a-z)][ :,(-]* )(?<!${NO_LENGTH_AFTER} )\d{1,3}(?:-\d{1,3})?
-  (?:${CLAUSE_END}|(?= (?:then|and|while|meanwhile|each|\( meanwhile)\b))`;
+  (?:${CLAUSE_END}|(?= (?:then|and|plus|to ${VERB}|while|meanwhile|each|\( meanwhile)\b))`;
 
 /** Marks each length with the words that qualify it: "{for_about_10_min}". */
 export function markLengths(text: string): string {

@@ -3,7 +3,7 @@ import { secondsIn } from './lengths';
 import { LENGTH, mark, unmark } from './marks';
 
 const POINT = pattern`${LENGTH}|\d+`;
-const SAMPLING = pattern`(?<=^|[,.:;\n] ?|then )(?<action>[a-z][^,.:;\n{]{0,60}) at (?:t ?= ?)?
+const SAMPLING = pattern`(?<=^|[,.:;\n] ?|then )(?<action>(?=[a-z])(?:(?!then )[^,.:;\n{]){1,60}) at (?:t ?= ?)?
   (?<points>(?:${POINT}(?:,? and |, ?)){0,30}${LENGTH})(?! each)`;
 const EACH_TAKES = pattern`[,.] (?:each [a-z ]*${LENGTH}|${LENGTH} ${anyOf('each per-\\w+')})`;
 

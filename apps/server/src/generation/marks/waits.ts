@@ -6,6 +6,8 @@ import { CLAUSE_END, LENGTH } from './marks';
 const FORMS: Rewrite[] = [
   // "2 hours later"
   [pattern`(${LENGTH}) later\b`, 'wait $1, then'],
+  // "leave 30 min", unlike "leave 30 min early"
+  [pattern`(?<=[,.] |then )leave(?= ${LENGTH}(?:${CLAUSE_END}| and | then ))`, 'let it sit'],
   // "flip after 10 min"
   [pattern`(?<=[,.] |then )([a-z ]+) after (${LENGTH})${CLAUSE_END}`, 'after $2, $1'],
 ];

@@ -66,3 +66,9 @@ test('a preheat that is said last ends as the baking begins', async () => {
 
   expect(step('Preheat').end).toBe(step('Bake').start);
 });
+
+test('a bare number before "plus" or "to" is a length', async () => {
+  const { timeline } = await draftOf('salmon takes 12 min, rice takes 20 plus 10 to sit');
+
+  expect(timeline).toBe('Salmon 18-30, Rice 0-20, Sit 20-30');
+});

@@ -1,7 +1,7 @@
 import { stem } from '@meanwhile/core';
 import { FULL_STOP, STATES_A_NEED } from '../clauses/clause';
 import { LENGTH } from '../marks/marks';
-import type { Task } from '../request';
+import { type Task, totalSec } from '../request';
 import { isAction } from '../words/actions';
 import { dishOf, FOOD } from '../words/food';
 import { anyOf, pattern } from '../words/pattern';
@@ -68,11 +68,21 @@ function endsWithRestedMeat(tasks: Task[]): boolean {
   return HEATING_VERB.test(cooking) && /\brest\b/i.test(last);
 }
 
+/** A "meanwhile" dish that takes longer than all before it is the one to begin with. */
+export function outlastsMain(task: Task, tasks: Task[]): boolean {
+  const main = tasks.slice(0, tasks.indexOf(task)).filter(({ name }) => !PREHEAT.test(name));
+  const isAnotherDish =
+    dishOf(task.name) !== undefined && main.some(({ name, length }) => length && dishOf(name));
+  return isAnotherDish && totalSec([task]) > totalSec(main);
+}
+
 /** Dishes that are merely listed finish together. Where the user says "meanwhile", that holds. */
 export function listsDishes(wording: Wording): boolean {
   const { tasks } = wording;
   if (tasks.some((task) => wording.isTimer(task))) return false;
-  const asides = tasks.filter((task) => wording.opensAside(task)).map(({ track }) => track);
+  const asides = tasks
+    .filter((task) => wording.opensAside(task) && !outlastsMain(task, tasks))
+    .map(({ track }) => track);
   const dishes = new Set(
     tasks.map(({ track }) => track).filter((track) => !asides.includes(track))
   );

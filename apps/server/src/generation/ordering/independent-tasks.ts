@@ -2,12 +2,13 @@ import { AT_ONCE, FULL_STOP, MEANWHILE, STATES_A_NEED, THEN } from '../clauses/c
 import { CLOCK } from '../marks/marks';
 import type { Task } from '../request';
 import { FOOD } from '../words/food';
-import { LEFT_TO_WORK, SEPARATE_CHORE } from '../words/housework';
+import { SEPARATE_CHORE } from '../words/housework';
 import { pattern } from '../words/pattern';
 import { COMPANION, CREW, GATHERING, VERB } from '../words/vocabulary';
-import { countShared, stemsOf } from '../words/words';
-import { isNewDish } from './dishes';
+import { countShared } from '../words/words';
+import { isNewDish, outlastsMain } from './dishes';
 import { namedTasks } from './named-tasks';
+import { seesToItself } from './soaks';
 import type { Setting, Wording } from './wording';
 
 const SOMEONE_ELSE = pattern`^${COMPANION} (?:can|will|\w+s|${VERB})\b`;
@@ -23,7 +24,8 @@ export function independentTasks(wording: Wording, setting: Setting): Set<Task> 
     tasks.filter((task, index) => {
       const previous = tasks[index - 1];
       const lead = wording.leadOf(task);
-      if (!previous || MEANWHILE.test(lead)) return false;
+      if (!previous) return false;
+      if (MEANWHILE.test(lead)) return setting.category === 'cooking' && outlastsMain(task, tasks);
       if (task.entry?.role && previous.entry?.role && setting.isMeal) return true;
       if (THEN.test(lead) || GATHERING.test(task.name)) return false;
       if (joined.includes(task) || SOMEONE_ELSE.test(task.name)) return true;
@@ -39,7 +41,7 @@ function isSeparate(task: Task, previous: Task, wording: Wording, setting: Setti
   if (setting.category === 'cooking') return isNewDish(task, wording, setting);
   if (setting.together) return true;
   if (setting.category === 'event') return isCrewsNeed(task, wording.tasks);
-  if (setting.category === 'other' && fillsAWait(task, previous, wording.tasks)) return true;
+  if (setting.category === 'other' && seesToItself(task, wording.tasks)) return true;
   return setting.isShared && SEPARATE_CHORE.test(task.name);
 }
 
@@ -47,13 +49,6 @@ function isSeparate(task: Task, previous: Task, wording: Wording, setting: Setti
 function isCrewsNeed(task: Task, tasks: Task[]): boolean {
   const needs = tasks.filter(({ clause }) => STATES_A_NEED.test(clause.text));
   return needs.includes(task) && needs.some(({ name }) => CREW.test(name));
-}
-
-/** "Soak the racks, wipe the fridge, scrub the racks": the fridge is done during the soak. */
-function fillsAWait(task: Task, previous: Task, tasks: Task[]): boolean {
-  if (!LEFT_TO_WORK.test(previous.name)) return false;
-  const later = tasks.slice(tasks.indexOf(task));
-  return later.findIndex(({ name }) => countShared(stemsOf(name), stemsOf(previous.name)) > 0) > 0;
 }
 
 /** Dishes are made side by side. Workouts follow one another, and so do protocols of one field. */

@@ -18,6 +18,7 @@ export function placeIntervals(tasks: Task[], repeats: Repeat[]): Task[] {
   const placed = [...tasks];
   for (const task of tasks.filter(isInterval)) {
     const earlier = tasks.slice(0, tasks.indexOf(task));
+    if (repeats.length === 0 && MIDWAY.test(task.name)) repeats.push(...inHalves(earlier.at(-1)));
     const rounds = repeats.findLast(({ tasks: own }) =>
       own.every((step) => earlier.includes(step))
     );
@@ -38,6 +39,13 @@ export function placeIntervals(tasks: Task[], repeats: Repeat[]): Task[] {
     };
   }
   return placed;
+}
+
+/** A single step with a break halfway is two rounds, of half its length each. */
+function inHalves(task?: Task): Repeat[] {
+  if (!task?.length || task.length.variable) return [];
+  task.length.durationSec = Math.round(task.length.durationSec / 2);
+  return [{ tasks: [task], times: 2, unit: 'x', copies: false, dropLastRest: false }];
 }
 
 function roundNamed({ clause }: Task): number | undefined {

@@ -64,6 +64,16 @@ test.each([
   ],
   ['"first" puts a step ahead', 'simmer 3 h, but roast 40 min first', 'Roast 0-40, Simmer 40-220'],
   [
+    '"first" may come before the length',
+    'defrost 2 h. Empty it first (10 min)',
+    'Empty it 0-10, Defrost 10-130',
+  ],
+  [
+    'a "meanwhile" dish that outlasts the main is begun first',
+    'grill the fish 8 min, meanwhile bake potatoes 50 min',
+    'Grill the fish 42-50, Bake potatoes 0-50',
+  ],
+  [
     '"later" is a wait',
     'seed 10 min, 2 hours later feed 5 min',
     'Seed 0-10, Wait 10-130, Feed 130-135',

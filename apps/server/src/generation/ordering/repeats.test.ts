@@ -163,3 +163,29 @@ test('there is no half time after the last half', async () => {
 
   expect(minutes).toBe(105);
 });
+
+test('a break halfway cuts a single step in two', async () => {
+  const { timeline } = await draftOf('film 2 h with a 10 min intermission halfway');
+
+  expect(timeline).toBe('Film (1 of 2) 0-60, Intermission 60-70, Film (2 of 2) 70-130');
+});
+
+test('a rest in a new sentence that opens with "then" follows all the rounds', async () => {
+  const { names } = await draftOf('2 rounds: squats 1 min, plank 1 min. Then rest 3 min');
+
+  expect(names.filter((name) => name.startsWith('Rest'))).toEqual(['Rest']);
+});
+
+test('one length "to" do two things is one step', async () => {
+  const { names } = await draftOf(
+    '2 pizzas, each needs 5 min to stretch and top and 8 min in the oven'
+  );
+
+  expect(names).toContain('Stretch and top (pizza 1)');
+});
+
+test('a step before the time points is done only once', async () => {
+  const { names } = await draftOf('Induce with IPTG then take samples at 1, 2 and 4 hours');
+
+  expect(names.filter((name) => name.startsWith('Induce'))).toHaveLength(1);
+});

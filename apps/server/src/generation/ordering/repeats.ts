@@ -12,6 +12,7 @@ import { isBetween, washCountOf } from './rests-between';
 import type { Wording } from './wording';
 
 const BREAK = pattern`${FULL_STOP}|\n \n`;
+const MOVES_ON = pattern`${BREAK} ${THEN}`;
 const CLOSES_ROUNDS = pattern`${WIND_DOWN}|^hold(?: at|$)|\bhold$(?<=\d.*)`;
 const CLOSES_COPIES = anyOf('all pool combine together everything preheat');
 const ONLY_BETWEEN = anyOf('half-time changeovers? intermissions?');
@@ -119,7 +120,8 @@ function endsRounds(step: Task, round: Task[], { wording, count }: Scope): boole
 
   const lead = wording.leadOf(step);
   const hasRested = round.length > 1 && EASY_SPELL.test(last.name);
-  if (!hasRested && (round.length === 1 ? EASY_SPELL : REST).test(step.name)) return false;
+  if (!hasRested && (round.length === 1 ? EASY_SPELL : REST).test(step.name))
+    return MOVES_ON.test(lead);
   if (BREAK.test(lead)) return true;
 
   const followsColon = first.clause.lead.includes(':') && !COUNT.test(first.clause.text);

@@ -40,10 +40,10 @@ export function hostFor(task: Task, earlier: Task[]): Task | undefined {
   return recent.findLast((other) => seconds(other) >= Math.min(seconds(task), longestSec));
 }
 
-/** The latest step that `task` can start with, and still be over when `later` is due. */
-export function startFor(task: Task, later: Task): Task | undefined {
+/** The latest step that `moved` can start with, and still be over when `last` is. */
+export function startFor(moved: Task[], last?: Task): Task | undefined {
   const leadUp: Task[] = [];
-  for (let [step] = later.after; step && totalSec(leadUp) < totalSec([task]); [step] = step.after) {
+  for (let step = last; step && totalSec(leadUp) < totalSec(moved); [step] = step.after) {
     leadUp.push(step);
   }
   return leadUp.at(-1);

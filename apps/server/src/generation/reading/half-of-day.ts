@@ -49,7 +49,7 @@ function isMorning(hour: number, text: string, { category, isBreakfast }: Subjec
     event: SOCIAL.test(text) ? 10 : 8,
     lab: 7,
     workout: 6,
-    other: 7,
+    other: SOCIAL.test(text) || /guests/i.test(text) ? 10 : 7,
   };
   return hour >= earliestHour[category];
 }

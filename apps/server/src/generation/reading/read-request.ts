@@ -16,7 +16,7 @@ import { innerFirst } from '../ordering/nesting';
 import { readRepeats } from '../ordering/repeats';
 import { placeRestsBetween } from '../ordering/rests-between';
 import { Wording } from '../ordering/wording';
-import { entryTask, type Remarks, type Request, type Task } from '../request';
+import { endsWithAnother, entryTask, type Remarks, type Request, type Task } from '../request';
 import { MEAL } from '../words/vocabulary';
 import { inSentence, inWords } from '../words/words';
 import { takeEquipment } from './equipment';
@@ -29,6 +29,7 @@ import { TaskReader } from './tasks';
 import { readTimes, secondsBetween } from './times';
 import { takeTiming } from './timing';
 import { mainTrackFor, titleFor } from './title';
+import { ownUpToUnplaced } from './unplaced';
 import { handsForChores, takeWorkers } from './workers';
 
 /** Reads a prompt. What it assumes or can't place on the way goes into `remarks`. */
@@ -74,7 +75,10 @@ export function readRequest(prompt: string, finder: EntryFinder, remarks: Remark
     title: headed.title ?? titleFor(tasks, category),
     mainTrack: mainTrackFor(headed.title, tasks, category),
     category,
-    together: together || (category === 'cooking' && !isTimetable && listsDishes(wording)),
+    together:
+      together ||
+      tasks.some(endsWithAnother) ||
+      (category === 'cooking' && !isTimetable && listsDishes(wording)),
     tasks,
     repeats: innerFirst(repeats),
     staggerSec,
@@ -86,6 +90,7 @@ export function readRequest(prompt: string, finder: EntryFinder, remarks: Remark
   fillTime(request);
   assumeSets(request, remarks);
   ownUpToGuesses(tasks, remarks);
+  ownUpToUnplaced(request, remarks);
   return request;
 }
 

@@ -79,3 +79,15 @@ test("a time is given to the outline's step of that very name", async () => {
 
   expect(assumptions).toEqual(['Starts at 09:45, so that "Wedding ceremony" is at 14:00.']);
 });
+
+test('guests who arrive at 7 come in the evening', async () => {
+  const { schedule } = await draftOf('Guests arrive at 7. Tidy 40 min, shower 20 min');
+
+  expect(schedule.anchor).toEqual({ kind: 'finish', time: '19:00' });
+});
+
+test('the time of "load in" is not taken for that of "load out"', async () => {
+  const { schedule } = await draftOf('gig load in 5pm, support 30 min, headliner 75, load out 40');
+
+  expect(schedule.anchor).toEqual({ kind: 'start', time: '17:00' });
+});

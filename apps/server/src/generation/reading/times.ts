@@ -12,6 +12,7 @@ import { stemsOf } from '../words/words';
 const STARTS = pattern`<from|(?<!school |work |class )${anyOf('start(?:s|ing)? begin(?:s|ning)?')}(?![^<]*${DEADLINE}[^<]*<)`;
 const FINISHES = pattern`<(?:by|before|until|til)|${DEADLINE}`;
 const BOOKING = anyOf('booked booking reserved slot');
+const LEAVING = /\bout\b/i;
 const STEP_IS_DUE = /<(?:by|before)|\b(?:ready|done) </i;
 
 /** The times of day in a prompt, in its order. A meal's is its finish, and an event's its start. */
@@ -59,7 +60,9 @@ function stepMeant(words: string, tasks: Task[], category: Category): Task | und
   if (category === 'lab' && BOOKING.test(words)) return tasks.findLast(({ length }) => length);
   if (category !== 'event') return undefined;
   const called = ` ${stemsOf(words).join(' ')}`;
-  return tasks.find(
+  // "Load in" and "load out" have the same stems.
+  const slots = tasks.filter(({ name }) => LEAVING.test(name) === LEAVING.test(words));
+  return slots.find(
     ({ name, length }) => length && called.trimEnd().endsWith(` ${stemsOf(name).join(' ')}`)
   );
 }

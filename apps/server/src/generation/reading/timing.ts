@@ -12,7 +12,7 @@ const WHOLE =
 const TOGETHER = pattern`(?:${WHOLE} ){0,6}
   ${anyOf('ready done finish(?:es|ed|ing)? end(?:s|ing)? served? hot comes?-out on-the-table')}
   [ ](?:all |everything )?${anyOf('together at-the-same-time at-once')}
-  |\bso ${WHOLE}(?: is| are)? (?:ready|done) (?:when|with) [a-z ]+`;
+  |\bso ${WHOLE}(?: is| are)? (?:ready|done) with [a-z ]+`;
 
 const TOTALS = [
   pattern`^(?:an? )?${LENGTH} (?:long )?(?:gym )?(?:session|workout)(?=, ${anyOf('upper lower full-body legs arms abs core')})`,
