@@ -1,10 +1,14 @@
 import { LENGTH, withoutMarks } from '../marks/marks';
 import { anyOf, pattern } from '../words/pattern';
+import { VERB } from '../words/vocabulary';
 import { stemsOf } from '../words/words';
-import { type Clause, NEW_SENTENCE } from './clause';
+import { type Clause, NEW_SENTENCE, withoutClauses } from './clause';
 
 export const DONE_FIRST = pattern`(?<!the) ${anyOf('first before beforehand in-advance ahead-of-time at-the-start')}$(?<=${LENGTH}.*)
   |(?<!the) first(?= ${LENGTH}$)`;
+
+/** Unlike the verb of "the talks last 20 min". */
+const DONE_LAST = pattern`(?<!the) last$|(?<=^(?:do|${VERB})\b.*)(?<!the) last(?= ${LENGTH}$)`;
 
 /** "The reader needs 20 min to warm up first": before the step that uses it, or else before all. */
 export function readAfterthought(clause: Clause, read: Clause[]): void {
@@ -26,6 +30,14 @@ export function readAfterthought(clause: Clause, read: Clause[]): void {
   else if (!NEW_SENTENCE.test(step.lead) && !clause.text.endsWith('start')) putAhead(step, read);
   else if (firstStep) putAt(read.indexOf(firstStep), step, read);
   else read.push(step);
+}
+
+/** "Do the floor last", wherever in the list that is said. */
+export function withLastAtEnd(clauses: Clause[]): Clause[] {
+  const last = clauses.slice(0, -1).find(({ text }) => DONE_LAST.test(text));
+  if (!last) return clauses;
+  const others = withoutClauses(clauses, (clause) => clause === last);
+  return [...others, { lead: '. Finally', text: last.text.replace(DONE_LAST, '') }];
 }
 
 /** "A and B after C": C goes ahead of both. */

@@ -30,10 +30,10 @@ export const THEN = anyOf(
 );
 
 export const AT_ONCE = anyOf(
-  'at-the-same-time in-parallel simultaneously concurrently side-by-side at-once'
+  'at-the-same-time in-parallel simultaneously concurrently side-by-side at-once separately'
 );
 
-export const MEANWHILE = pattern`${anyOf('meanwhile in-the-meantime separately while')}|${AT_ONCE}`;
+export const MEANWHILE = pattern`${anyOf('meanwhile in-the-meantime while')}|${AT_ONCE}`;
 
 /** "The rice takes 20 min" says how long, and nothing about when. */
 export const STATES_A_NEED = pattern`${anyOf('takes? needs?')} ${LENGTH}`;

@@ -14,7 +14,8 @@ const LASTS = pattern`${LENGTH}|<[^>]*_to_`;
 export function withPreparationsAhead(clauses: Clause[]): Clause[] {
   const sentences: Clause[][] = [];
   for (const clause of clauses) {
-    if (sentences.length === 0 || FULL_STOP.test(clause.lead)) sentences.push([]);
+    const opens = FULL_STOP.test(clause.lead) || BEFORE_THAT.test(clause.text);
+    if (sentences.length === 0 || opens) sentences.push([]);
     sentences.at(-1)?.push(clause);
   }
   const place = sentences.findIndex((sentence, index) =>

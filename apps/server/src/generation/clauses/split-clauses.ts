@@ -1,9 +1,11 @@
 import { CLAUSE_END, CLOCK, COUNT, LENGTH } from '../marks/marks';
 import { FOOD } from '../words/food';
 import { anyOf, countMatches, pattern } from '../words/pattern';
+import { withLastAtEnd } from './afterthoughts';
 import { AT_ONCE, type Clause, STATES_A_NEED, THEN, withoutClauses } from './clause';
 import { withPreparationsAhead } from './preparations';
 import { withRelations } from './relations';
+import { withoutRestatements } from './restatements';
 import { splitAtLengths } from './split-at-lengths';
 import { stepName } from './step-name';
 import { withTimeInHand } from './time-in-hand';
@@ -11,7 +13,7 @@ import { withTimeInHand } from './time-in-hand';
 const LINKING_WORD = pattern`(?:\band )?(?:
   (?!next)${THEN}
   |(?<=^|[.,\n] ?)next\b
-  |${anyOf('meanwhile in-the-meantime separately but')}
+  |${anyOf('meanwhile in-the-meantime but')}
   |(?<=^|[.,;\n] ?|and )${AT_ONCE}(?! as| with|\.|$))`;
 
 const JOINT = pattern`(\n|[,;:.!?]+(?=\s|$)|(?<!\S)[()](?![^\s,;:.])|${LINKING_WORD})`;
@@ -26,7 +28,8 @@ export function splitClauses(text: string): Clause[] {
   );
   const clauses = withoutClauses(pieces, (piece) => piece.text === '');
   const whole = rejoinFigures(clauses.flatMap(splitAtLengths));
-  return withRelations(withTimeInHand(withPreparationsAhead(whole)));
+  const ordered = withLastAtEnd(withTimeInHand(withPreparationsAhead(whole)));
+  return withoutRestatements(withRelations(ordered));
 }
 
 /** Brackets part clauses only when they hold a list or a step: "shape (5 min)" is one clause. */

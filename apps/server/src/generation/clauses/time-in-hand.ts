@@ -6,7 +6,9 @@ import { type Clause, MUST_BE, withoutClauses } from './clause';
 /** The step that stands for the 20 minutes of "done 20 min before the speeches". */
 export const BUFFER = 'Buffer';
 
-const DONE = anyOf('ready done finish(?:es|ed|ing)? end(?:s|ing)?');
+const DONE = anyOf(
+  'ready done made (?:make|do)-(?:it|this|that) finish(?:es|ed|ing)? end(?:s|ing)?'
+);
 const DONE_EARLY = pattern`^(?<subject>(?:[a-z]+ ){0,3}?)${MUST_BE}${DONE} (?<margin>${LENGTH} before.*)`;
 const THERE_EARLY = pattern`${anyOf('be-(?:at|there) get-(?:to|there) arrive')}[^{]*${LENGTH} (?:before|early)`;
 const JOURNEY = anyOf('drive driving taxi uber cab commute journey travel');

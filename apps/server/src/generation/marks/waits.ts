@@ -1,9 +1,16 @@
-import { everywhere, pattern, type Rewrite, rewrite } from '../words/pattern';
+import { anyOf, everywhere, pattern, rewrite, type Rewrite } from '../words/pattern';
 import { VERB } from '../words/vocabulary';
 import { secondsIn } from './lengths';
 import { CLAUSE_END, LENGTH } from './marks';
 
 const FORMS: Rewrite[] = [
+  // "can't mop until I've vacuumed"
+  [
+    pattern`${anyOf("can'?t cannot don'?t do-not")}(?: start)? ([a-z ]+) (?:until|till)(?= [a-z])`,
+    '$1 after',
+  ],
+  // "feed 2 hours later"
+  [pattern`(?<=[,.] )([a-z ]+)(?<!then|and) (${LENGTH} later)${CLAUSE_END}`, '$2 $1'],
   // "2 hours later"
   [pattern`(${LENGTH}) later\b`, 'wait $1, then'],
   // "leave 30 min", unlike "leave 30 min early"

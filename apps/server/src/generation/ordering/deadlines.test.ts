@@ -36,6 +36,11 @@ test.each([
     'Flight at 10am. Be at the airport 2 h before, drive 45 min, shower 30 min',
     'Shower 0-30, Drive 30-75, Be at the airport 75-195',
   ],
+  [
+    'arriving early comes before an occasion that is a step too',
+    'class 45 min at 6pm, get there 10 min early, 15 min drive',
+    'Drive 0-15, Get there early 15-25, Class 25-70',
+  ],
 ])('%s', async (_behaviour, prompt, timeline) => {
   expect((await draftOf(prompt)).timeline).toBe(timeline);
 });

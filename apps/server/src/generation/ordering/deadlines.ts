@@ -8,7 +8,7 @@ import { namedHost, namedTasks, waitsFor } from './named-tasks';
 import { beside, looseEnds, startFor } from './strands';
 
 const NEEDS_NO_HANDS = pattern`${CREW}|^${anyOf('order turn-on switch-on')}
-  |${anyOf('to-warm pre-?warm pre-?heat pre-?cool thaw charcoal')}`;
+  |${anyOf('to-warm pre-?warm pre-?heat pre-?cool thaw charcoal set-(?:the-)?(?:heat-block|water-bath)')}`;
 
 /** Once every task has its place, moves ahead those that must be over before another begins. */
 export function meetDeadlines(tasks: Task[], category: Category): void {

@@ -74,6 +74,26 @@ test.each([
     'Grill the fish 42-50, Bake potatoes 0-50',
   ],
   [
+    '"last" puts a step at the end',
+    'mow 40 min, do the edging last 15 min, weed 30 min',
+    'Mow 0-40, Weed 40-70, Edging 70-85',
+  ],
+  [
+    '"before that" may follow a comma',
+    'paint 60 min, before that sand 20 min',
+    'Sand 0-20, Paint 20-80',
+  ],
+  [
+    '"separately" covers the list before it',
+    'dilute DNA 5 min and reagent 5 min separately, then incubate 20 min',
+    'Dilute DNA 0-5, Reagent 0-5, Incubate 5-25',
+  ],
+  [
+    '"later" may follow its step',
+    'seed 10 min, rinse 2 hours later',
+    'Seed 0-10, Wait 10-130, Rinse 130-131',
+  ],
+  [
     '"later" is a wait',
     'seed 10 min, 2 hours later feed 5 min',
     'Seed 0-10, Wait 10-130, Feed 130-135',

@@ -91,3 +91,9 @@ test('the time of "load in" is not taken for that of "load out"', async () => {
 
   expect(schedule.anchor).toEqual({ kind: 'start', time: '17:00' });
 });
+
+test('"then … at 6pm" is the time of that step, though it ends the list', async () => {
+  const { schedule } = await draftOf('drive 15 min then class 45 min at 6pm');
+
+  expect(schedule.anchor).toEqual({ kind: 'start', time: '17:45' });
+});

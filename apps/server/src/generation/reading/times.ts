@@ -1,5 +1,5 @@
 import { type Category, MINUTE_SEC } from '@meanwhile/core';
-import type { Clause } from '../clauses/clause';
+import { type Clause, THEN } from '../clauses/clause';
 import { stepName } from '../clauses/step-name';
 import { readClockMark } from '../marks/clocks';
 import { CLOCK, LENGTH } from '../marks/marks';
@@ -51,7 +51,9 @@ export function readTimes(clauses: Clause[], tasks: Task[], category: Category):
 /** The time in "mix 5 min, bake 30 min for 7pm" is that of the whole, and not of the last step. */
 function endsWithOnlyTime(clauses: Clause[]): boolean {
   const first = clauses.find(({ text }) => CLOCK.test(text));
-  return first === clauses.at(-1) && first?.text.endsWith('>') === true;
+  if (!first || first !== clauses.at(-1)) return false;
+  const isAppointment = THEN.test(first.lead) && first.text.includes('<at');
+  return first.text.endsWith('>') && !isAppointment;
 }
 
 /** "… Dinner must start at 7" gives the time of a slot that is listed elsewhere. */

@@ -41,4 +41,4 @@ export const SEPARATE_CHORE =
   anyOf(`(?:vacuum|hoover|dust|sweep|tidy|mow|weed)(?:s|ing)? mop(?:s|ping)? rake dishes kitchen
   bathrooms? bedrooms? living-room windows fridge pantry trash bins groceries hedges? plants`);
 
-export const LEFT_TO_WORK = anyOf('soaks? defrosts? sits?');
+export const LEFT_TO_WORK = anyOf('soaks? defrosts? sits? and-leave');
