@@ -40,7 +40,7 @@ steps:
     after: [introduce]
     track: Moderator
   - id: questions
-    name: Answer the audience's questions
+    name: Answer questions in the Q&A
     text: Read each one aloud. Use a starter question if it is quiet.
     length: 15 min
     after: [talk, chat]

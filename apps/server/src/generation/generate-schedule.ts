@@ -58,11 +58,14 @@ function optimize(schedule: Schedule): Promise<Schedule> {
 }
 
 function replyFor(
-  { wantedSec, anchoredStepId, servedHotIds = [], ...reply }: Draft,
+  { wantedSec, anchoredStepId, openingStepId, servedHotIds = [], ...reply }: Draft,
   startTime?: string
 ): GenerateReply {
   const plan = planSchedule(reply.schedule);
-  const setUpSec = plan.steps.find(({ stepId }) => stepId === anchoredStepId)?.startSec ?? 0;
+  const startOf = (id?: string): number =>
+    plan.steps.find(({ stepId }) => stepId === id)?.startSec ?? 0;
+  const setUpSec = startOf(anchoredStepId);
+  const runningSec = plan.totalSec - Math.max(setUpSec, startOf(openingStepId));
   const assumptions = [...reply.assumptions];
   let { anchor } = reply.schedule;
 
@@ -73,8 +76,8 @@ function replyFor(
     anchor = { kind: 'start', time };
   }
   if (!anchor && startTime) anchor = { kind: 'start', time: startTime };
-  if (wantedSec && plan.totalSec - setUpSec > wantedSec) {
-    const [takes, wanted] = [plan.totalSec - setUpSec, wantedSec].map(formatLength);
+  if (wantedSec && runningSec > wantedSec) {
+    const [takes, wanted] = [runningSec, wantedSec].map(formatLength);
     assumptions.push(`This takes ${takes}, which is more than the ${wanted} that you have.`);
   }
   for (const { stepId, endSec } of plan.steps) {

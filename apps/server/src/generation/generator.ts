@@ -7,6 +7,8 @@ export type Draft = GenerateReply & {
   wantedSec?: number;
   /** The step that the start anchor is the time of, where others come before it. */
   anchoredStepId?: string;
+  /** The step that `wantedSec` counts from, where setting up comes before it. */
+  openingStepId?: string;
   /** The last step of each dish that is served hot. */
   servedHotIds?: string[];
 };

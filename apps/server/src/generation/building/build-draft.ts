@@ -8,7 +8,7 @@ import { keepAppointments } from './appointments';
 import { capacitiesOf, spreadOverOvens, unusedEquipment } from './equipment';
 import { asMeal, assumedKitchen, servedHot } from './meal';
 import { withRepeats } from './repeat';
-import { anchorOf, appointmentsOf } from './stated-times';
+import { anchorOf, appointmentsOf, openingKey } from './stated-times';
 import { stepsByTask } from './task-steps';
 
 export function buildDraft(request: Request, remarks: Remarks): Attempt {
@@ -48,6 +48,7 @@ export function buildDraft(request: Request, remarks: Remarks): Attempt {
       unrecognised: [...new Set(remarks.unrecognised)],
       wantedSec: request.wantedSec,
       anchoredStepId,
+      openingStepId: idsByKey.get(openingKey(request)),
       servedHotIds: servedHot(request).flatMap((task) => lookUp(stepIds, task).slice(-1)),
     },
   };

@@ -49,3 +49,15 @@ test('a hot dish that has to stand is named', async () => {
 
   expect(assumptions).toContainEqual(expect.stringMatching(/potatoes.*Keep that dish warm/));
 });
+
+test('a cold side is made before the main leaves the hob', async () => {
+  const { step, minutes } = await draftOf('tacos and guacamole');
+
+  expect(step('Fill the tacos').end).toBe(minutes);
+});
+
+test('a dish that rests off the heat is named too if it has to stand', async () => {
+  const { assumptions } = await draftOf('butter chicken, naan and rice');
+
+  expect(assumptions).toContainEqual(expect.stringMatching(/rice.*Keep that dish warm/));
+});

@@ -1,4 +1,5 @@
 import { BURNER, HANDS, MINUTE_SEC, type Outline, type OutlineStep, OVEN } from '@meanwhile/core';
+import type { Entry } from '../../catalog/entry';
 import type { Remarks, Request, Task } from '../request';
 import { inSentence, inWords } from '../words/words';
 import { inOvenOrder } from './oven-order';
@@ -11,7 +12,9 @@ export function asMeal(outline: Outline, { tasks }: Request, remarks: Remarks): 
   const dishes = tasks.flatMap(({ entry }) => (entry?.role ? entry : []));
   if (dishes.length < 2) return outline;
   const isOrderedByUser = tasks.some(({ after }) => after.length > 0);
-  const steps = isOrderedByUser ? outline.steps : withQuickDishesLast(outline.steps);
+  const steps = isOrderedByUser
+    ? outline.steps
+    : withQuickDishesLast(withColdDishesFirst(outline.steps, dishes));
   const hotTracks = dishes.filter(({ role }) => role !== 'dessert').map(({ title }) => title);
   const sides = dishes.filter(({ role }) => role === 'side').map(({ title }) => title);
   return inOvenOrder({ ...outline, steps: withRoastSidesLeftIn(steps, sides, remarks) }, hotTracks);
@@ -54,13 +57,31 @@ function withQuickDishesLast(steps: OutlineStep[]): OutlineStep[] {
   });
 }
 
-/** The mains and sides that come off the heat in their last steps. */
+/** A dip or a salad is made before the cook is tied to the hob for the end of the main. */
+function withColdDishesFirst(steps: OutlineStep[], dishes: Entry[]): OutlineStep[] {
+  const stepsOf = ({ title }: Entry): OutlineStep[] => steps.filter(({ track }) => track === title);
+  const coldJobs = dishes
+    .filter(({ tags }) => tags.includes('no-cook'))
+    .flatMap((dish) => stepsOf(dish).findLast((step) => uses(step, HANDS)) ?? [])
+    .map(({ key }) => ({ key }));
+  const lastMinuteJobs = dishes
+    .filter(({ role }) => role === 'main')
+    .flatMap((dish) => stepsOf(dish).slice(-2))
+    .filter((step) => uses(step, HANDS) && uses(step, BURNER));
+  return steps.map((step) =>
+    lastMinuteJobs.includes(step) ? { ...step, after: [...step.after, ...coldJobs] } : step
+  );
+}
+
+/** The mains and sides that come off the heat in their last steps, and aren't left to cool. */
 export function servedHot({ tasks, together }: Request): Task[] {
   return tasks.filter(
     ({ entry }) =>
       together &&
       (entry?.role === 'main' || entry?.role === 'side') &&
-      entry.steps.slice(-2).some((step) => step.uses.length > 0)
+      entry.steps.slice(-3).some((step) => step.uses.length > 0) &&
+      entry.kind !== 'salad' &&
+      !entry.steps.slice(-2).some(({ name }) => /\b(?:cool|chill)\b/i.test(name))
   );
 }
 

@@ -46,6 +46,12 @@ export function anchorOf(
   };
 }
 
+/** The step that an outline of the catalogue opens with, after its setting up. */
+export function openingKey(request: Request): string | undefined {
+  const [first] = request.tasks;
+  return first?.entry?.opensWith && keyOf(first, request, first.entry.opensWith);
+}
+
 /** The step that a time is the time of: "guests arrive at 7" comes after the setting up. */
 function keyAt(time: StatedTime, request: Request): string | undefined {
   const { tasks, times, category } = request;

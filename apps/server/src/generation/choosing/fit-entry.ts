@@ -2,9 +2,13 @@ import { randomUUID } from 'node:crypto';
 import { planSchedule, scheduleFromOutline } from '@meanwhile/core';
 import type { Entry, EntryStep } from '../../catalog/entry';
 import { entrySteps } from '../../catalog/entry-outline';
+import { anyOf } from '../words/pattern';
 import { lengthSec, withRounds } from './adjust-entry';
 
 const MOST_ROUNDS = 24;
+const EASING = anyOf('warm-up cool-down');
+/** How much of a workout its warm-up and cool-down should take together. */
+const EASING_SHARE = { least: 0.15, most: 0.5 };
 
 /** Fits an outline to a length: by its rounds where it has any, then by its other steps. */
 export function fitEntry(entry: Entry, wantedSec: number): Entry {
@@ -20,8 +24,15 @@ export function fitEntry(entry: Entry, wantedSec: number): Entry {
 function roundsIn(entry: Entry, wantedSec: number): number {
   const withOneSec = runningSec(withRounds(entry, 1));
   const roundSec = runningSec(withRounds(entry, 2)) - withOneSec;
+  const easingSec = entry.steps
+    .filter(({ id }) => EASING.test(id))
+    .reduce((sum, step) => sum + lengthSec(step), 0);
   const moreRounds = Math.round((wantedSec - withOneSec) / roundSec);
-  return Math.min(Math.max(moreRounds + 1, 1), MOST_ROUNDS);
+  const leftToEaseSec = wantedSec - (withOneSec - easingSec) - moreRounds * roundSec;
+  const needsAnother =
+    leftToEaseSec > wantedSec * EASING_SHARE.most &&
+    leftToEaseSec - roundSec >= wantedSec * EASING_SHARE.least;
+  return Math.min(Math.max(1 + moreRounds + Number(needsAnother), 1), MOST_ROUNDS);
 }
 
 /** From the step that it opens with: setting up for a two-hour party comes on top. */

@@ -74,3 +74,9 @@ test.each([
 ])('"%s" suits its guests', async (prompt, title) => {
   expect((await draftOf(prompt)).schedule.title).toBe(title);
 });
+
+test('a slow dish of the right cuisine beats a quick one of another', async () => {
+  const { tracks } = await draftOf('a three-course Italian dinner');
+
+  expect(tracks).toContain('Tiramisu');
+});

@@ -21,7 +21,7 @@ const IDLE = everywhere(
   pattern`${LOOSE_VERB}|${MEAL}|${CUISINE}|${FEAST}|${COMPANION}|${anyOf(`bake baking hosting throwing running organi[sz]e set
   start starting sides? dessert starter mains? course batch loaf loaves dozen products? samples?
   agenda order eat eating arrives? arriving coming finish(?:ed|ing)? sit down healthy light cheap romantic food bowls? fillets? platter kick-off party
-  warm-up cool-down prep years?-old place backyard gym lab beginners?`)}`
+  warm-up cool-down prep years? olds? place backyard gym lab beginners?`)}`
 );
 
 /** Any pie will do for "a pie", but not for "key lime pie". */

@@ -33,6 +33,8 @@ const LIST_END =
   /(?= *(?:$|[,.;\n)<{])| (?:and|with|for|to|ready|of your|that|please|tonight|on|in)\b)/;
 const COURSES = /\b([2-5])[- ]courses?\b/i;
 const MOST_OF_A_KIND = 6;
+/** However slow a dish is, it beats one of the wrong cuisine. */
+const MOST_HOURS_COUNTED = 3;
 
 /** Takes "two sides", "a dessert" and "three-course" out of a marked prompt about food. */
 export function takeOpenChoices(
@@ -108,5 +110,5 @@ function fit(entry: Entry, menu: Entry[], themes: string[]): number {
   const themeWords = entry.tags.filter((tag) => themes.includes(tag)).flatMap(wordsOf);
   const themeFit = 5 * themeWords.length + sharedTags;
   const hours = entry.steps.reduce((sum, step) => sum + lengthSec(step), 0) / HOUR_SEC;
-  return (partnership || themeFit - hours) - (isRepetitive ? 20 : 0);
+  return (partnership || themeFit - Math.min(hours, MOST_HOURS_COUNTED)) - (isRepetitive ? 20 : 0);
 }

@@ -65,3 +65,22 @@ test('one of several workouts is fitted to its own length', async () => {
 
   expect(step('Stretch your neck').start).toBe(12);
 });
+
+test("setting up doesn't count against an event's length", async () => {
+  const { assumptions } = await draftOf('1 hour webinar with Q&A');
+
+  expect(assumptions).toEqual(['Fitted the usual outline to 1 h.']);
+});
+
+test.each(['webinar with Q&A', 'birthday party for my 6 year old'])(
+  'nothing is left out of "%s"',
+  async (prompt) => {
+    expect((await draftOf(prompt)).unrecognised).toEqual([]);
+  }
+);
+
+test('a short workout is mostly its rounds', async () => {
+  const { step } = await draftOf('a 20 minute HIIT workout');
+
+  expect(step('Cool down').start - step('Warm up').end).toBe(13);
+});
