@@ -1,7 +1,8 @@
 import { LENGTH, withoutMarks } from '../marks/marks';
+import { FLOOR_JOB } from '../words/housework';
 import { anyOf, pattern } from '../words/pattern';
 import { VERB } from '../words/vocabulary';
-import { stemsOf } from '../words/words';
+import { countShared, stemsOf } from '../words/words';
 import { type Clause, NEW_SENTENCE, withoutClauses } from './clause';
 
 export const DONE_FIRST = pattern`(?<!the) ${anyOf('first before beforehand in-advance ahead-of-time at-the-start')}$(?<=${LENGTH}.*)
@@ -32,12 +33,28 @@ export function readAfterthought(clause: Clause, read: Clause[]): void {
   else read.push(step);
 }
 
-/** "Do the floor last", wherever in the list that is said. */
+/** "Do the floor last", wherever that is said, and whether or not the floor is listed too. */
 export function withLastAtEnd(clauses: Clause[]): Clause[] {
-  const last = clauses.slice(0, -1).find(({ text }) => DONE_LAST.test(text));
+  const last = clauses.find(({ text }) => DONE_LAST.test(text));
   if (!last) return clauses;
-  const others = withoutClauses(clauses, (clause) => clause === last);
-  return [...others, { lead: '. Finally', text: last.text.replace(DONE_LAST, '') }];
+  const words = last.text.replace(DONE_LAST, '');
+  const firstStep = Math.max(
+    clauses.findIndex(({ lead }) => lead === ':'),
+    0
+  );
+  const listed = clauses
+    .slice(firstStep)
+    .filter((clause) => clause !== last && speaksOf(words, clause));
+  const others = withoutClauses(clauses, (clause) => clause === last || listed.includes(clause));
+  const moved = listed.length > 0 ? listed.map(({ text }) => text) : [words];
+  return [...others, ...moved.map((text) => ({ lead: '. Finally', text }))];
+}
+
+function speaksOf(words: string, { text }: Clause): boolean {
+  const stems = stemsOf(words);
+  if (LENGTH.test(words) || stems.length === 0) return false;
+  const meansFloorJob = stems.join() === 'floor' && FLOOR_JOB.test(text);
+  return meansFloorJob || countShared(stems, stemsOf(text)) === stems.length;
 }
 
 /** "A and B after C": C goes ahead of both. */

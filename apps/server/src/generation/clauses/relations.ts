@@ -19,7 +19,7 @@ const PREPOSITION = anyOf('in on at with for and to of into');
 
 /** The missing comma of "while it bakes make the salad". */
 const MISSING_COMMA = pattern`
-  (?<=${OPENING}(?:\w+ed|${VERB}|(?<!the )\w+s|${anyOf('on in out up')}|(?<=during the )\w+)) (?=(?:${VERB}|i|we|do|start)\b.)
+  (?<=${OPENING}(?:\w+ed|${VERB}|(?<!the )\w+s|${anyOf('on in out up')}|(?<=after )both|(?<=during the )\w+)) (?=(?:${VERB}|i|we|do|start)\b.)
   |(?<=${OPENING}${STATE}) (?=(?:${VERB}|i|we)\b.|(?!${PREPOSITION})\w+ (?:the|a|some) )`;
 
 /** "10 min after the cake comes out" is a wait, and not how long anything takes. */

@@ -5,14 +5,14 @@ import { withLastAtEnd } from './afterthoughts';
 import { AT_ONCE, type Clause, STATES_A_NEED, THEN, withoutClauses } from './clause';
 import { withPreparationsAhead } from './preparations';
 import { withRelations } from './relations';
-import { withoutRestatements } from './restatements';
+import { withoutRestatements, withStepsHandedOver } from './restatements';
 import { splitAtLengths } from './split-at-lengths';
 import { stepName } from './step-name';
 import { withTimeInHand } from './time-in-hand';
 
 const LINKING_WORD = pattern`(?:\band )?(?:
   (?!next)${THEN}
-  |(?<=^|[.,\n] ?)next\b
+  |(?<=^|[.,\n] ?)next\b(?! steps)
   |${anyOf('meanwhile in-the-meantime but')}
   |(?<=^|[.,;\n] ?|and )${AT_ONCE}(?! as| with|\.|$))`;
 
@@ -29,7 +29,7 @@ export function splitClauses(text: string): Clause[] {
   const clauses = withoutClauses(pieces, (piece) => piece.text === '');
   const whole = rejoinFigures(clauses.flatMap(splitAtLengths));
   const ordered = withLastAtEnd(withTimeInHand(withPreparationsAhead(whole)));
-  return withoutRestatements(withRelations(ordered));
+  return withoutRestatements(withRelations(withStepsHandedOver(ordered)));
 }
 
 /** Brackets part clauses only when they hold a list or a step: "shape (5 min)" is one clause. */

@@ -1,6 +1,6 @@
 import type { Category } from '@meanwhile/core';
 import { anyOf, pattern, type Rewrite, rewrite } from '../words/pattern';
-import { VERB } from '../words/vocabulary';
+import { COMPANION, VERB } from '../words/vocabulary';
 import { CLAUSE_END } from './marks';
 import { expandWorkoutShorthand } from './workout-shorthand';
 
@@ -24,6 +24,11 @@ const ANYWHERE: Rewrite[] = [
     /(?<=[,.] )(?:about )?(\d+ ?min\w*) before (?:it'?s done|it is done|the end),? ([a-z ]+)(?=\.|$)/i,
     '$2 for the last $1',
   ],
+  // "Fry the onions 10 min and add them for the last 20 min"
+  [
+    /\. ([^.,]+ min\w*) and add(?: it| them)?(?: to [a-z ]+)? (?:for|in|during) the last (\d+ ?[a-z]+)/i,
+    '. Meanwhile $1 then add to the pot for $2, ready together',
+  ],
   // "dumplings for the last 20 min"
   [
     /(?:[,.]| and| with) ([a-z ]+) (?:for|in|during) the last (\d+ ?[a-z]+)/i,
@@ -39,6 +44,13 @@ const ANYWHERE: Rewrite[] = [
   [pattern`(?<=\d ?${HOURS} [1-5][05])(?:${CLAUSE_END}|(?= ${anyOf('at in and then')}))`, ' min'],
   // "both bathrooms, 20 min each"
   [/\bboth(?= \w+s\b[^.\n]{0,20} each)/i, '2'],
+  // "with 5 min transitions"
+  [pattern`(?<=\d[ -]?[a-z]+ )${anyOf('transitions gaps')}${CLAUSE_END}`, '$& between'],
+  // "me and my sister each do"
+  [
+    pattern`(?:me and my ${COMPANION}|my ${COMPANION} and i)[,.: ]+(?:we )?each(?: do(?:es)?)?\b:?`,
+    '2 people, each:',
+  ],
   // "400m"
   [/\b(\d+00|[1-9]50) ?m\b/i, '$1 metres'],
   // "hour long"

@@ -19,7 +19,7 @@ const FORMS: Rewrite[] = [
   [pattern`(?<=[,.] |then )([a-z ]+) after (${LENGTH})${CLAUSE_END}`, 'after $2, $1'],
 ];
 
-const AFTER_A_WHILE = pattern`(?<=[,.] |then )after (${LENGTH})(?:,|(?= ${VERB} ))`;
+const AFTER_A_WHILE = pattern`(?<=[,.] |then )after (${LENGTH})(?:,|(?= ${VERB}(?: |\.?$)))`;
 
 /** Makes a step of each wait. In "roast 50 min, after 20 min baste" it runs during the roasting. */
 export function withWaits(text: string): string {

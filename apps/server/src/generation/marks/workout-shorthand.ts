@@ -55,7 +55,7 @@ const FORMATS: Rewrite[] = [
   [/,(?= \d+ (?!min|sec))(?<=\b(?:amrap|emom|every \d+)\b[^.\n:]*:(?:(?!then|min)[^.\n])*)/i, ' /'],
   [/:(?<=\b(?:amrap|every \d+)\b[^.\n:]*:)/i, ' '],
   // "EMOM 12"
-  [/\bemom (\d+):?/i, 'every 1 min for $1 min'],
+  [/\bemom (\d+)[:,]?/i, 'every 1 min for $1 min'],
 ];
 
 const EMOM_SPELLINGS: Rewrite[] = [
@@ -81,10 +81,12 @@ function withLadders(text: string): string {
   );
 }
 
-/** "EMOM 12: odd minutes swings, even minutes burpees". */
+/** "EMOM 12: odd minutes swings, even minutes burpees", or a list with no reps. */
 function withMinutesInTurn(text: string): string {
   return text.replace(/\bemom (\d+)[:,.]?([^.]*)/i, (words, minutes: string, list: string) => {
-    const [, ...exercises] = list.split(WHICH_MINUTE);
+    const [, ...numbered] = list.split(WHICH_MINUTE);
+    const isPlainList = numbered.length === 0 && EXERCISE.test(list) && !/\d|\bthen\b/.test(list);
+    const exercises = isPlainList ? list.split(/,? and |,/) : numbered;
     if (exercises.length < 2) return words;
     const turns = exercises.map((exercise) => `1 min of ${exercise.trim()}`);
     return `EMOM: repeat for ${minutes} min: ${turns.join(', ')}`;

@@ -1,5 +1,6 @@
 import { type Category, OVEN } from '@meanwhile/core';
 import { BUFFER } from '../clauses/time-in-hand';
+import { LENGTH } from '../marks/marks';
 import { endsWithAnother, type Task, totalSec } from '../request';
 import { usesEquipment } from '../words/equipment-signs';
 import { anyOf, pattern } from '../words/pattern';
@@ -20,12 +21,20 @@ export function meetDeadlines(tasks: Task[], category: Category): void {
   }
 }
 
-/** What a task is said to come before. A preheat that is said last still comes before the baking. */
+/** What a task is said to come before. An untimed or late preheat holds up only the baking. */
 function heldUpBy(task: Task, tasks: Task[]): Task[] {
   const { relation } = task.clause;
   if (relation?.kind === 'before') return namedTasks(relation.words, task, tasks);
-  if (task !== tasks.at(-1) || !PREHEAT.test(task.name)) return [];
-  return tasks.filter((other) => other !== task && usesEquipment(other.name, OVEN)).slice(0, 1);
+  if (!PREHEAT.test(task.name)) return [];
+  const baking = tasks.find((other) => other !== task && usesEquipment(other.name, OVEN));
+  if (!baking) return [];
+  const followers = tasks.filter(({ after }) => after.includes(task));
+  const isOnlySwitchedOn =
+    task === tasks[0] &&
+    !LENGTH.test(task.clause.text) &&
+    followers.length === 1 &&
+    followers[0] !== baking;
+  return isOnlySwitchedOn || task === tasks.at(-1) ? [baking] : [];
 }
 
 function putBefore(task: Task, later: Task, tasks: Task[], category: Category): void {

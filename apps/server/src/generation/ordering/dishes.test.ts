@@ -72,3 +72,39 @@ test('a bare number before "plus" or "to" is a length', async () => {
 
   expect(timeline).toBe('Salmon 18-30, Rice 0-20, Sit 20-30');
 });
+
+test('a recipe that opens with a preheat has a track named after its dish', async () => {
+  const { tracks } = await draftOf(
+    'Preheat oven 10 min. Bake cake 35 min. While it bakes make icing 10 min'
+  );
+
+  expect(tracks).toEqual(['Cake', 'Make icing']);
+});
+
+test('chopping goes on while an untimed preheat runs', async () => {
+  const { minutes } = await draftOf('Preheat the oven. Chop the squash 10 min, roast 35 min');
+
+  expect(minutes).toBe(50);
+});
+
+test('what is added near the end is cooked just before that', async () => {
+  const { step } = await draftOf(
+    'simmer the lentils 60 min. fry onions 10 min and add to the lentils for the last 20 min'
+  );
+
+  expect(step('Fry onions').end).toBe(40);
+});
+
+test('toast and coffee are dishes of their own', async () => {
+  const { timeline } = await draftOf('Boil eggs 9, toast 3, coffee 5');
+
+  expect(timeline).toBe('Boil eggs 0-9, Toast 6-9, Coffee 4-9');
+});
+
+test('a bake waits for its dough', async () => {
+  const { step } = await draftOf(
+    'dough needs 2 h to rise, sauce simmers 20 min, bake the pizza 10 min'
+  );
+
+  expect(step('Bake').start).toBe(120);
+});

@@ -15,7 +15,15 @@ const NEEDS_OWN_POT = pattern`^${anyOf('boil parboil steam blanch make')}`;
 const BEGINS_A_DISH = pattern`^${anyOf('start marinate season peel stir-fry')}`;
 /** "The rice takes 20 min", "the sauce simmers for 30". */
 const COOKS_BY_ITSELF = pattern`${STATES_A_NEED}|${FOOD} \w+s ${LENGTH}`;
-const MASHABLE = /potato|carrot|bean|squash|veg/;
+/** Each is a dish of its own, unless what it is made from has been mentioned. */
+const MADE_FROM = new Map([
+  ['Mash', /potato|carrot|bean|squash|veg/i],
+  ['Toast', /bread|buns|rolls|nuts|sandwich/i],
+  ['Coffee', /grind|kettle/i],
+  ['Tea', /kettle/i],
+]);
+const UNBAKED = anyOf('dough batter');
+const BAKES_DOUGH = pattern`^bake .*${anyOf('pizzas? bread loaf rolls buns cakes? cookies muffins')}`;
 const OTHER_PAN = pattern`${anyOf('another separate second')} ${anyOf('pan pot skillet saucepan')}`;
 
 /** "… and 50 min in the oven" goes on with the same dish, and so does whatever follows "prep". */
@@ -30,13 +38,21 @@ export function isNewDish(task: Task, wording: Wording, setting: Setting): boole
   const context = { ...setting, earlier, dishes, lead: wording.leadOf(task) };
   const dish = dishOf(task.name);
 
-  const isMashAsDish =
-    task.name === 'Mash' && dishes.length > 0 && !dishes.some((other) => MASHABLE.test(other));
-  if (OTHER_PAN.test(task.name) || PREHEAT.test(task.name) || isMashAsDish) return true;
+  const source = MADE_FROM.get(task.name);
+  const isOwnDish = source && dishes.length > 0 && !earlier.some(({ name }) => source.test(name));
+  if (OTHER_PAN.test(task.name) || PREHEAT.test(task.name) || isOwnDish) return true;
+  if (doughFor(task, earlier)) return false;
   if (!dish) return isOnMenu(task, context);
   if (dishes.includes(stem(dish)) || namesWhatWasBegun(task, context)) return false;
   if (BEGINS_A_DISH.test(task.name) && FULL_STOP.test(context.lead)) return true;
   return COOKS.test(task.name) ? cooksApart(task, context) : !isAction(task.name);
+}
+
+/** The step that makes the dough which this one bakes. */
+export function doughFor({ name }: Task, earlier: Task[]): Task | undefined {
+  if (!BAKES_DOUGH.test(name) || earlier.some((other) => /^bake/i.test(other.name)))
+    return undefined;
+  return earlier.findLast((other) => UNBAKED.test(other.name));
 }
 
 /** A word that we don't know is a dish too, if it is listed among dishes. */

@@ -122,3 +122,17 @@ test('what someone else does "at the same time" leaves your own list in order', 
 
   expect(timeline).toBe('Mow 0-40, Edge 40-55, Son rakes 0-30');
 });
+
+test('"while it runs" starts with the rounds, and not with the short step after them', async () => {
+  const { step } = await draftOf(
+    'PCR: 95C 3 min, then 30 cycles of 95C 30s, 72C 1 min, final extension 5 min. Pour gel while it runs'
+  );
+
+  expect(step('Pour gel').start).toBe(3);
+});
+
+test('a lone verb may follow "after 20 min"', async () => {
+  const { step } = await draftOf('roast 60 min, after 20 min baste');
+
+  expect(step('Baste').start).toBe(20);
+});

@@ -10,7 +10,15 @@ import { inJob, jobsOf } from './machines';
 import { EVERYTHING, namedHost, namedTasks, waitsFor } from './named-tasks';
 import { awaitedBy } from './rejoining';
 import { fillsASoak } from './soaks';
-import { beside, following, hostFor, looseEnds, type Place, strandStart } from './strands';
+import {
+  beside,
+  following,
+  hostFor,
+  looseEnds,
+  type Place,
+  renameOvenTrack,
+  strandStart,
+} from './strands';
 import type { Setting, Wording } from './wording';
 
 type Context = Setting & {
@@ -42,17 +50,18 @@ export function linkTasks(wording: Wording, setting: Setting): void {
     task.after = after.filter((other) => other !== task && !waitsFor(other, task));
     task.track = track;
   }
+  renameOvenTrack(tasks);
   meetDeadlines(tasks, setting.category);
 }
 
 /** "Once the dough has risen", "while it bakes", "after both". */
-function byRelation(task: Task, { wording, earlier }: Context): Place | undefined {
+function byRelation(task: Task, { wording, earlier, repeats }: Context): Place | undefined {
   const { relation } = task.clause;
   if (!relation || relation.kind === 'before') return undefined;
   const previous = earlier.at(-1);
   if (previous?.clause === task.clause && !task.entry) return following([previous], task, earlier);
   if (relation.kind === 'during') {
-    const host = namedHost(task, wording.tasks) ?? hostFor(task, earlier);
+    const host = namedHost(task, wording.tasks) ?? hostFor(task, earlier, repeats);
     const joinsAside = task.clause.lead === 'and' && previous && previous.track !== host?.track;
     return joinsAside ? following([previous], task, earlier) : beside(host, task);
   }
@@ -62,7 +71,8 @@ function byRelation(task: Task, { wording, earlier }: Context): Place | undefine
 }
 
 /** "Sam: mow, weed. Alex: dust, mop": each works down their own list. */
-function byOwner(task: Task, { earlier, lead, category }: Context): Place | undefined {
+function byOwner(task: Task, context: Context): Place | undefined {
+  const { earlier, lead, category } = context;
   const { owner } = task.clause;
   if (!owner || category === 'workout' || PHASE.test(owner) || WASHER.runs.test(owner))
     return undefined;
@@ -75,7 +85,14 @@ function byOwner(task: Task, { earlier, lead, category }: Context): Place | unde
     const commonSince = earlier.filter((other) => !other.clause.owner && waitsFor(other, ownLast));
     return { after: looseEnds([ownLast, ...commonSince]), track: owner };
   }
-  if (MEANWHILE.test(lead)) return { after: hostFor(task, earlier)?.after ?? [], track: owner };
+  return firstOfOwner(task, owner, context);
+}
+
+function firstOfOwner(task: Task, owner: string, { earlier, lead, repeats }: Context): Place {
+  if (MEANWHILE.test(lead))
+    return { after: hostFor(task, earlier, repeats)?.after ?? [], track: owner };
+  const partner = earlier.find(({ clause }) => clause.owner === earlier.at(-1)?.clause.owner);
+  if (lead === 'and' && partner?.clause.owner) return { after: partner.after, track: owner };
   // A dish waits for no other dish's steps, though those may have had no heading.
   const common = earlier.filter((other) => !other.clause.owner);
   const isAnotherDish = dishOf(owner) && common.some(({ name }) => dishOf(name));
@@ -84,8 +101,8 @@ function byOwner(task: Task, { earlier, lead, category }: Context): Place | unde
 }
 
 function byLead(task: Task, context: Context): Place {
-  const { wording, earlier, lead, jobs } = context;
-  if (MEANWHILE.test(lead)) return beside(hostFor(task, earlier), task);
+  const { wording, earlier, lead, jobs, repeats } = context;
+  if (MEANWHILE.test(lead)) return beside(hostFor(task, earlier, repeats), task);
   const hasSeveralJobs = new Set(jobs.values()).size > 1;
   if (hasSeveralJobs && !GATHERING.test(task.name)) return inJob(task, lead, earlier, jobs);
   return following(awaitedBy(task, earlier, wording, context), task, earlier);

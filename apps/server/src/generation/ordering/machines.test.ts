@@ -34,3 +34,9 @@ test.each([
 ])('%s', async (_behaviour, prompt, timeline) => {
   expect((await draftOf(prompt)).timeline).toBe(timeline);
 });
+
+test('two verbs share their object, so not every wash is laundry', async () => {
+  const { timeline } = await draftOf('wash and dry the dog');
+
+  expect(timeline).toBe('Wash the dog 0-15, Dry the dog 15-30');
+});

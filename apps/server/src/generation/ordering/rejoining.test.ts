@@ -64,3 +64,9 @@ test.each([
 ])('%s', async (_behaviour, prompt, timeline) => {
   expect((await draftOf(prompt)).timeline).toBe(timeline);
 });
+
+test('"after both" needs no comma', async () => {
+  const { step } = await draftOf('chop 5 min, meanwhile boil water 8 min, after both cook 10 min');
+
+  expect(step('Cook').start).toBe(8);
+});

@@ -3,6 +3,7 @@ import { type Task, totalSec } from '../request';
 import { LEFT_TO_WORK, SEPARATE_CHORE } from '../words/housework';
 import { anyOf, pattern } from '../words/pattern';
 import { GATHERING, HEATING_VERB, PREHEAT } from '../words/vocabulary';
+import { doughFor } from './dishes';
 import { namedTasks } from './named-tasks';
 import { looseEnds } from './strands';
 import type { Setting, Wording } from './wording';
@@ -17,6 +18,7 @@ type Context = Setting & {
 };
 
 const ADDS = pattern`^${anyOf('add stir mix pour fold top')}`;
+const GOES_IN_A_BAKE = pattern`${PREHEAT}|${anyOf('sauce toppings? filling cheese')}`;
 const CUTS = pattern`^${anyOf('peel chop dice slice cut trim')}`;
 
 /** Where several strands are under way, the ones that a task waits for. */
@@ -27,6 +29,9 @@ export function awaitedBy(task: Task, earlier: Task[], wording: Wording, setting
   if (wording.isTimer(previous)) return [previous];
   if (earlier.slice(-2).some((other) => wording.isTimer(other))) return ends;
   if (GATHERING.test(task.name) && setting.category !== 'lab') return ends;
+  const dough = doughFor(task, earlier);
+  if (dough)
+    return ends.filter(({ track, name }) => track === dough.track || GOES_IN_A_BAKE.test(name));
 
   const context = { ...setting, wording, earlier, previous, ends, lead: wording.leadOf(task) };
   return byKinship(task, context) ?? (carriesOn(task, context) ? [previous] : ends);

@@ -189,3 +189,25 @@ test('a step before the time points is done only once', async () => {
 
   expect(names.filter((name) => name.startsWith('Induce'))).toHaveLength(1);
 });
+
+test('"cycles of" covers its whole list, also after a name', async () => {
+  const { minutes } = await draftOf('PCR 10 cycles of 95C 30s, 58C 30s, 72C 1 min');
+
+  expect(minutes).toBe(20);
+});
+
+test('transitions come between the legs', async () => {
+  const { timeline } = await draftOf('swim 30 min, bike 60 min, run 20 min with 5 min transitions');
+
+  expect(timeline).toBe('Swim 0-30, Transition 30-35, Bike 35-95, Transition 95-100, Run 100-120');
+});
+
+test("an EMOM's exercises take its minutes in turn", async () => {
+  const { minutes } = await draftOf('EMOM 12 minutes: burpees, swings, squats');
+
+  expect(minutes).toBe(12);
+});
+
+test("a comma after an EMOM's length adds no second step to each minute", async () => {
+  expect((await draftOf('12 minute EMOM, kettlebell swings')).minutes).toBe(12);
+});

@@ -66,7 +66,8 @@ function countedTasks(clause: Clause, countMark: string, scope: Scope): Task[] {
   const isOfOneStep = count.points === 'here' || /\bapart\b/i.test(clause.text);
   if (isOfOneStep) return withItsRest(later, scope);
   const opensList = count.unit !== 'x' || scope.category === 'workout';
-  if (opensClause && opensList) return ahead(later, scope);
+  const listsCycle = count.unit === 'cycle' && count.points === 'ahead';
+  if ((opensClause && opensList) || listsCycle) return ahead(later, scope);
   if (!opensClause && EASY_SPELL.test(first.name)) return back([...earlier, first], scope);
   return withItsRest(later, scope);
 }

@@ -1,11 +1,13 @@
 import { capitalised, FIRST_TRACK, OVEN } from '@meanwhile/core';
-import { type Task, totalSec } from '../request';
+import { type Repeat, type Task, totalSec } from '../request';
 import { dishOf } from '../words/food';
-import { PREHEAT } from '../words/vocabulary';
+import { HEATING_VERB, PREHEAT } from '../words/vocabulary';
 
 export type Place = Pick<Task, 'after' | 'track'>;
 
 const RECENT_STEPS = 3;
+/** Rounds that outlast every recent step this many times over are what "meanwhile" speaks of. */
+const ROUNDS_DWARF_A_STEP = 3;
 
 /** On a track of its own, starting when `host` does. */
 export function beside(host: Task | undefined, task: Task): Place {
@@ -33,11 +35,19 @@ export function looseEnds(tasks: Task[]): Task[] {
 }
 
 /** "Meanwhile" means during the last step, or during a longer one before it if that is too short. */
-export function hostFor(task: Task, earlier: Task[]): Task | undefined {
+export function hostFor(task: Task, earlier: Task[], repeats: Repeat[]): Task | undefined {
   const recent = lastStrand(earlier).slice(-RECENT_STEPS);
   const seconds = ({ length }: Task): number => length?.durationSec ?? Infinity;
   const longestSec = Math.max(...recent.map(seconds));
-  return recent.findLast((other) => seconds(other) >= Math.min(seconds(task), longestSec));
+  const host = recent.findLast((other) => seconds(other) >= Math.min(seconds(task), longestSec));
+  const rounds = repeats.findLast(
+    ({ tasks, times, copies }) =>
+      !copies &&
+      !tasks.includes(task) &&
+      tasks.some((step) => recent.includes(step)) &&
+      times * totalSec(tasks) > ROUNDS_DWARF_A_STEP * longestSec
+  );
+  return rounds?.tasks[0] ?? host;
 }
 
 /** The latest step that `moved` can start with, and still be over when `last` is. */
@@ -52,6 +62,19 @@ export function startFor(moved: Task[], last?: Task): Task | undefined {
 /** Where the last dish begins. The next dish begins there too, and so shares its preheat. */
 export function strandStart(earlier: Task[]): Task | undefined {
   return lastStrand(earlier).find(({ name }) => !PREHEAT.test(name));
+}
+
+/** A recipe that opens with its preheat is still named after its dish. */
+export function renameOvenTrack(tasks: Task[]): void {
+  const strand = tasks.filter(({ track, clause }) => track === OVEN && !clause.owner);
+  if (strand.length < 2 || !PREHEAT.test(strand[0]?.name ?? '')) return;
+  const track = strand
+    .filter(({ name }) => HEATING_VERB.test(name))
+    .flatMap(({ name }) => dishOf(name) ?? [])
+    .map(capitalised)
+    .concat(FIRST_TRACK)
+    .find((name) => tasks.every((other) => other.track !== name));
+  for (const task of strand) task.track = track ?? OVEN;
 }
 
 function lastStrand(tasks: Task[]): Task[] {

@@ -1,7 +1,7 @@
 import type { Category } from '@meanwhile/core';
 import { type Clause, MEANWHILE } from '../clauses/clause';
 import { COUNT } from '../marks/marks';
-import type { Task } from '../request';
+import type { Repeat, Task } from '../request';
 
 export type Setting = {
   category: Category;
@@ -11,6 +11,7 @@ export type Setting = {
   isMeal: boolean;
   /** It names helpers or equipment to share the work between. */
   isShared: boolean;
+  repeats: Repeat[];
 };
 
 /** What the prompt says between one task and the next, headings and counts included. */

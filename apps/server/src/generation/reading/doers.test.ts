@@ -29,3 +29,17 @@ test.each([
 ])('%s', async (_behaviour, prompt, timeline) => {
   expect((await draftOf(prompt)).timeline).toBe(timeline);
 });
+
+test('people who are joined by "and" start together', async () => {
+  const { step } = await draftOf(
+    'makeup 90 min. Meanwhile florist sets up 60 min and the DJ does sound check 30 min'
+  );
+
+  expect(step('DJ').start).toBe(0);
+});
+
+test('partners who each do the steps have a track each', async () => {
+  const { tracks } = await draftOf('my sister and I each do 10 min rowing and 10 min of core');
+
+  expect(tracks).toEqual(['Person 1', 'Person 2']);
+});

@@ -5,11 +5,11 @@ import { HALF_DAY_MINUTES, timeOfDay } from '../time-of-day';
 import { anyOf, everywhere } from '../words/pattern';
 import type { Subject } from './subject';
 
-const MORNING = anyOf('morning breakfast brunch wake school commute race marathon');
+const MORNING = anyOf('morning breakfast brunch wake commute race marathon');
 const EVENING = anyOf(
   'tonight evening night dinner supper (?<!the-|my-)bed bedtime gig concert lights-out'
 );
-const SOCIAL = anyOf('party show doors drinks quiz gala meetup curtain');
+const SOCIAL = anyOf('party show doors drinks quiz gala meetup curtain hosting');
 
 /** An agenda may go back this far in time before a figure is taken for the afternoon's. */
 const BACKTRACK_MINUTES = 180;
@@ -42,7 +42,8 @@ export function settleClocks(text: string, subject: Subject, remarks: Remarks): 
 
 function isMorning(hour: number, text: string, { category, isBreakfast }: Subject): boolean {
   if (hour < 5) return false;
-  const suggestsMorning = isBreakfast || MORNING.test(text);
+  const isSchoolDay = /\bschool\b/i.test(text) && !SOCIAL.test(text);
+  const suggestsMorning = isBreakfast || isSchoolDay || MORNING.test(text);
   if (suggestsMorning !== EVENING.test(text)) return suggestsMorning;
   const earliestHour = {
     cooking: 10,

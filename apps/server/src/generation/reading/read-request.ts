@@ -64,6 +64,7 @@ export function readRequest(prompt: string, finder: EntryFinder, remarks: Remark
   linkTasks(wording, {
     category,
     together,
+    repeats,
     isMeal: MEAL.test(text) || CLOCK.test(marked),
     isShared:
       repeats.length === 0 && (category === 'cooking' ? equipment.length > 0 : hasRoomToShare),

@@ -61,3 +61,15 @@ test('a remark about the steps is not one of them', async () => {
 
   expect(names).toEqual(['Sound', 'Lights']);
 });
+
+test('sports in a list are each a leg of some length', async () => {
+  const { timeline } = await draftOf('swim, bike, run');
+
+  expect(timeline).toBe('Swim 0-20, Bike 20-40, Run 40-60');
+});
+
+test('"next steps" keeps its whole name', async () => {
+  const { names } = await draftOf('intros 5 min, next steps 5 min');
+
+  expect(names).toEqual(['Intros', 'Next steps']);
+});

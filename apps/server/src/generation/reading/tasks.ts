@@ -12,7 +12,7 @@ import { entryTask, ownStep, type Remarks, type StepLength, type Task } from '..
 import { isAction, isActivity } from '../words/actions';
 import { dishOf } from '../words/food';
 import { anyOf, pattern } from '../words/pattern';
-import { ARRIVAL, DEADLINE, EXERCISE } from '../words/vocabulary';
+import { ARRIVAL, DEADLINE, EXERCISE, SPORT } from '../words/vocabulary';
 import { stemsOf } from '../words/words';
 import { untimedSteps } from './untimed-steps';
 
@@ -132,7 +132,8 @@ export class TaskReader {
       return isOfItsField && this.tasks.length === 0 && this.lengthCount < 2;
     }
     // "Glute bridges" is an exercise, and not the workout called "glutes".
-    const isExercise = EXERCISE.test(words) || listsExercises(this.clauses);
+    const isLeg = SPORT.test(words) && this.tasks.some(({ name }) => SPORT.test(name));
+    const isExercise = isLeg || EXERCISE.test(words) || listsExercises(this.clauses);
     if (entry.section === 'workouts' && isExercise) return finder.findByName(words) === entry;
     const listsOwnSteps =
       this.lengthCount > 0 || this.clauses.some(({ text }) => EXERCISE.test(text));

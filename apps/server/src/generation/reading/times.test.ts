@@ -9,6 +9,8 @@ test.each([
   ['shower 10 min, dress 5 min, leave at 8', 'finish', '08:00'],
   ['Party starts at 7. Decorate 1 h, prep snacks 30 min', 'finish', '19:00'],
   ['rice 20 min, peas 5 min. When do I start so it is done at 6?', 'finish', '18:00'],
+  ['School play. Doors open 6:30, welcome 5 min, act 1 40 min', 'start', '18:30'],
+  ['hosting friends at 7, need to tidy up, put out snacks and chill wine', 'finish', '19:00'],
   ['movers come at 9, load 3 h, drive 1 h', 'start', '09:00'],
   ['Webinar at noon: rehearsal 30 min, talk 45 min, Q&A 15 min', 'start', '11:30'],
   ['block 1 h, primary overnight, leave by 6pm', 'start', '17:00'],

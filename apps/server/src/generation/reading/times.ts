@@ -12,6 +12,7 @@ import { stemsOf } from '../words/words';
 const STARTS = pattern`<from|(?<!school |work |class )${anyOf('start(?:s|ing)? begin(?:s|ning)?')}(?![^<]*${DEADLINE}[^<]*<)`;
 const FINISHES = pattern`<(?:by|before|until|til)|${DEADLINE}`;
 const BOOKING = anyOf('booked booking reserved slot');
+const HOSTING = anyOf('host(?:ing)? throwing');
 const LEAVING = /\bout\b/i;
 const STEP_IS_DUE = /<(?:by|before)|\b(?:ready|done) </i;
 
@@ -40,7 +41,7 @@ export function readTimes(clauses: Clause[], tasks: Task[], category: Category):
     const isDue =
       (!task && clauses[clauses.indexOf(clause) + 1]?.relation?.kind === 'before') ||
       STEP_IS_DUE.test(clause.text);
-    const isPreparedFor = category === 'event' && words !== '' && !task && onlyPrepares(tasks);
+    const isPreparedFor = isOccasion(words, category) && !task && onlyPrepares(tasks);
     if (isPreparedFor || (isDue && !STARTS.test(clause.text)))
       return [{ kind: 'finish', minutes: from.minutes, words }];
     const kind = task ? 'start' : kindOf(clause, earlier, category);
@@ -67,6 +68,10 @@ function stepMeant(words: string, tasks: Task[], category: Category): Task | und
   return slots.find(
     ({ name, length }) => length && called.trimEnd().endsWith(` ${stemsOf(name).join(' ')}`)
   );
+}
+
+function isOccasion(words: string, category: Category): boolean {
+  return category === 'event' ? words !== '' : HOSTING.test(words);
 }
 
 /** "Party at 6: decorate, bake, tidy" lists what comes before the party. */

@@ -7,11 +7,14 @@ import { CLOCK, COUNT, LENGTH } from '../marks/marks';
 import { ownStep, type Task } from '../request';
 import { guessLength, isAction, isActivity } from '../words/actions';
 import { anyOf, pattern } from '../words/pattern';
-import { ACTIVITY, DEADLINE } from '../words/vocabulary';
+import { ACTIVITY, DEADLINE, FILLER, VERB } from '../words/vocabulary';
 
 type Context = { clauses: Clause[]; earlier: Task[]; category: Category };
 
 const BETWEEN_ACTIVITIES = pattern` and (?!water$)(?=(?:do |the |\d+ )*${ACTIVITY})`;
+/** "Wash and wax the car" washes the car. */
+const SHARED_OBJECT = pattern`^${VERB}(?= and ${VERB}
+  ( ${anyOf('the my our')} \w+(?: \w+)?| (?!${FILLER}|${anyOf('down off away')})\w+)$)`;
 const ONLY_A_NUMBER_OF = /^\d+ [a-z]+s$/i;
 /** "They can happen at the same time", "we will split it", "the plate is already coated". */
 const REMARK = pattern`^${anyOf('they it these those both all')} ${anyOf('can should must is are come')}
@@ -23,6 +26,7 @@ export function untimedSteps(clause: Clause, context: Context): Task[] {
   const hasLengths = context.clauses.some(({ text }) => LENGTH.test(text));
   if (!isStep(clause, hasLengths, context)) return [];
   return stepName(clause.text)
+    .replace(SHARED_OBJECT, '$&$1')
     .split(hasLengths ? BETWEEN_ACTIVITIES : ' and ')
     .map(stepName)
     .filter(Boolean)

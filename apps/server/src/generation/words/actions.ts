@@ -10,6 +10,7 @@ import {
   LOOSE_VERB,
   MEAL,
   PREHEAT,
+  SPORT,
   WARM_UP,
   WIND_DOWN,
 } from './vocabulary';
@@ -69,6 +70,7 @@ function guessEffortSec(name: string): number | undefined {
     return metres * SEC_PER_METRE[/swim|free|stroke|kick|pull/i.test(name) ? 'swim' : 'run'];
   }
   if (WARM_UP.test(name) || WIND_DOWN.test(name)) return 5 * MINUTE_SEC;
+  if (SPORT.test(name)) return 20 * MINUTE_SEC;
   const reps = /\b\d+\b(?! ?(?:kg|lb))/i.exec(name)?.[0];
   return reps ? Math.max(Number(reps) * SEC_PER_REP, 30) : undefined;
 }

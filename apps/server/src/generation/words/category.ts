@@ -12,7 +12,7 @@ const HOUSE = anyOf(
 
 const LAB = anyOf(
   LAB_VERBS,
-  `samples? mice inject cells? antibody primary secondary pbs tbst q?pcr dna rna gels? buffer enzyme pellet tubes?
+  `samples? drug mice inject cells? antibody primary secondary pbs tbst q?pcr dna rna gels? buffer enzyme pellet tubes?
   supernatant ethanol incubation denaturation annealing extension thermocycler rpm slides? stain
   substrate assay elisa culture reagents? membrane protocol microscope lab tlc xylene staining od\\d* plate-reader wells?`
 );

@@ -42,3 +42,4 @@ export const SEPARATE_CHORE =
   bathrooms? bedrooms? living-room windows fridge pantry trash bins groceries hedges? plants`);
 
 export const LEFT_TO_WORK = anyOf('soaks? defrosts? sits? and-leave');
+export const FLOOR_JOB = anyOf('sweep mop vacuum hoover');

@@ -51,6 +51,9 @@ export const EXERCISE = anyOf(`squats? lunges? push-ups? press-ups? pull-ups? ch
   bench-press curls? dips rows swings thrusters? wall-sits? box-jumps? leg-raises? calf-raises?
   glute-bridges? rdls? ohp (?:overhead|shoulder|leg|chest)-press (?:lat-)?pull-downs? hip-thrusts? sprints? jump-rope skipping`);
 
+/** With no figure beside it, this is a whole outing and no single exercise. */
+export const SPORT = pattern`^${anyOf('swim bike cycle ride run row')}$`;
+
 export const EVENT_SLOT = anyOf(`doors registration welcome intros? introductions keynote talks?
   panel q&a speech(?:es)? toasts ceremony reception networking workshop presentations? demos?
   sound-check opener headliner changeover encore intermission awards raffle photos first-dance
@@ -63,7 +66,7 @@ export const CREW = anyOf('caterers? catering dj band florist photographer crew 
 export const SETTING_UP =
   anyOf(`(?:sets?|put)-(?:up|out) setting-up decorat(?:e|ing|ions) load-in rehearsal buffer
   (?:sound|tech|mic|av)-check prep
-  food-arrives costumes? hair make-up dress(?:ed)? first-look clean tidy make buy bake cook pick-up balloons shower`);
+  food-arrives costumes? hair make-up dress(?:ed)? first-look clean tidy make buy bake cook pick-up balloons shower price chill`);
 
 export const COMPANION = anyOf(`wife husband partner boyfriend girlfriend room-mate flat-mate friend
   mum mom mother dad father sister brother son daughter in-laws parents colleague lab-mate`);

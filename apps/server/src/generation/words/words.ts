@@ -5,6 +5,22 @@ import { FILLER } from './vocabulary';
 const PROPER = pattern`^${anyOf(`aperol bradford brussels caesar coomassie french gibson gram greek irish
   moscow thai victoria yorkshire`)}`;
 
+/** Forms that no trimming of an ending leads back to their verb. */
+const IRREGULAR = new Map(
+  Object.entries({
+    swept: 'sweep',
+    fed: 'feed',
+    hung: 'hang',
+    spun: 'spin',
+    eaten: 'eat',
+    mown: 'mow',
+    taken: 'take',
+    bought: 'buy',
+    written: 'write',
+    recovery: 'recover',
+  })
+);
+
 /** Lower-case words without accents: "Jalapeño push-ups" is jalapeno, push, ups. */
 export function wordsOf(text: string): string[] {
   return plainLetters(text).match(/[\p{L}\d]+/gu) ?? [];
@@ -18,7 +34,7 @@ export function isFiller(word: string): boolean {
 export function stemsOf(text: string): string[] {
   return wordsOf(text)
     .filter((word) => !isFiller(word))
-    .map(stem);
+    .map((word) => stem(IRREGULAR.get(word) ?? word));
 }
 
 export function countShared(a: string[], b: string[]): number {
